@@ -1,0 +1,17 @@
+import type { AddressInfo } from 'node:net';
+
+import { ConfigError, readConfig } from './config/config';
+import { createApp } from './create-app';
+
+try {
+  const config = readConfig(process.env);
+  const app = await createApp(config);
+  app.enableShutdownHooks();
+  await app.listen(config.PORT, config.HOST);
+  const { port } = app.getHttpServer().address() as AddressInfo;
+  console.log(`Voice Planner is at http://${config.HOST === '127.0.0.1' ? 'localhost' : config.HOST}:${port}`);
+} catch (error) {
+  if (!(error instanceof ConfigError)) throw error;
+  console.error(`Voice Planner cannot start.\n${error.message}`);
+  process.exit(1);
+}

@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+import { ParseController } from './parse.controller';
+
+@Module({ controllers: [ParseController] })
+export class ParseModule {}

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+
+import { readTypedAmount } from '.';
+
+test.each([
+  ['12,50', 'USD', 1250],
+  ['1,234.50', 'USD', 123450],
+  ['1.234,50', 'EUR', 123450],
+  ['1 234,5', 'EUR', 123450],
+  ['1,23,456', 'INR', 12345600],
+  ['$12', 'USD', 1200],
+  ['.5', 'USD', 50],
+  ['500,000', 'KRW', 500000],
+  ['1.250', 'KWD', 1250],
+])('reads %s %s', (typed, currency, amountMinor) => {
+  expect(readTypedAmount(typed, currency)).toEqual({ amountMinor });
+});
+
+test.each([
+  ['', 'USD', /digits/],
+  ['-5', 'USD', /digits/],
+  ['0', 'USD', /zero/],
+  ['1.2.3', 'USD', /separators/],
+  ['0.125', 'USD', /decimal places/],
+  ['12.5', 'JPY', /no decimal/],
+  ['1,250', 'KWD', /thousands or a fraction/],
+])('refuses %s %s', (typed, currency, reason) => {
+  expect(readTypedAmount(typed, currency).error).toMatch(reason);
+});

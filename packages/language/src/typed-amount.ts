@@ -1,0 +1,33 @@
+import { MAX_AMOUNT_MINOR, minorDigits } from './currency';
+
+export type TypedAmount = { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: string };
+
+const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])\d{2,3}(?=\1))*[.,' ]\d{3}$/;
+
+/** Reads an amount as people type it ("12,50", "1,234.50", "$12"), or says why it cannot. */
+export function readTypedAmount(typed: string, currency: string): TypedAmount {
+  const digits = minorDigits(currency);
+  const text = typed
+    .normalize('NFKC')
+    .replace(new RegExp(`\\p{Sc}|${currency}`, 'giu'), '')
+    .replace('’', "'")
+    .trim();
+  if (!/^[\d.,' ]*\d[.,]?$/.test(text)) return { error: 'Enter an amount in digits, such as 12.50.' };
+
+  const [, head = text, mark = '', tail = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
+  const allGroups = GROUPED.test(text) && new Set(text.replace(/\d/g, '')).size === 1;
+  if (allGroups && digits === 3 && mark && /^\d+$/.test(head) && mark === ',') {
+    return { error: `“${text}” could be thousands or a fraction. Type ${head}${tail} or ${head}.${tail}.` };
+  }
+  const markIsDecimal = !allGroups || (digits === 3 && /^\d+$/.test(head));
+  const [whole, fraction] = markIsDecimal ? [head, tail] : [text, ''];
+  if (!/^\d*$/.test(whole) && (!GROUPED.test(whole) || (markIsDecimal && mark && whole.includes(mark)))) {
+    return { error: 'Check the separators in this amount.' };
+  }
+  if (/[1-9]/.test(fraction.slice(digits))) {
+    return { error: digits ? `${currency} has only ${digits} decimal places.` : `${currency} has no decimal places.` };
+  }
+  const amountMinor = Number(whole.replace(/\D/g, '') + fraction.slice(0, digits).padEnd(digits, '0'));
+  if (amountMinor === 0) return { error: 'The amount must be more than zero.' };
+  return amountMinor > MAX_AMOUNT_MINOR ? { error: 'That amount is too large.' } : { amountMinor };
+}
