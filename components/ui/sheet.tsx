@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from './button';
+import { Inline } from './stack';
+import { Txt } from './txt';
+
+type Props = { title: string; onClose: () => void; footer?: ReactNode; children?: ReactNode };
+
+export function SheetFrame({
+  title,
+  onClose,
+  footer,
+  children,
+  visible = true,
+}: Props & { visible?: boolean }): ReactNode {
+  return (
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.veil}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
+        <View style={styles.sheet}>
+          <View style={styles.handle} />
+          <Inline spread style={styles.header}>
+            <Txt kind="section">{title}</Txt>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Inline>
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+          {!!footer && <View style={styles.content}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/**
+ * A bottom sheet, open for as long as it is rendered. It steps aside while another screen covers its
+ * own, as when the shortcut opens Capture, so keep its state in the component that renders it.
+ */
+export function Sheet(props: Props): ReactNode {
+  return <SheetFrame {...props} visible={useIsFocused()} />;
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  veil: { flex: 1, backgroundColor: theme.colors.veil },
+  outside: { flex: 1, minHeight: runtime.insets.top + theme.size.touch },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: theme.size.column,
+    alignSelf: 'center',
+    paddingBottom: runtime.insets.bottom + theme.space.sm,
+    borderTopLeftRadius: theme.radius.sheet,
+    borderTopRightRadius: theme.radius.sheet,
+    backgroundColor: theme.colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: theme.space.sm,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.fieldLine,
+  },
+  header: { paddingLeft: theme.space.page, paddingRight: theme.space.sm },
+  content: { gap: theme.space.md, paddingHorizontal: theme.space.page, paddingVertical: theme.space.sm },
+}));

@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+
+import { usePreferences } from '@/lib/common/preferences';
+import type { Tx } from '@/lib/db';
+import { pendingCaptures } from '@/lib/db/schema';
+import { now, timeZone } from '@/lib/device/clock';
+import { newId } from '@/lib/device/ids';
+
+export type Capture = typeof pendingCaptures.$inferSelect;
+export type Draft = Pick<Capture, 'id' | 'transcript' | 'createdAt' | 'timezone' | 'currency' | 'origin' | 'preset'>;
+
+export const newDraft = (origin: Draft['origin'], preset: Draft['preset'] = null): Draft => ({
+  id: newId(),
+  transcript: '',
+  createdAt: now(),
+  timezone: timeZone(),
+  currency: usePreferences.getState().currency,
+  origin,
+  preset,
+});
+
+/** Puts the words on disk. Only a `pending` capture is ever sent. */
+export async function keepDraft(tx: Tx, draft: Draft, status: 'draft' | 'pending' = 'draft'): Promise<void> {
+  const row = { ...draft, status, error: null, attempts: 0, retryAt: null, proposal: null };
+  await tx.insert(pendingCaptures).values(row).onConflictDoUpdate({ target: pendingCaptures.id, set: row });
+}
+
+/** Answers the capture, or nothing if it has been dealt with already. */
+export async function removeCapture(tx: Tx, id: string): Promise<Capture | undefined> {
+  const [capture] = await tx.delete(pendingCaptures).where(eq(pendingCaptures.id, id)).returning();
+  return capture;
+}

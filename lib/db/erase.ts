@@ -1,0 +1,20 @@
+import { sql } from 'drizzle-orm';
+
+import { enqueue } from './queue';
+import { ensureStructure } from './structure';
+import { forgetUndo, write } from './write';
+
+/** Empties every table, then rewrites the file so that nothing can be read back out of it. */
+export async function eraseRecords(): Promise<void> {
+  await write(async (tx) => {
+    await tx.run(sql`PRAGMA defer_foreign_keys = ON`);
+    // Deleting a record can queue work for the device, so those tables are emptied last.
+    const names = await tx.values<[string]>(
+      sql`SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name LIKE 'device%'`,
+    );
+    for (const [name] of names) await tx.run(sql`DELETE FROM ${sql.identifier(name)}`);
+    await ensureStructure(tx);
+  });
+  forgetUndo();
+  await enqueue(({ file }) => file.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
+}

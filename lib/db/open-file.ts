@@ -1,0 +1,39 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { DATABASE_NAME, useDatabaseStatus } from './status';
+
+const RELOADS_KEY = 'database-reloads';
+const MAX_RELOADS = 4;
+const RELOAD_PAUSE_MS = 1000;
+const OTHER_TAB_NOTICE_MS = 500;
+
+const forever = <T>(): Promise<T> => new Promise(() => undefined);
+
+/** The browser lets one page at a time hold the file, so a second tab waits for the first to close. */
+async function takeTurn(): Promise<void> {
+  const notice = setTimeout(() => useDatabaseStatus.setState({ status: 'other-tab' }), OTHER_TAB_NOTICE_MS);
+  await new Promise<void>((granted) => {
+    void navigator.locks.request(DATABASE_NAME, () => {
+      granted();
+      return forever();
+    });
+  });
+  clearTimeout(notice);
+}
+
+export async function openFile(): Promise<SQLiteDatabase> {
+  await takeTurn();
+  void navigator.storage.persist();
+  try {
+    const file = await openDatabaseAsync(DATABASE_NAME);
+    sessionStorage.removeItem(RELOADS_KEY);
+    return file;
+  } catch (error) {
+    // The page before this one can hold the file for a few seconds, and SQLite's worker never tries twice.
+    const reloads = Number(sessionStorage.getItem(RELOADS_KEY));
+    sessionStorage.setItem(RELOADS_KEY, String(reloads < MAX_RELOADS ? reloads + 1 : 0));
+    if (reloads >= MAX_RELOADS) throw error;
+    setTimeout(() => location.reload(), RELOAD_PAUSE_MS);
+    return forever();
+  }
+}

@@ -1,0 +1,7 @@
+export * from './captures';
+export * from './events';
+export * from './facts';
+export * from './logs';
+export * from './money';
+export * from './planning';
+export * from './tasks';

@@ -1,0 +1,1 @@
+export { default as smallStorage } from '@react-native-async-storage/async-storage';

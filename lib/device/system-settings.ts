@@ -1,0 +1,2 @@
+/** A page cannot open the browser's settings, so there is nothing to call here. */
+export const openSystemSettings: (() => Promise<void>) | undefined = undefined;
