@@ -4,11 +4,19 @@ import { followSession } from '@/lib/account/follow-session';
 import { startClock } from '@/lib/device/clock';
 import { startNetworkWatch } from '@/lib/device/network';
 
+import { startCaptureServices } from './capture';
+import { startDeviceServices } from './device';
+import { startReviewServices } from './review';
+
 /** Starts everything that runs beside the screens for as long as the app does. */
 export function startServices(): void {
+  // First, so that a shortcut's microphone waits for nothing else.
+  startCaptureServices();
   followAppearance();
   loadFonts();
   startClock();
   startNetworkWatch();
   followSession();
+  startReviewServices();
+  startDeviceServices();
 }
