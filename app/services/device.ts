@@ -1,1 +1,7 @@
-export function startDeviceServices(): void {}
+import { startDeviceSync } from '@/lib/device-sync/sync';
+import { startReminders } from '@/lib/reminders/reconcile';
+
+export function startDeviceServices(): void {
+  startReminders();
+  startDeviceSync();
+}

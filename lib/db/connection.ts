@@ -2,6 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
 
 import { installChangeLog } from './change-log';
+import { installDeviceOutbox } from './device-outbox';
 import { migrate } from './migrate';
 import { openFile } from './open-file';
 import { ensureStructure } from './structure';
@@ -47,5 +48,6 @@ export async function connect(): Promise<Connection> {
   );
   await ensureStructure(connection.db);
   await installChangeLog(file);
+  await installDeviceOutbox(file);
   return connection;
 }

@@ -13,6 +13,27 @@ CREATE TABLE `pending_captures` (
 	`proposal` text
 );
 --> statement-breakpoint
+CREATE TABLE `device_mirrors` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`device_id` text NOT NULL,
+	`install_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `device_mirrors_by_item` ON `device_mirrors` (`device_id`);--> statement-breakpoint
+CREATE TABLE `device_outbox` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`record_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `device_outbox_by_record` ON `device_outbox` (`record_id`);--> statement-breakpoint
+CREATE TABLE `device_targets` (
+	`id` text PRIMARY KEY NOT NULL,
+	`target_id` text NOT NULL,
+	`install_id` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

@@ -1,4 +1,5 @@
 export * from './captures';
+export * from './device';
 export * from './events';
 export * from './facts';
 export * from './logs';
