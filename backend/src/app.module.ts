@@ -3,9 +3,10 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { CONFIG, type Config } from './config/config';
 import { HealthController } from './http/health.controller';
+import { LimitsModule } from './limits/limits.module';
 import { ParseModule } from './parse/parse.module';
 
-@Module({ imports: [AuthModule, ParseModule], controllers: [HealthController] })
+@Module({ imports: [AuthModule, LimitsModule, ParseModule], controllers: [HealthController] })
 export class AppModule {
   static with(config: Config): DynamicModule {
     return { module: AppModule, global: true, providers: [{ provide: CONFIG, useValue: config }], exports: [CONFIG] };

@@ -11,7 +11,8 @@ try {
   const { port } = app.getHttpServer().address() as AddressInfo;
   console.log(`Voice Planner is at http://${config.HOST === '127.0.0.1' ? 'localhost' : config.HOST}:${port}`);
 } catch (error) {
-  if (!(error instanceof ConfigError)) throw error;
-  console.error(`Voice Planner cannot start.\n${error.message}`);
+  const portTaken = (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
+  if (!portTaken && !(error instanceof ConfigError)) throw error;
+  console.error(`Voice Planner cannot start.\n${portTaken ? 'PORT: Already in use.' : (error as Error).message}`);
   process.exit(1);
 }

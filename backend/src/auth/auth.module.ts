@@ -10,8 +10,11 @@ import { MailModule } from '../mail/mail.module';
 import { UsersModule } from '../users/users.module';
 import { AuthController } from './auth.controller';
 import { CodesService } from './codes.service';
+import { PasskeysController } from './passkeys.controller';
+import { PasskeysService } from './passkeys.service';
 import { SessionsService } from './sessions.service';
 import { SignedInGuard } from './signed-in.guard';
+import { WellKnownController } from './well-known.controller';
 
 @Module({
   imports: [
@@ -27,7 +30,7 @@ import { SignedInGuard } from './signed-in.guard';
       }),
     }),
   ],
-  controllers: [AuthController],
-  providers: [CodesService, SessionsService, { provide: APP_GUARD, useClass: SignedInGuard }],
+  controllers: [AuthController, PasskeysController, WellKnownController],
+  providers: [CodesService, PasskeysService, SessionsService, { provide: APP_GUARD, useClass: SignedInGuard }],
 })
 export class AuthModule {}

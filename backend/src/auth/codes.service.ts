@@ -1,9 +1,10 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { BadRequestException, Inject, Injectable } from '@nestjs/common';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import { CONFIG, type Config } from '../config/config';
+import { keyedHash } from '../config/keyed-hash';
 import { DbService } from '../db/db.service';
 import { signInCodes } from '../db/schema';
 import { MailService } from '../mail/mail.service';
@@ -53,8 +54,6 @@ export class CodesService {
   }
 
   private hash(...parts: string[]): string {
-    return createHmac('sha256', this.config.SECRET)
-      .update(['code', ...parts].join('\n'))
-      .digest('hex');
+    return keyedHash(this.config, 'code', ...parts);
   }
 }

@@ -1,4 +1,5 @@
-import { integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { AuthenticatorTransportFuture } from '@simplewebauthn/server';
+import { index, integer, bigint, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -24,3 +25,32 @@ export const signInCodes = pgTable('sign_in_codes', {
   tries: integer().notNull(),
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    publicKey: text().notNull(),
+    counter: bigint({ mode: 'number' }).notNull(),
+    transports: jsonb().$type<AuthenticatorTransportFuture[]>(),
+    createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  (table) => [index('passkeys_by_user').on(table.userId)],
+);
+
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  challenge: text().primaryKey(),
+  /** Set when the challenge is for adding a passkey to this user. */
+  userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+/** Sign-in calls in the current window, by a keyed hash of the address or the client. */
+export const signInCounts = pgTable(
+  'sign_in_counts',
+  { key: text().primaryKey(), hits: integer().notNull(), expiresAt: timestamp({ withTimezone: true }).notNull() },
+  (table) => [index('sign_in_counts_by_expiry').on(table.expiresAt)],
+);

@@ -1,5 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, UnauthorizedException } from '@nestjs/common';
 import type { User } from '@voice-planner/language';
+import { eq } from 'drizzle-orm';
 
 import { DbService } from '../db/db.service';
 import { users } from '../db/schema';
@@ -24,5 +25,16 @@ export class UsersService {
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning();
     return user!;
+  }
+
+  async byId(id: string): Promise<UserRow> {
+    const [user] = await this.store.db.select().from(users).where(eq(users.id, id));
+    if (!user) throw new UnauthorizedException('Sign in to continue.');
+    return user;
+  }
+
+  /** Sessions and passkeys go with the row. */
+  async remove(id: string): Promise<void> {
+    await this.store.db.delete(users).where(eq(users.id, id));
   }
 }

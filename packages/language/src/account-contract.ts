@@ -28,3 +28,6 @@ export type User = z.infer<typeof userSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const passkeySchema = z.object({ id: z.string(), createdAt: z.string() });
+export type Passkey = z.infer<typeof passkeySchema>;
