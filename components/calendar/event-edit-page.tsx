@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { SyncToggle } from '@/components/device-sync/sync-toggle';
 import { ReminderField } from '@/components/fields/choice-fields';
@@ -26,18 +27,22 @@ import { DAY_ONLY_TIME } from '@/lib/reminders/implied';
 type EdgeProps = { edge: 'Start' | 'End'; day: string; time?: string; onDay: Change; onTime: Change };
 type Change = (value: string) => void;
 
+/** iOS opens its picker in place, and that needs the full width. */
+const SIDE_BY_SIDE = Platform.OS !== 'ios';
+const Pair = SIDE_BY_SIDE ? Inline : Column;
+
 function EdgeFields({ edge, day, time, onDay, onTime }: EdgeProps): ReactNode {
   return (
-    <Inline>
-      <Column grow>
+    <Pair>
+      <Column grow={SIDE_BY_SIDE}>
         <DayField label={`${edge} day`} value={day} onChange={onDay} />
       </Column>
       {time !== undefined && (
-        <Column grow>
+        <Column grow={SIDE_BY_SIDE}>
           <TimeField label={`${edge} time`} value={time} onChange={onTime} />
         </Column>
       )}
-    </Inline>
+    </Pair>
   );
 }
 

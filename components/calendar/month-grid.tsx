@@ -103,7 +103,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     marginHorizontal: Math.min(0, (runtime.screen.width - 7 * theme.size.touch) / 2 - theme.space.page - 1),
   },
   weekday: { flex: 1 },
-  cell: { flex: 1, alignItems: 'center', gap: 2 },
+  cell: { flex: 1, alignItems: 'center', gap: 2, paddingBottom: theme.space.xs },
   circle: (fill: ColorName) => ({
     width: 36,
     height: 36,

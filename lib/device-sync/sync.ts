@@ -80,9 +80,8 @@ const run = inTurn(async () => {
     if (thorough) await forgetOtherInstalls();
     for (const kind of SYNC_KINDS) {
       const status = await refreshStatus(kind);
-      if (status.access !== 'granted') continue;
       await emptyOutbox(kind, status);
-      if (thorough) await noticeDeletions(kind);
+      if (thorough && status.access === 'granted') await noticeDeletions(kind);
     }
   } finally {
     const [left] = await read((db) => db.select({ count: countDistinct(deviceOutbox.recordId) }).from(deviceOutbox));

@@ -39,9 +39,9 @@ async function prepare(): Promise<void> {
   prepared = true;
 }
 
-// Android 13 reports "denied" before it has ever asked, so the status itself says too little.
-const accessOf = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Access =>
-  granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
+// Android 13 reports "denied" before it has ever asked, so only `canAskAgain` tells that from a refusal.
+const accessOf = ({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): Access =>
+  status === 'granted' ? 'granted' : canAskAgain ? 'unasked' : 'denied';
 
 function onReply(listener: (reply: Reply) => void): () => void {
   // The response that starts the app can come both ways, and Android repeats it on a start from Recents.

@@ -1,5 +1,5 @@
 import { addMinutes, dayOf, timeOf, type Day, type Instant, type WallTime } from '@voice-planner/language';
-import { and, eq, gt, gte, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { formatWhen } from '@/lib/common/format';
 import type { Db } from '@/lib/db';
@@ -48,7 +48,7 @@ async function taskReminders(db: Db, since: Instant): Promise<Timed[]> {
   const near = await db
     .select(columns)
     .from(tasks)
-    .where(and(ahead, gte(roughly, from), lte(roughly, until)));
+    .where(and(ahead, between(roughly, from, until)));
   const soonest = db
     .select({ row: sql`rowid` })
     .from(tasks)
