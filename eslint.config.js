@@ -9,7 +9,7 @@ const LAYERS = [
   ['app'],
   ['components'],
   ['account', 'backup', 'capture', 'device-sync', 'reminders', 'shortcut', 'today'].map((name) => `lib/${name}`),
-  ['billing', 'events', 'goals', 'habits', 'health', 'journal', 'money', 'mood', 'plan', 'tasks'].map(
+  ['events', 'goals', 'habits', 'health', 'journal', 'money', 'mood', 'plan', 'tasks'].map(
     (name) => `lib/${name}`,
   ),
   ['lib/common'],

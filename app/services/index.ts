@@ -2,6 +2,7 @@ import { followAppearance } from '@/components/shell/appearance';
 import { loadFonts } from '@/components/ui/fonts';
 import { followSession } from '@/lib/account/follow-session';
 import { startClock } from '@/lib/device/clock';
+import { files } from '@/lib/device/files';
 import { startNetworkWatch } from '@/lib/device/network';
 
 import { startCaptureServices } from './capture';
@@ -17,6 +18,7 @@ export function startServices(): void {
   startClock();
   startNetworkWatch();
   followSession();
+  files.clearShared();
   startReviewServices();
   startDeviceServices();
 }

@@ -1,10 +1,18 @@
 import { currentSession, useSession } from '@/lib/api/session';
 import { navigation, openScreen } from '@/lib/common/navigation';
+import { useNetwork } from '@/lib/device/network';
+
+import { revokeTokens } from './revoke';
+
+/** A sign-out made offline reaches the backend later. If this try fails too, the next one carries on. */
+const finishSignOuts = (): void => void revokeTokens().catch(() => undefined);
 
 /** Loads the session, and goes to Sign-in whenever the backend turns its token down. */
-export function followSession(): () => void {
+export function followSession(): void {
   void currentSession();
-  return useSession.subscribe((state, before) => {
+  finishSignOuts();
+  useNetwork.subscribe(({ online }) => online && finishSignOuts());
+  useSession.subscribe((state, before) => {
     if (state.rejections > before.rejections && navigation.isReady()) openScreen('SignIn');
   });
 }

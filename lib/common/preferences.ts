@@ -13,6 +13,7 @@ export type Preferences = {
   /** A capture that the shortcut started stops by itself after a pause in speech. */
   stopAfterPause: boolean;
   listenOnOpen: boolean;
+  lastExportAt: string | null;
 };
 
 const defaults = (): Preferences => ({
@@ -22,6 +23,7 @@ const defaults = (): Preferences => ({
   autoSave: false,
   stopAfterPause: true,
   listenOnOpen: false,
+  lastExportAt: null,
 });
 
 let markLoaded: () => void;

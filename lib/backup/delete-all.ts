@@ -1,0 +1,50 @@
+import { setOwner } from '@/lib/account/owner';
+import { currentSession } from '@/lib/api/session';
+import { ask, confirmDanger } from '@/lib/common/ask';
+import { countOf } from '@/lib/common/format';
+import { hideToast } from '@/lib/common/toast';
+import { read, write } from '@/lib/db';
+import { eraseRecords } from '@/lib/db/erase';
+import { countMirroredItems, removeMirroredItems } from '@/lib/device-sync/mirrored';
+import { files } from '@/lib/device/files';
+import { clearSymptoms } from '@/lib/health/symptoms';
+
+import { exportRecords } from './export';
+
+/** Answers false if the user backs out at the question about synced items. */
+async function eraseEverything(): Promise<boolean> {
+  const mirrored = await read(countMirroredItems);
+  if (mirrored) {
+    const choice = await ask({
+      title: 'Remove synced items too?',
+      message: `Voice Planner put ${countOf(mirrored, 'item')} in this phone’s calendar or reminders.`,
+      choices: [
+        { key: 'leave', label: 'Leave them there' },
+        { key: 'remove', label: 'Remove them', danger: true },
+      ],
+    });
+    if (!choice) return false;
+    if (choice === 'remove') await removeMirroredItems();
+  }
+  hideToast();
+  await eraseRecords();
+  // What a signed-in user makes next is theirs too.
+  const session = await currentSession();
+  if (session) await write((tx) => setOwner(tx, session.user.email));
+  await clearSymptoms();
+  return true;
+}
+
+export async function deleteAllData(): Promise<boolean> {
+  const message = 'Every task, event, entry, habit, transaction, mood and capture on this device is erased. This cannot be undone.';
+  if (!(await confirmDanger('Delete all data?', message, 'Delete everything')) || !(await eraseEverything())) return false;
+  files.clearShared();
+  return true;
+}
+
+/** The exported file stays until the next launch, since the app that takes it may still be reading it. */
+export async function exportThenErase(): Promise<boolean> {
+  await exportRecords();
+  const message = 'Go on only if you have saved the exported file. It will be the only copy.';
+  return (await confirmDanger('Erase the records now?', message, 'Erase records')) && eraseEverything();
+}
