@@ -9,9 +9,7 @@ const LAYERS = [
   ['app'],
   ['components'],
   ['account', 'backup', 'capture', 'device-sync', 'reminders', 'shortcut', 'today'].map((name) => `lib/${name}`),
-  ['events', 'goals', 'habits', 'health', 'journal', 'money', 'mood', 'plan', 'tasks'].map(
-    (name) => `lib/${name}`,
-  ),
+  ['events', 'goals', 'habits', 'health', 'journal', 'money', 'mood', 'plan', 'tasks'].map((name) => `lib/${name}`),
   ['lib/common'],
   ['lib/api', 'lib/db'],
   ['lib/device'],
@@ -39,7 +37,8 @@ const banImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patt
 
 const NOT_IN_HERMES = [
   'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
-  'MemberExpression[property.name=/^(toSorted|groupBy|formatToParts|formatRange)$/]',
+  'MemberExpression[property.name=/^(toSorted|formatToParts|formatRange)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
   'Identifier[name="Temporal"]',
   'Property[key.name=/^(signDisplay|notation)$/]',
   'Literal[regex.flags=/v/]',

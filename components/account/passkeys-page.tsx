@@ -15,7 +15,8 @@ import { toWallTime } from '@/lib/device/clock';
 import { authenticator } from '@/lib/device/passkeys';
 
 async function remove(id: string): Promise<void> {
-  if (await confirmDanger('Remove this passkey?', 'You can still sign in with an email code.', 'Remove')) await authClient.removePasskey(id);
+  if (await confirmDanger('Remove this passkey?', 'You can still sign in with an email code.', 'Remove'))
+    await authClient.removePasskey(id);
 }
 
 export function PasskeysPage(): ReactNode {
@@ -31,8 +32,20 @@ export function PasskeysPage(): ReactNode {
 
   return (
     <Page title="Passkeys">
-      {!!error && <Banner tone="error" text={error} action={passkeys ? undefined : { label: 'Try again', onPress: () => reloadAfter() }} />}
-      {passkeys?.length === 0 && <EmptyState icon="fingerprint" title="No passkeys yet" text="With one, your face, finger or screen lock signs you in." />}
+      {!!error && (
+        <Banner
+          tone="error"
+          text={error}
+          action={passkeys ? undefined : { label: 'Try again', onPress: () => reloadAfter() }}
+        />
+      )}
+      {passkeys?.length === 0 && (
+        <EmptyState
+          icon="fingerprint"
+          title="No passkeys yet"
+          text="With one, your face, finger or screen lock signs you in."
+        />
+      )}
       {!!passkeys?.length && (
         <RowCard>
           {passkeys.map(({ id, createdAt }) => (
@@ -40,7 +53,13 @@ export function PasskeysPage(): ReactNode {
               key={id}
               icon="fingerprint"
               title={`Added ${formatCalendar(dayOf(toWallTime(createdAt)), { year: 'numeric', month: 'short', day: 'numeric' })}`}
-              end={<IconButton label="Remove passkey" icon="delete-outline" onPress={() => reloadAfter(() => remove(id))} />}
+              end={
+                <IconButton
+                  label="Remove passkey"
+                  icon="delete-outline"
+                  onPress={() => reloadAfter(() => remove(id))}
+                />
+              }
             />
           ))}
         </RowCard>

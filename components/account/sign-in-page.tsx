@@ -42,7 +42,8 @@ export function SignInPage(): ReactNode {
           <Txt kind="strong">Let your words become the right records</Txt>
         </Inline>
         <Txt kind="detail">
-          What you capture goes to the server to be read, with the names of your lists, goals, habits and categories. It keeps none of that, only your account. Your records stay on this device.
+          What you capture goes to the server to be read, with the names of your lists, goals, habits and categories. It
+          keeps none of that, only your account. Your records stay on this device.
         </Txt>
       </Card>
       {sentTo ? (
@@ -50,7 +51,11 @@ export function SignInPage(): ReactNode {
           <TextField
             key="code"
             label="Code"
-            hint={sentTo === 'console' ? 'This server sends no mail: look for the code in its console.' : `Six digits, sent to ${email.trim()}.`}
+            hint={
+              sentTo === 'console'
+                ? 'This server sends no mail: look for the code in its console.'
+                : `Six digits, sent to ${email.trim()}.`
+            }
             error={verifying.error ?? sending.error}
             inputMode="numeric"
             autoComplete="one-time-code"
@@ -81,7 +86,13 @@ export function SignInPage(): ReactNode {
           />
           <Button label="Send code" disabled={sending.busy} onPress={send} />
           {authenticator.isSupported() && (
-            <Button look="tinted" icon="fingerprint" label="Use a passkey" disabled={passkey.busy} onPress={() => passkey.run(async () => (await signInWithPasskey()) && openTab('Today'))} />
+            <Button
+              look="tinted"
+              icon="fingerprint"
+              label="Use a passkey"
+              disabled={passkey.busy}
+              onPress={() => passkey.run(async () => (await signInWithPasskey()) && openTab('Today'))}
+            />
           )}
           {!!passkey.error && <Banner tone="error" text={passkey.error} />}
         </Column>

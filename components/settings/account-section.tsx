@@ -16,7 +16,13 @@ export function AccountSection(): ReactNode {
           <Row icon="person-outline" title={email} />
           <Row icon="fingerprint" title="Passkeys" onPress={() => openScreen('Passkeys')} />
           <Row icon="logout" title="Sign out" end={null} onPress={() => signOut().catch(showError)} />
-          <Row icon="person-off" title="Delete account" danger end={null} onPress={() => deleteAccount().catch(showError)} />
+          <Row
+            icon="person-off"
+            title="Delete account"
+            danger
+            end={null}
+            onPress={() => deleteAccount().catch(showError)}
+          />
         </RowCard>
       ) : (
         <RowCard>

@@ -21,12 +21,26 @@ export function DataSection(): ReactNode {
   const lastExport = lastExportAt ? `Last export: ${formatWhen(toWallTime(lastExportAt), today)}` : 'Never exported';
   return (
     <Section title="Your data">
-      <Txt kind="detail">Signing in is not a backup. Your records are only on this device, so export them now and then.</Txt>
+      <Txt kind="detail">
+        Signing in is not a backup. Your records are only on this device, so export them now and then.
+      </Txt>
       {!!error && <Banner tone="error" text={error} />}
       <RowCard>
-        <Row icon="file-download" title="Export" detail={exporting.busy ? 'Preparing the file…' : lastExport} end={null} onPress={() => exporting.run(exportRecords)} />
+        <Row
+          icon="file-download"
+          title="Export"
+          detail={exporting.busy ? 'Preparing the file…' : lastExport}
+          end={null}
+          onPress={() => exporting.run(exportRecords)}
+        />
         <Row icon="restore" title="Restore from an export" onPress={() => openScreen('Restore')} />
-        <Row icon="delete-outline" title="Delete all data" danger end={null} onPress={() => deleting.run(async () => (await deleteAllData()) && openTab('Today'))} />
+        <Row
+          icon="delete-outline"
+          title="Delete all data"
+          danger
+          end={null}
+          onPress={() => deleting.run(async () => (await deleteAllData()) && openTab('Today'))}
+        />
       </RowCard>
     </Section>
   );

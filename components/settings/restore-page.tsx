@@ -43,8 +43,14 @@ export function RestorePage(): ReactNode {
 
   const ready = preview && totalOf(preview.added) > 0 ? preview : undefined;
   return (
-    <Page title="Restore" footer={ready && <Button label="Restore" disabled={busy} onPress={() => run(() => confirm(ready.records))} />}>
-      <Txt color="textSoft">Restoring adds the records that this device lacks, and changes none that it has. A file may be up to {MAX_FILE_MB} MB.</Txt>
+    <Page
+      title="Restore"
+      footer={ready && <Button label="Restore" disabled={busy} onPress={() => run(() => confirm(ready.records))} />}
+    >
+      <Txt color="textSoft">
+        Restoring adds the records that this device lacks, and changes none that it has. A file may be up to{' '}
+        {MAX_FILE_MB} MB.
+      </Txt>
       <Button look="tinted" icon="folder-open" label="Choose a file" disabled={busy} onPress={() => run(choose)} />
       {!!error && <Banner tone="error" text={`${error} Your records are as they were.`} />}
       {busy && progress && (
@@ -57,7 +63,9 @@ export function RestorePage(): ReactNode {
       {ready && (
         <Card>
           <Txt kind="section">This will add</Txt>
-          {recordTables.map(([key, { names }]) => !!ready.added[key] && <Txt key={key}>{countOf(ready.added[key], ...names)}</Txt>)}
+          {recordTables.map(
+            ([key, { names }]) => !!ready.added[key] && <Txt key={key}>{countOf(ready.added[key], ...names)}</Txt>,
+          )}
         </Card>
       )}
     </Page>

@@ -25,7 +25,12 @@ export function SettingsPage(): ReactNode {
       <AccountSection />
       <Section title="Capture">
         <RowCard>
-          <Row icon="touch-app" title="Shortcut button" detail="One press, and it is listening." onPress={() => openScreen('Shortcut')} />
+          <Row
+            icon="touch-app"
+            title="Shortcut button"
+            detail="One press, and it is listening."
+            onPress={() => openScreen('Shortcut')}
+          />
           <SwitchRow
             icon="bolt"
             title="Auto-save when confident"
@@ -38,9 +43,19 @@ export function SettingsPage(): ReactNode {
       </Section>
       <SyncSettings />
       <Section title="Appearance">
-        <ChoiceChips label="Theme" options={THEMES} value={preferences.theme} onChange={(theme) => setPreferences({ theme })} />
+        <ChoiceChips
+          label="Theme"
+          options={THEMES}
+          value={preferences.theme}
+          onChange={(theme) => setPreferences({ theme })}
+        />
         <RowCard>
-          <Row icon="favorite-border" title="Supporter" detail="Choose an accent colour." onPress={() => openScreen('Supporter')} />
+          <Row
+            icon="favorite-border"
+            title="Supporter"
+            detail="Choose an accent colour."
+            onPress={() => openScreen('Supporter')}
+          />
         </RowCard>
       </Section>
       <DataSection />

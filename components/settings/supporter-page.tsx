@@ -17,7 +17,9 @@ import { billing, type Product } from '@/lib/device/billing';
 const ACCENT_OPTIONS = (Object.keys(ACCENTS) as AccentName[]).map((value) => ({ value, label: capitalise(value) }));
 
 async function restorePurchases(): Promise<void> {
-  showToast({ message: (await billing.restore()) ? 'Your purchase has been restored.' : 'No earlier purchase was found.' });
+  showToast({
+    message: (await billing.restore()) ? 'Your purchase has been restored.' : 'No earlier purchase was found.',
+  });
 }
 
 export function SupporterPage(): ReactNode {
@@ -34,18 +36,31 @@ export function SupporterPage(): ReactNode {
 
   return (
     <Page title="Supporter">
-      <Txt color="textSoft">Supporters can choose the app’s accent colour. Records, capture and export are always free.</Txt>
+      <Txt color="textSoft">
+        Supporters can choose the app’s accent colour. Records, capture and export are always free.
+      </Txt>
       <Banner text="This build takes no payment." />
       {!!error && <Banner tone="error" text={error} />}
       {shop?.unlocked && (
         <Section title="Accent colour">
-          <ChoiceChips label="Accent colour" options={ACCENT_OPTIONS} value={chosen} onChange={(accent) => setPreferences({ accent })} />
+          <ChoiceChips
+            label="Accent colour"
+            options={ACCENT_OPTIONS}
+            value={chosen}
+            onChange={(accent) => setPreferences({ accent })}
+          />
         </Section>
       )}
       {shop?.unlocked === false && (
         <RowCard>
           {shop.products.map(({ id, kind, title, price }) => (
-            <Row key={id} icon={kind === 'subscription' ? 'autorenew' : 'lock-open'} title={title} detail={price} onPress={() => reloadAfter(() => billing.purchase(id))} />
+            <Row
+              key={id}
+              icon={kind === 'subscription' ? 'autorenew' : 'lock-open'}
+              title={title}
+              detail={price}
+              onPress={() => reloadAfter(() => billing.purchase(id))}
+            />
           ))}
         </RowCard>
       )}

@@ -29,5 +29,8 @@ export async function signInWithPasskey(): Promise<boolean> {
 export async function offerPasskey(): Promise<void> {
   const existing = authenticator.isSupported() ? await authClient.passkeys().catch(() => undefined) : undefined;
   if (existing?.length !== 0) return;
-  showToast({ message: 'Signed in. Next time, use one tap?', action: { label: 'Add a passkey', run: () => void addPasskey().catch(showError) } });
+  showToast({
+    message: 'Signed in. Next time, use one tap?',
+    action: { label: 'Add a passkey', run: () => void addPasskey().catch(showError) },
+  });
 }

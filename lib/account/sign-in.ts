@@ -36,7 +36,10 @@ export async function admit(session: Session): Promise<boolean> {
   return true;
 }
 
-export const sendCode = async (email: string): Promise<'email' | 'console'> => (await authClient.requestCode(codeRequestSchema.parse({ email }).email)).sentTo;
+export const sendCode = async (email: string): Promise<'email' | 'console'> =>
+  (await authClient.requestCode(codeRequestSchema.parse({ email }).email)).sentTo;
 
 export const signInWithCode = async (email: string, code: string): Promise<boolean> =>
-  admit(await authClient.verifyCode(codeProofSchema.parse({ email, code, currency: usePreferences.getState().currency })));
+  admit(
+    await authClient.verifyCode(codeProofSchema.parse({ email, code, currency: usePreferences.getState().currency })),
+  );

@@ -22,7 +22,8 @@ export async function signOut(): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
-  const message = 'The server forgets your email and passkeys, and signs out every device. Your records stay on this device.';
+  const message =
+    'The server forgets your email and passkeys, and signs out every device. Your records stay on this device.';
   if (!(await confirmDanger('Delete your account?', message, 'Delete my account'))) return;
   await authClient.deleteAccount();
   await keepSession(null);

@@ -25,9 +25,11 @@ export const authClient: AuthClient = {
   signOut: (token) => callBackend({ path: '/auth/sign-out', answer: z.unknown(), token }),
   deleteAccount: () => callBackend({ path: '/users/me', method: 'DELETE', answer: z.unknown() }),
   passkeys: () => callBackend({ path: '/auth/passkey', method: 'GET', answer: z.array(passkeySchema) }),
-  removePasskey: (id) => callBackend({ path: `/auth/passkey/${encodeURIComponent(id)}`, method: 'DELETE', answer: z.unknown() }),
+  removePasskey: (id) =>
+    callBackend({ path: `/auth/passkey/${encodeURIComponent(id)}`, method: 'DELETE', answer: z.unknown() }),
   newPasskeyOptions: () => callBackend({ path: '/auth/passkey/register/options', answer: z.unknown() }),
   addPasskey: (body) => callBackend({ path: '/auth/passkey/register/verify', body, answer: z.unknown() }),
   passkeySignInOptions: () => callBackend({ path: '/auth/passkey/sign-in/options', answer: z.unknown(), token: null }),
-  verifyPasskey: (body) => callBackend({ path: '/auth/passkey/sign-in/verify', body, answer: sessionSchema, token: null }),
+  verifyPasskey: (body) =>
+    callBackend({ path: '/auth/passkey/sign-in/verify', body, answer: sessionSchema, token: null }),
 };

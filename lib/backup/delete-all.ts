@@ -1,6 +1,7 @@
 import { setOwner } from '@/lib/account/owner';
 import { currentSession } from '@/lib/api/session';
 import { ask, confirmDanger } from '@/lib/common/ask';
+import { errorText } from '@/lib/common/errors';
 import { countOf } from '@/lib/common/format';
 import { hideToast } from '@/lib/common/toast';
 import { read, write } from '@/lib/db';
@@ -10,6 +11,9 @@ import { files } from '@/lib/device/files';
 import { clearSymptoms } from '@/lib/health/symptoms';
 
 import { exportRecords } from './export';
+
+const deleteAnyway = (error: unknown): Promise<boolean> =>
+  confirmDanger('Some synced items had to stay', errorText(error), 'Delete anyway');
 
 /** Answers false if the user backs out at the question about synced items. */
 async function eraseEverything(): Promise<boolean> {
@@ -24,21 +28,23 @@ async function eraseEverything(): Promise<boolean> {
       ],
     });
     if (!choice) return false;
-    if (choice === 'remove') await removeMirroredItems();
+    if (choice === 'remove' && !(await removeMirroredItems().then(() => true, deleteAnyway))) return false;
   }
   hideToast();
   await eraseRecords();
-  // What a signed-in user makes next is theirs too.
-  const session = await currentSession();
-  if (session) await write((tx) => setOwner(tx, session.user.email));
   await clearSymptoms();
   return true;
 }
 
 export async function deleteAllData(): Promise<boolean> {
-  const message = 'Every task, event, entry, habit, transaction, mood and capture on this device is erased. This cannot be undone.';
-  if (!(await confirmDanger('Delete all data?', message, 'Delete everything')) || !(await eraseEverything())) return false;
+  const message =
+    'Every task, event, entry, habit, transaction, mood and capture on this device is erased. This cannot be undone.';
+  if (!(await confirmDanger('Delete all data?', message, 'Delete everything')) || !(await eraseEverything()))
+    return false;
   files.clearShared();
+  // What a signed-in user makes next is theirs too.
+  const session = await currentSession();
+  if (session) await write((tx) => setOwner(tx, session.user.email));
   return true;
 }
 

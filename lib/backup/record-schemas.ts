@@ -1,4 +1,13 @@
-import { amountSchema, currencySchema, daySchema, isTimeZone, moodLevelSchema, reminderSchema, repeatSchema, weekdaysSchema } from '@voice-planner/language';
+import {
+  amountSchema,
+  currencySchema,
+  daySchema,
+  isTimeZone,
+  moodLevelSchema,
+  reminderSchema,
+  repeatSchema,
+  weekdaysSchema,
+} from '@voice-planner/language';
 import { getTableColumns, type Column } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
@@ -42,6 +51,11 @@ function schemaOf(name: string, { dataType, enumValues }: Column): z.ZodType {
 export function recordSchemaOf(table: SQLiteTable): z.ZodType<Record<string, unknown>> {
   const columns = Object.entries(getTableColumns(table)).filter(([name]) => !LOCAL_COLUMNS.has(name));
   return z.object(
-    Object.fromEntries(columns.map(([name, column]) => [name, column.notNull && !column.hasDefault ? schemaOf(name, column) : schemaOf(name, column).nullish()])),
+    Object.fromEntries(
+      columns.map(([name, column]) => [
+        name,
+        column.notNull && !column.hasDefault ? schemaOf(name, column) : schemaOf(name, column).nullish(),
+      ]),
+    ),
   );
 }

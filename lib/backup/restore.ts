@@ -14,15 +14,22 @@ export type OnProgress = (done: number, total: number) => void;
 
 const CHUNK_ROWS = 2000;
 
-const searchTextOf = ({ text, title, notes }: Record<string, unknown>): string => foldText(String(text ?? `${title} ${notes ?? ''}`));
+const searchTextOf = ({ text, title, notes }: Record<string, unknown>): string =>
+  foldText(String(text ?? `${title} ${notes ?? ''}`));
 
 /** One statement for the lot, with the rows as one JSON parameter. Answers how many were new. */
 async function insertMissing(tx: Tx, table: SQLiteTable, records: Record<string, unknown>[]): Promise<number> {
   const columns = Object.entries(getTableColumns(table));
-  const rows = records.map((record) => columns.map(([name, column]) => (name === 'searchText' ? searchTextOf(record) : (record[name] ?? column.default ?? null))));
+  const rows = records.map((record) =>
+    columns.map(([name, column]) =>
+      name === 'searchText' ? searchTextOf(record) : (record[name] ?? column.default ?? null),
+    ),
+  );
   const names = columns.map(([name]) => `"${toSnakeCase(name)}"`).join();
   const values = columns.map((_, index) => `value ->> ${index}`).join();
-  await tx.run(sql`insert into ${table} (${sql.raw(names)}) select ${sql.raw(values)} from json_each(${JSON.stringify(rows)}) where true on conflict do nothing`);
+  await tx.run(
+    sql`insert into ${table} (${sql.raw(names)}) select ${sql.raw(values)} from json_each(${JSON.stringify(rows)}) where true on conflict do nothing`,
+  );
   const [changed] = await tx.values<[number]>(sql`select changes()`);
   return changed?.[0] ?? 0;
 }
@@ -42,7 +49,13 @@ async function addMissing(tx: Tx, records: Records, onProgress?: OnProgress): Pr
     }
   }
   const [broken] = await tx.values<[string, string]>(sql`select "table", parent from pragma_foreign_key_check limit 1`);
-  if (broken) throw new RuleError(`This export is damaged: one of its ${broken[0]} belongs to one of ${broken[1]} that is missing.`.replaceAll('_', ' '));
+  if (broken)
+    throw new RuleError(
+      `This export is damaged: one of its ${broken[0]} belongs to one of ${broken[1]} that is missing.`.replaceAll(
+        '_',
+        ' ',
+      ),
+    );
   return added;
 }
 

@@ -22,7 +22,11 @@ export const RECORD_TABLES = {
   journalEntries: { table: schema.journalEntries, names: ['journal entry', 'journal entries'] },
   habits: { table: schema.habits, names: ['habit'] },
   habitLogs: { table: schema.habitLogs, names: ['habit log'] },
-  categories: { table: schema.categories, names: ['category', 'categories'], own: eq(schema.categories.isDefault, false) },
+  categories: {
+    table: schema.categories,
+    names: ['category', 'categories'],
+    own: eq(schema.categories.isDefault, false),
+  },
   transactions: { table: schema.transactions, names: ['transaction'] },
   moneyGoals: { table: schema.moneyGoals, names: ['money goal'] },
   moodLogs: { table: schema.moodLogs, names: ['mood'] },
@@ -36,7 +40,13 @@ export const recordTables = Object.entries(RECORD_TABLES) as [RecordKey, RecordT
 export const LOCAL_COLUMNS = new Set(['deviceEventId', 'deviceReminderId', 'syncToDevice', 'searchText']);
 
 export async function hasRecords(db: Db): Promise<boolean> {
-  const checks = recordTables.map(([, { table, own }]) => sql`exists ${db.select({ one: sql`1` }).from(table).where(own)}`);
+  const checks = recordTables.map(
+    ([, { table, own }]) =>
+      sql`exists ${db
+        .select({ one: sql`1` })
+        .from(table)
+        .where(own)}`,
+  );
   const [row] = await db.values<[number]>(sql`select ${sql.join(checks, sql` or `)}`);
   return !!row?.[0];
 }

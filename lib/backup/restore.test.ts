@@ -1,0 +1,113 @@
+import { getTableName, is, sql, Table } from 'drizzle-orm';
+
+import { errorText } from '@/lib/common/errors';
+import { read, write } from '@/lib/db';
+import { eraseRecords } from '@/lib/db/erase';
+import * as schema from '@/lib/db/schema';
+import { createTask } from '@/lib/tasks/tasks';
+import { exportedRecords, fileOf, restoreFrom } from '@/test/backup';
+import { history } from '@/test/history';
+import { freshPlanner, rowsIn } from '@/test/planner';
+
+import { exportText } from './export';
+import { readExport } from './read-export';
+import { previewRestore } from './restore';
+import { hasRecords, recordTables } from './tables';
+
+beforeEach(freshPlanner);
+
+const sample = () => history({ days: 5, tasks: 30 });
+const edited = (change) => {
+  const file = sample();
+  change(file.records, file);
+  return file;
+};
+
+test('every table of records is exported', () => {
+  const all = Object.values(schema)
+    .filter((value) => is(value, Table))
+    .map(getTableName);
+  const exported = recordTables.map(([, { table }]) => getTableName(table));
+  expect(exported.sort()).toEqual(all.filter((name) => !/^(device_|facts$)/.test(name)).sort());
+});
+
+test('a parent with subtasks comes back as the same tree after export, delete all and restore', async () => {
+  await write((tx) =>
+    createTask(tx, {
+      title: 'Café “trip” 🧳',
+      notes: 'It\'s "on"\n100%',
+      repeat: { every: 'week', interval: 2 },
+      subtasks: ['Pack', 'Go'],
+    }),
+  );
+  const before = await rowsIn(schema.tasks);
+  const text = await read(exportText);
+  await eraseRecords();
+  expect(await read(hasRecords)).toBe(false);
+  expect(await restoreFrom(text)).toEqual({ tasks: 3 });
+  expect(await rowsIn(schema.tasks)).toEqual(before);
+});
+
+test('more records than one page survive the round trip', async () => {
+  const file = history({ days: 3, tasks: 5200 });
+  await restoreFrom(file);
+  expect((await exportedRecords()).tasks).toEqual(file.records.tasks);
+});
+
+test('the preview adds nothing, and twice is the same as once', async () => {
+  const preview = await previewRestore(await readExport(fileOf(sample())));
+  expect(await read(hasRecords)).toBe(false);
+  expect(await restoreFrom(sample())).toEqual(preview);
+  await write(async (tx) => tx.update(schema.goals).set({ name: 'Edited since' }));
+  const once = await exportedRecords();
+  expect(await restoreFrom(sample())).toEqual({});
+  expect(await exportedRecords()).toEqual(once);
+});
+
+test('another phone’s device ids are dropped', async () => {
+  await restoreFrom(edited(({ events }) => Object.assign(events[0], { deviceEventId: '7', syncToDevice: true })));
+  expect((await rowsIn(schema.events))[0]).toMatchObject({ deviceEventId: null, syncToDevice: false });
+  expect(await rowsIn(schema.deviceOutbox)).toEqual([]);
+});
+
+test('a file saved again by an editor restores the same', async () => {
+  await restoreFrom(sample());
+  const clean = await exportedRecords();
+  await eraseRecords();
+  const reversed = (_, value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+  await restoreFrom(`\uFEFF${JSON.stringify(sample(), reversed, 2).replaceAll('\n', '\r\n')}`);
+  expect(await exportedRecords()).toEqual(clean);
+});
+
+test.each([
+  ['truncated', JSON.stringify(sample()).slice(0, 900), /cut short/],
+  ['empty', '', /not a Voice Planner export/],
+  ['foreign', { tasks: [] }, /not a Voice Planner export/],
+  ['newer', edited((_, file) => (file.format = 2)), /newer/],
+  ['UTF-16', Buffer.from(`\uFEFF${JSON.stringify(sample())}`, 'utf16le'), /UTF-8/],
+  ['missing a table', edited((records) => delete records.moodLogs), /“moodLogs” is missing/],
+  [
+    'with a fractional amount',
+    edited(({ transactions }) => (transactions[1].amountMinor = 12.5)),
+    /record 2 of “transactions” has a bad “amountMinor”/,
+  ],
+  ['with an impossible day', edited(({ tasks }) => (tasks[0].dueAt = '2027-02-30')), /“dueAt”/],
+  ['with an orphan', edited((records) => (records.habits = [])), /habit logs belongs to one of habits that is missing/],
+])('a file that is %s is refused with the cause, and changes nothing', async (_, content, cause) => {
+  await expect(restoreFrom(content)).rejects.toThrow(cause);
+  expect(await read(hasRecords)).toBe(false);
+});
+
+test('an oversized file is refused unread', async () => {
+  await expect(readExport({ size: 150_000_001, arrayBuffer: undefined })).rejects.toThrow(/150 MB/);
+});
+
+test('a full disk fails the restore whole', async () => {
+  const limitPages = (pages) => read((db) => db.run(sql.raw(`PRAGMA max_page_count = ${pages}`)));
+  await limitPages(100);
+  const error = await restoreFrom(history({ days: 300, tasks: 3000 })).catch((failure) => failure);
+  await limitPages(1_000_000);
+  expect(errorText(error)).toMatch(/out of space/);
+  expect(await read(hasRecords)).toBe(false);
+});
