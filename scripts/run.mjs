@@ -16,3 +16,15 @@ export function run(command, args, { env, ...options } = {}) {
   console.error(`Failed: ${command} ${args.join(' ')}${error ? ` (${error.message})` : ''}`);
   process.exit(status ?? 1);
 }
+
+/** Runs the steps named on the command line, or all of them. */
+export function runSteps(steps) {
+  for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(steps)) {
+    if (!Object.hasOwn(steps, name)) {
+      console.error(`No step "${name}". The steps are: ${Object.keys(steps).join(', ')}.`);
+      process.exit(2);
+    }
+    console.log(`\n== ${name}`);
+    steps[name]();
+  }
+}
