@@ -137,7 +137,8 @@ CREATE TABLE `plan_entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `plan_entries_by_day` ON `plan_entries` (`day`,`task_id`);--> statement-breakpoint
-CREATE INDEX `plan_entries_by_task` ON `plan_entries` (`task_id`);--> statement-breakpoint
+CREATE INDEX `plan_entries_by_task` ON `plan_entries` (`task_id`,`outcome`,`day`);--> statement-breakpoint
+CREATE INDEX `plan_entries_waiting` ON `plan_entries` (`day`,`position`) WHERE outcome is null;--> statement-breakpoint
 CREATE TABLE `task_lists` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 export const goals = sqliteTable('goals', {
@@ -17,10 +18,14 @@ export const planEntries = sqliteTable(
     /** Not a foreign key: an entry outlives its task, so that past weeks' figures never change. */
     taskId: text().notNull(),
     position: real().notNull(),
+    /** `done` by its day; `carried` once it was put off, dropped or done late; otherwise it is still waiting. */
     outcome: text({ enum: ['done', 'carried'] }),
   },
   (table) => [
     uniqueIndex('plan_entries_by_day').on(table.day, table.taskId),
-    index('plan_entries_by_task').on(table.taskId),
+    index('plan_entries_by_task').on(table.taskId, table.outcome, table.day),
+    index('plan_entries_waiting')
+      .on(table.day, table.position)
+      .where(sql`outcome is null`),
   ],
 );
