@@ -1,31 +1,109 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Check } from '@/components/ui/check';
+import { Icon } from '@/components/ui/icon';
 import { Column, Inline } from '@/components/ui/stack';
+import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { commit } from '@/lib/common/commit';
-import { formatWhen } from '@/lib/common/format';
-import { useToday } from '@/lib/device/clock';
-import { setTaskDone, type Task } from '@/lib/tasks/tasks';
+import { countOf } from '@/lib/common/format';
+import { openScreen } from '@/lib/common/navigation';
+import { useQuery, type Tx } from '@/lib/db';
+import { useRowDetails } from '@/lib/tasks/row-details';
+import { subtasksOf } from '@/lib/tasks/rows';
+import { createTask, type Task } from '@/lib/tasks/tasks';
+import { useTick } from '@/lib/tasks/ticks';
 
-export function TaskRow({ task }: { task: Task }): ReactNode {
-  const today = useToday();
+import { SubtaskEntry } from './subtask-entry';
+import { TaskFacts, type Extra } from './task-facts';
+
+const NO_EXTRAS: Extra[] = [];
+
+type Props = {
+  task: Task;
+  extras?: Extra[];
+  /** Under its parent, which it then need not name. */
+  nested?: boolean;
+  onLongPress?: () => void;
+};
+
+export function TaskText({
+  task,
+  done = task.done,
+  extras = NO_EXTRAS,
+  nested = false,
+}: Props & { done?: boolean }): ReactNode {
+  const details = useRowDetails(task.id);
   return (
-    <Inline gap="xs" style={styles.row}>
-      <Check
-        label={task.title}
-        checked={task.done}
-        onChange={(done) => commit((tx) => setTaskDone(tx, task.id, done), `Completed “${task.title}”`)}
-      />
-      <Column gap="none" grow>
-        <Txt>{task.title}</Txt>
-        {!!task.dueAt && <Txt kind="detail">{formatWhen(task.dueAt, today)}</Txt>}
-      </Column>
-    </Inline>
+    <>
+      <Txt color={done ? 'textSoft' : 'text'} numberOfLines={3} style={done && styles.struck}>
+        {task.title}
+      </Txt>
+      <TaskFacts task={task} details={details} extras={extras} nested={nested} />
+    </>
+  );
+}
+
+function Subtasks({ parent }: { parent: Task }): ReactNode {
+  const subtasks = useQuery(subtasksOf, parent.id);
+  const [text, setText] = useState('');
+  async function add(titles: string[]): Promise<void> {
+    setText('');
+    const work = async (tx: Tx): Promise<void> => {
+      for (const title of titles) await createTask(tx, { title, parentId: parent.id });
+    };
+    const added = titles.length > 1 ? countOf(titles.length, 'subtask') : `“${titles[0]}”`;
+    if (!(await commit(work, `Added ${added}`))) setText(text);
+  }
+  if (!subtasks) return null;
+  return (
+    <View style={styles.subtasks}>
+      {subtasks.map((subtask) => (
+        <TaskRow key={subtask.id} task={subtask} nested />
+      ))}
+      {!parent.done && <SubtaskEntry text={text} onChangeText={setText} onAdd={add} />}
+    </View>
+  );
+}
+
+/** A task in any list: tick it, tap to edit it, or unfold its subtasks in place. */
+export function TaskRow({ task, extras, nested = false, onLongPress }: Props): ReactNode {
+  const details = useRowDetails(task.id);
+  const [done, setDone] = useTick(task);
+  // Kept as an id, because a recycling list gives this row other tasks.
+  const [unfoldedId, setUnfoldedId] = useState<string>();
+  const unfolded = unfoldedId === task.id && !!details?.subtasks;
+  return (
+    <Column gap="none">
+      <Inline gap="xs" style={[styles.row, nested && styles.nested]}>
+        <Check label={task.title} checked={done} onChange={setDone} />
+        <Tap style={styles.text} onPress={() => openScreen('TaskEdit', { id: task.id })} onLongPress={onLongPress}>
+          <TaskText task={task} done={done} extras={extras} nested={nested} />
+        </Tap>
+        {!!details?.subtasks && (
+          <Tap
+            aria-label={`Subtasks of ${task.title}, ${details.subtasksDone} of ${details.subtasks} done`}
+            aria-expanded={unfolded}
+            style={styles.count}
+            onPress={() => setUnfoldedId(unfolded ? undefined : task.id)}
+          >
+            <Txt kind="detail">{`${details.subtasksDone}/${details.subtasks}`}</Txt>
+            <Icon name={unfolded ? 'expand-less' : 'expand-more'} size={20} />
+          </Tap>
+        )}
+      </Inline>
+      {unfolded && <Subtasks key={task.id} parent={task} />}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   row: { minHeight: theme.size.header, padding: theme.space.xs },
+  nested: { minHeight: theme.size.touch, paddingVertical: 0 },
+  text: { flex: 1, alignSelf: 'stretch', paddingVertical: theme.space.xs, paddingRight: theme.space.sm },
+  struck: { textDecorationLine: 'line-through' },
+  count: { flexDirection: 'row', alignItems: 'center', paddingRight: theme.space.xs },
+  subtasks: { paddingLeft: theme.space.xl + theme.space.md },
 }));

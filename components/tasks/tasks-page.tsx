@@ -6,12 +6,12 @@ import { EmptyState } from '@/components/ui/notice';
 import { Page, useListPadding } from '@/components/ui/page';
 import { useQuery } from '@/lib/db';
 import { INBOX_ID } from '@/lib/db/schema';
-import { openTasksIn } from '@/lib/tasks/tasks';
+import { listedTasks } from '@/lib/tasks/queries';
 
 import { TaskRow } from './task-row';
 
 export function TasksPage(): ReactNode {
-  const tasks = useQuery(openTasksIn, INBOX_ID);
+  const tasks = useQuery(listedTasks, 100, INBOX_ID);
   const padding = useListPadding();
   return (
     <Page title="Inbox" scroll={false}>

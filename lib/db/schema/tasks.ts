@@ -1,4 +1,5 @@
 import type { Repeat } from '@voice-planner/language';
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { goals } from './planning';
@@ -42,8 +43,21 @@ export const tasks = sqliteTable(
   },
   (table) => [
     index('tasks_by_list').on(table.listId, table.done, table.deletedAt, table.parentId, table.sortOrder),
-    index('tasks_by_due').on(table.done, table.deletedAt, table.dueAt),
-    index('tasks_by_parent').on(table.parentId),
-    index('tasks_by_goal').on(table.goalId),
+    index('tasks_by_due').on(table.done, table.deletedAt, table.dueAt, table.reminderMinutesBefore),
+    // Orders Completed, and lets a search read the text without visiting the rows.
+    index('tasks_by_done').on(table.done, table.deletedAt, table.doneAt, table.searchText),
+    // With no statistics SQLite takes the index that matches most columns, so these two repeat the state.
+    index('tasks_by_parent')
+      .on(table.parentId, table.deletedAt, table.done)
+      .where(sql`parent_id is not null`),
+    index('tasks_by_goal')
+      .on(table.goalId, table.deletedAt, table.done)
+      .where(sql`goal_id is not null`),
+    index('tasks_by_snooze')
+      .on(table.snoozedUntil)
+      .where(sql`snoozed_until is not null`),
+    index('tasks_in_trash')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
   ],
 );

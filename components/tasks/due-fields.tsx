@@ -1,0 +1,29 @@
+import { dayOf, joinDayAndTime, timeOf } from '@voice-planner/language';
+import type { ReactNode } from 'react';
+
+import { DayField, TimeField } from '@/components/fields/when-fields';
+import { useToday } from '@/lib/device/clock';
+
+import { DayChips } from './choice-sheets';
+
+type Props = { value: string | null; onChange: (dueAt: string | null) => void };
+
+/** A day, and a time if one is wanted. A time by itself means today. */
+export function DueFields({ value, onChange }: Props): ReactNode {
+  const today = useToday();
+  const day = value && dayOf(value);
+  const time = timeOf(value ?? '');
+  const setDay = (next: string | null): void => onChange(next && joinDayAndTime(next, time));
+  return (
+    <>
+      <DayChips value={day} noneLabel="No date" onChange={setDay} />
+      <DayField label="Due date" value={day ?? undefined} onChange={setDay} />
+      <TimeField
+        label="Time"
+        value={time}
+        onChange={(next) => onChange(joinDayAndTime(day ?? today, next))}
+        onClear={() => onChange(day)}
+      />
+    </>
+  );
+}

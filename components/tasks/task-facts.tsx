@@ -1,0 +1,61 @@
+import { dayOf } from '@voice-planner/language';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Inline } from '@/components/ui/stack';
+import { Txt } from '@/components/ui/txt';
+import type { ColorName } from '@/constants/theme';
+import { formatDay, formatWhen } from '@/lib/common/format';
+import { useToday } from '@/lib/device/clock';
+import type { RowDetails } from '@/lib/tasks/row-details';
+import type { Task } from '@/lib/tasks/tasks';
+
+/** Facts that a row leaves out unless asked, because most screens already make them plain. */
+export type Extra = 'list' | 'plan';
+
+type FactProps = { icon?: IconName; text?: string; label?: string; color?: ColorName };
+
+function Fact({ icon, text, label, color = 'textSoft' }: FactProps): ReactNode {
+  return (
+    <Inline gap="xs" style={styles.fact} accessible={!!label} role={label ? 'img' : undefined} aria-label={label}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      {!!text && (
+        <Txt kind="detail" color={color} numberOfLines={1}>
+          {text}
+        </Txt>
+      )}
+    </Inline>
+  );
+}
+
+type Props = { task: Task; details: RowDetails | undefined; extras: Extra[]; nested: boolean };
+
+/** The line under a task's title. */
+export function TaskFacts({ task, details, extras, nested }: Props): ReactNode {
+  const today = useToday();
+  const { dueAt, done } = task;
+  const planned = extras.includes('plan') && !done ? details?.plannedDay : null;
+  const overdue = !done && !!dueAt && dayOf(dueAt) < today;
+  const dueColor = overdue ? 'danger' : !done && dueAt?.startsWith(today) ? 'accentText' : undefined;
+  const candidates: (FactProps | false)[] = [
+    !nested && !!details?.parentTitle && { icon: 'subdirectory-arrow-right', text: details.parentTitle },
+    !!dueAt && { icon: overdue ? 'error-outline' : undefined, text: formatWhen(dueAt, today), color: dueColor },
+    !!task.repeat && { icon: 'repeat', label: 'Repeats' },
+    !done && task.reminderMinutesBefore !== null && { icon: 'notifications-none', label: 'Has a reminder' },
+    !!task.notes && { icon: 'notes', label: 'Has notes' },
+    !!planned && planned >= today && { icon: 'wb-sunny', text: `Planned: ${formatDay(planned, today)}` },
+    extras.includes('list') && !!details && { icon: 'list', text: details.listName },
+  ];
+  if (!candidates.some(Boolean)) return null;
+  return (
+    <Inline wrap gap="none" style={styles.facts}>
+      {candidates.map((fact, place) => fact && <Fact key={place} {...fact} />)}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  facts: { columnGap: theme.space.sm },
+  fact: { maxWidth: '100%', minHeight: theme.type.detail.lineHeight },
+}));

@@ -1,0 +1,59 @@
+import { foldText } from '@voice-planner/language';
+import { and, desc, or, sql } from 'drizzle-orm';
+
+import type { Db } from '@/lib/db';
+import { tasks } from '@/lib/db/schema';
+
+import { mentions } from './queries';
+import { isOpen, type Task } from './rows';
+
+const MAX_WORDS = 12;
+const MAX_CANDIDATES = 200;
+const MAX_MATCHES = 8;
+const SMALL_WORDS = new Set(
+  'a an the my our your his her their that this to of for with and at on in about up task todo reminder'.split(' '),
+);
+/** People report a task in the past tense. */
+const PRESENT_OF = new Map(
+  'bought:buy paid:pay sent:send wrote:write took:take made:make got:get did:do rang:ring fed:feed met:meet gave:give'
+    .split(' ')
+    .map((pair) => pair.split(':') as [string, string]),
+);
+
+/** A beginning that a word's forms share: "booking", "booked" and "books" all give "book". */
+const stemOf = (word: string): string =>
+  (PRESENT_OF.get(word) ?? word)
+    .replace(/(?<=.{3})(?:ing|ie[sd]|ed|es|(?<!s)s|e|y)$/, '')
+    .replace(/(?<=.{2})(\p{L})\1$/u, '$1');
+
+function stemsIn(text: string): string[] {
+  const words = foldText(text)
+    .replace(/'s\b/g, '')
+    .split(/[\s\p{P}]+/u)
+    .filter(Boolean);
+  const telling = words.filter((word) => !SMALL_WORDS.has(word));
+  return [...new Set((telling.length ? telling : words).map(stemOf))];
+}
+
+/** 3: the same words. 2: the title has all that was said. 1: it has most of it. */
+function fitOf(said: string[], title: string[]): number {
+  const shared = said.filter((stem) => title.includes(stem)).length;
+  if (shared === said.length) return shared === title.length ? 3 : 2;
+  return shared > said.length / 2 ? 1 : 0;
+}
+
+/** The open tasks that these words most likely name, best first. Only those that fit equally well are given. */
+export async function findOpenTasks(db: Db, words: string): Promise<Task[]> {
+  const said = stemsIn(words).slice(0, MAX_WORDS);
+  if (!said.length) return [];
+  const hits = said.map(mentions);
+  const candidates = await db
+    .select()
+    .from(tasks)
+    .where(and(isOpen, or(...hits)))
+    .orderBy(desc(sql`(${sql.join(hits, sql` + `)})`), sql`length(${tasks.title})`)
+    .limit(MAX_CANDIDATES);
+  const fits = candidates.map(({ title }) => fitOf(said, stemsIn(title)));
+  const best = Math.max(1, ...fits);
+  return candidates.filter((_, index) => fits[index] === best).slice(0, MAX_MATCHES);
+}

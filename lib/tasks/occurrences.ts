@@ -1,0 +1,74 @@
+import { addDays, dayOf, daysBetween, joinDayAndTime, timeOf, type Instant } from '@voice-planner/language';
+import { eq } from 'drizzle-orm';
+
+import { RuleError } from '@/lib/common/errors';
+import type { Tx } from '@/lib/db';
+import { planEntries, tasks } from '@/lib/db/schema';
+import { today } from '@/lib/device/clock';
+import { newId } from '@/lib/device/ids';
+import { unplanTask } from '@/lib/plan/entries';
+
+import { keepingDate, occurrenceAfter } from './repeat';
+import { changeTasks, findTask, requireTask, subtasksOf, type Task } from './rows';
+
+type Step = { repeat: Task['repeat']; days: number };
+
+/** The next occurrence is never today or earlier, so missed ones do not pile up. */
+function stepFrom({ repeat, dueAt }: Task): Step | undefined {
+  if (!repeat || !dueAt) return undefined;
+  const due = dayOf(dueAt);
+  const next = occurrenceAfter(repeat, due, due > today() ? due : today());
+  return { repeat: keepingDate(repeat, due), days: daysBetween(due, next) };
+}
+
+const startedAfresh = ({ dueAt }: Task, { days }: Step): Partial<Task> => ({
+  dueAt: dueAt && joinDayAndTime(addDays(dayOf(dueAt), days), timeOf(dueAt)),
+  done: false,
+  doneAt: null,
+  snoozedUntil: null,
+});
+
+/** Copies a repeating task and its subtasks to the next occurrence, stamped with the moment of completion. */
+export async function makeSuccessor(tx: Tx, task: Task, doneAt: Instant): Promise<string | null> {
+  const step = stepFrom(task);
+  if (!step) return null;
+  const copyOf = (source: Task): Task => ({
+    ...source,
+    ...startedAfresh(source, step),
+    id: newId(),
+    successorId: null,
+    deviceReminderId: null,
+    createdAt: doneAt,
+    updatedAt: doneAt,
+  });
+  const successor = { ...copyOf(task), repeat: step.repeat };
+  await tx.insert(tasks).values(successor);
+  for (const subtask of await subtasksOf(tx, task.id))
+    await tx.insert(tasks).values({ ...copyOf(subtask), parentId: successor.id });
+  return successor.id;
+}
+
+/** Removes the successor unless the user has touched it. Answers whether it is still there. */
+export async function withdrawSuccessor(tx: Tx, { successorId, doneAt }: Task): Promise<boolean> {
+  const successor = successorId && (await findTask(tx, successorId));
+  if (!successor) return false;
+  for (const { id, done, updatedAt } of [
+    successor,
+    ...(await tx.select().from(tasks).where(eq(tasks.parentId, successor.id))),
+  ])
+    if (done || updatedAt !== doneAt || (await tx.$count(planEntries, eq(planEntries.taskId, id)))) return true;
+  await tx.delete(tasks).where(eq(tasks.id, successor.id));
+  return false;
+}
+
+/** Moves a repeating task on to its next occurrence without completing it. Answers the new due date. */
+export async function skipOccurrence(tx: Tx, id: string): Promise<string> {
+  const task = await requireTask(tx, id);
+  const step = stepFrom(task);
+  if (!step || task.done) throw new RuleError('Only an open, repeating task can be skipped.');
+  for (const row of [task, ...(await subtasksOf(tx, id))]) {
+    await changeTasks(tx, [row.id], { ...startedAfresh(row, step), repeat: row === task ? step.repeat : null });
+    if (!row.done) await unplanTask(tx, row.id);
+  }
+  return (await requireTask(tx, id)).dueAt ?? '';
+}

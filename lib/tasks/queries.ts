@@ -1,0 +1,55 @@
+import { foldText, type Day } from '@voice-planner/language';
+import { and, desc, eq, gte, isNull, ne, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from '@/lib/db';
+import { tasks } from '@/lib/db/schema';
+
+import { isOpen, notDeleted, siblingsAt, type Task } from './rows';
+
+// Each of these takes the number of rows to read first, and walks an index only that far.
+
+const MAX_SEARCH_WORDS = 12;
+
+const firstRows = (db: Db, limit: number, filter: SQL | undefined, ...order: SQL[]): Promise<Task[]> =>
+  db
+    .select()
+    .from(tasks)
+    .where(filter)
+    .orderBy(...order)
+    .limit(limit);
+
+const isCompleted = and(eq(tasks.done, true), notDeleted);
+const latestFirst = desc(tasks.doneAt);
+const byText = sql`${tasks.doneAt}, ${tasks.searchText}`;
+
+/** `instr`, unlike `like`, has no wildcards to escape. */
+export const mentions = (word: string): SQL => sql`(instr(${tasks.searchText}, ${word}) > 0)`;
+
+const mentionsAll = (text: string): SQL | undefined =>
+  and(...foldText(text).split(' ').filter(Boolean).slice(0, MAX_SEARCH_WORDS).map(mentions));
+
+export const listedTasks = (db: Db, limit: number, listId: string): Promise<Task[]> =>
+  firstRows(db, limit, siblingsAt({ listId, parentId: null }), sql`${tasks.sortOrder}`);
+
+export const upcomingTasks = (db: Db, limit: number, from: Day): Promise<Task[]> =>
+  firstRows(db, limit, and(isOpen, gte(tasks.dueAt, from)), sql`${tasks.dueAt}`);
+
+/** Subtasks are shown under their parents. The plus keeps SQLite on the index that is in this order. */
+export const completedTasks = (db: Db, limit: number): Promise<Task[]> =>
+  firstRows(db, limit, and(isCompleted, sql`+${tasks.parentId} is null`), latestFirst);
+
+/** Tasks whose title or notes hold every word: the open ones, then the most lately completed. */
+export async function searchTasks(db: Db, limit: number, text: string): Promise<Task[]> {
+  const words = mentionsAll(text);
+  if (!words) return [];
+  const open = await firstRows(db, limit, and(isOpen, words), byText);
+  return [...open, ...(await firstRows(db, limit - open.length, and(isCompleted, words), latestFirst))];
+}
+
+/** What `id` could become a subtask of: the tasks of its own list, or any that `text` finds. */
+export function possibleParents(db: Db, limit: number, id: string, listId: string, text: string): Promise<Task[]> {
+  const words = mentionsAll(text);
+  return words
+    ? firstRows(db, limit, and(isOpen, words, isNull(tasks.parentId), ne(tasks.id, id)), byText)
+    : firstRows(db, limit, and(siblingsAt({ listId, parentId: null }), ne(tasks.id, id)), sql`${tasks.sortOrder}`);
+}

@@ -1,0 +1,68 @@
+import type { Day } from '@voice-planner/language';
+import { inArray, sql } from 'drizzle-orm';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import { showError } from '@/lib/common/errors';
+import { watch, type Db } from '@/lib/db';
+import { tasks } from '@/lib/db/schema';
+
+/** What a row shows that is not in its task's own columns. */
+export type RowDetails = {
+  id: string;
+  subtasks: number;
+  subtasksDone: number;
+  parentTitle: string | null;
+  listName: string;
+  plannedDay: Day | null;
+};
+
+export const detailsOf = (db: Db, ids: string[]): Promise<RowDetails[]> =>
+  db
+    .select({
+      id: tasks.id,
+      subtasks: sql<number>`(select count(*) from tasks child where child.parent_id = tasks.id and child.deleted_at is null)`,
+      subtasksDone: sql<number>`(select count(*) from tasks child
+        where child.parent_id = tasks.id and child.deleted_at is null and child.done = 1)`,
+      parentTitle: sql<string | null>`(select title from tasks parent where parent.id = tasks.parent_id)`,
+      listName: sql<string>`(select name from task_lists where task_lists.id = tasks.list_id)`,
+      plannedDay: sql<Day | null>`(select max(day) from plan_entries where task_id = tasks.id and outcome is null)`,
+    })
+    .from(tasks)
+    .where(inArray(tasks.id, ids));
+
+const useDetails = create<Record<string, RowDetails | undefined>>(() => ({}));
+/** How many rows on screen show each task. */
+const shown = new Map<string, number>();
+let stopWatching: (() => void) | undefined;
+
+function keep(found: RowDetails[]): void {
+  const before = useDetails.getState();
+  // An unchanged value keeps its identity, so its row is not drawn again.
+  const stable = found.map((next) =>
+    JSON.stringify(before[next.id]) === JSON.stringify(next) ? before[next.id] : next,
+  );
+  useDetails.setState(Object.fromEntries(stable.map((details) => [details?.id, details])), true);
+}
+
+function show(id: string): () => void {
+  const count = shown.get(id) ?? 0;
+  shown.set(id, count + 1);
+  if (!count) {
+    // A watch that is stopped before its turn never runs, so rows that appear together cost one query.
+    stopWatching?.();
+    stopWatching = watch((db) => detailsOf(db, [...shown.keys()]), keep, showError);
+  }
+  return () => {
+    const left = (shown.get(id) ?? 1) - 1;
+    if (left) shown.set(id, left);
+    else shown.delete(id);
+    if (!shown.size) stopWatching?.();
+  };
+}
+
+/** One live query serves every row on screen, whichever list it is in. */
+export function useRowDetails(id: string): RowDetails | undefined {
+  useEffect(() => show(id), [id]);
+  return useDetails((all) => all[id]);
+}

@@ -1,0 +1,63 @@
+import type { Instant } from '@voice-planner/language';
+import { and, desc, eq, gte, isNotNull, lt, sql } from 'drizzle-orm';
+
+import type { Db, Tx } from '@/lib/db';
+import { tasks } from '@/lib/db/schema';
+import { now } from '@/lib/device/clock';
+import { unplanTask } from '@/lib/plan/entries';
+
+import { changeTasks, findTask, idsOf, orderAt, subtasksOf, type Task } from './rows';
+
+export const DAYS_IN_TRASH = 30;
+
+const oldestKept = (): Instant => new Date(Date.parse(now()) - DAYS_IN_TRASH * 86_400_000).toISOString();
+
+/** A task and its subtasks share one `deletedAt`, by which they come back together. */
+export async function deleteTasks(tx: Tx, ids: string[]): Promise<void> {
+  const deletedAt = now();
+  for (const id of ids) {
+    const task = await findTask(tx, id);
+    if (!task) continue;
+    const family = [task, ...(await subtasksOf(tx, id))];
+    for (const member of family) if (!member.done) await unplanTask(tx, member.id);
+    await changeTasks(tx, idsOf(family), { deletedAt, snoozedUntil: null });
+  }
+}
+
+/** A subtask whose parent is deleted, or was finished without it, comes back as a task of its own. */
+export async function restoreTask(tx: Tx, id: string): Promise<void> {
+  const [task] = await tx.select().from(tasks).where(eq(tasks.id, id));
+  if (!task?.deletedAt) return;
+  const parent = task.parentId ? await findTask(tx, task.parentId) : null;
+  if (task.parentId && (!parent || (parent.done && !task.done))) {
+    const place = { listId: task.listId, parentId: null };
+    await changeTasks(tx, [id], { ...place, sortOrder: await orderAt(tx, place, 'bottom') });
+  }
+  const subtasks = await tx
+    .select()
+    .from(tasks)
+    .where(and(eq(tasks.parentId, id), eq(tasks.deletedAt, task.deletedAt)));
+  await changeTasks(tx, idsOf([task, ...subtasks]), { deletedAt: null });
+}
+
+/** Latest first. Subtasks that went with their parent are not listed apart from it. */
+export const deletedTasks = (db: Db, limit: number): Promise<Task[]> =>
+  db
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        gte(tasks.deletedAt, oldestKept()),
+        sql`not exists (select 1 from tasks parent where parent.id = tasks.parent_id and parent.deleted_at = tasks.deleted_at)`,
+      ),
+    )
+    .orderBy(desc(tasks.deletedAt))
+    .limit(limit);
+
+export async function purgeExpiredTasks(tx: Tx): Promise<void> {
+  await tx.delete(tasks).where(lt(tasks.deletedAt, oldestKept()));
+}
+
+export async function emptyTrash(tx: Tx): Promise<void> {
+  await tx.delete(tasks).where(isNotNull(tasks.deletedAt));
+}
