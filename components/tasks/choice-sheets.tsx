@@ -23,9 +23,9 @@ export function OptionSheet<T>({
   return (
     <Sheet title={title} onClose={onClose}>
       <RowCard>
-        {options.map((option) => (
+        {options.map((option, index) => (
           <Row
-            key={String(option.value)}
+            key={index}
             title={option.label}
             icon={option.icon}
             end={option.value === value ? <Icon name="check" color="accentText" /> : null}

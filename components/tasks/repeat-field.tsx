@@ -7,7 +7,8 @@ import type { Option } from '@/components/ui/chip';
 import { Column } from '@/components/ui/stack';
 import { describeMonthDay, describeRepeat, LAST_DAY } from '@/lib/tasks/repeat';
 
-const PERIODS: Option<Repeat['every'] | 'never'>[] = [
+type Period = Repeat['every'] | 'never';
+const PERIODS: Option<Period>[] = [
   { value: 'never', label: 'Never' },
   { value: 'day', label: 'Daily' },
   { value: 'week', label: 'Weekly' },
@@ -27,7 +28,7 @@ export function RepeatField({ value, onChange }: Props): ReactNode {
   }));
   return (
     <Column>
-      <ChoiceField
+      <ChoiceField<Period>
         label="Repeat"
         hint={value && isWholeRepeat(value) ? describeRepeat(value) : undefined}
         options={PERIODS}

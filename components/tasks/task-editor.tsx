@@ -34,9 +34,13 @@ export function TaskEditor({ id, stored }: { id?: string; stored: TaskForm }): R
   const [openSubtaskId, setOpenSubtaskId] = useState<string>();
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
-  const form = { ...stored, ...edits };
+  // Edited subtasks are compared with those that the edit started from, not with later changes to them.
+  const [startingSubtasks, setStartingSubtasks] = useState(stored.subtasks);
+  if (!edits.subtasks && startingSubtasks !== stored.subtasks) setStartingSubtasks(stored.subtasks);
+  const before = { ...stored, subtasks: startingSubtasks };
+  const form = { ...before, ...edits };
   const { subtasks } = form;
-  const edited = Object.keys(editsBetween(stored, form)).length > 0 || !!entry.trim();
+  const edited = Object.keys(editsBetween(before, form)).length > 0 || !!entry.trim();
   const close = useLeaveGuard(edited);
 
   const change = (next: Partial<TaskForm>): void => setEdits((last) => ({ ...last, ...next }));
@@ -62,7 +66,7 @@ export function TaskEditor({ id, stored }: { id?: string; stored: TaskForm }): R
     const whole = { ...form, subtasks: [...subtasks, ...draftsOf(form.parent ? [] : linesOf(entry))] };
     setTried(true);
     if (!isSavable(whole)) return showToast({ message: 'Not saved: a field needs correcting.', tone: 'error' });
-    void finish(() => commit((tx) => saveForm(tx, id, stored, whole), `Saved “${form.title.trim()}”`));
+    void finish(() => commit((tx) => saveForm(tx, id, before, whole), `Saved “${form.title.trim()}”`));
   }
 
   const header = (

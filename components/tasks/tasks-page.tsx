@@ -1,35 +1,64 @@
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { CardSlice } from '@/components/ui/card';
+import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
-import { Page, useListPadding } from '@/components/ui/page';
+import { Inline } from '@/components/ui/stack';
+import { openScreen, type TabRoutes } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { INBOX_ID } from '@/lib/db/schema';
+import { allLists } from '@/lib/tasks/lists';
 import { listedTasks } from '@/lib/tasks/queries';
+import { useTaskPages } from '@/lib/tasks/use-task-pages';
 
-import { TaskRow } from './task-row';
+import { ListSwitcher } from './list-switcher';
+import { QuickAdd } from './quick-add';
+import { TaskBrowser } from './task-browser';
 
 export function TasksPage(): ReactNode {
-  const tasks = useQuery(listedTasks, 100, INBOX_ID);
-  const padding = useListPadding();
+  const navigation = useNavigation<NavigationProp<TabRoutes, 'Tasks'>>();
+  const wanted = useRoute<RouteProp<TabRoutes, 'Tasks'>>().params?.listId ?? INBOX_ID;
+  const lists = useQuery(allLists);
+  const list = lists?.find(({ id }) => id === wanted);
+  const listId = lists && !list ? INBOX_ID : wanted;
+  const pages = useTaskPages(listedTasks, listId);
   return (
-    <Page title="Inbox" scroll={false}>
-      {tasks && (
-        <FlashList
-          data={tasks}
-          contentContainerStyle={padding}
-          keyExtractor={({ id }) => id}
-          ListEmptyComponent={
-            <EmptyState icon="inbox" title="Inbox is clear" text="Tap the mic and say what needs doing." />
-          }
-          renderItem={({ item, index }) => (
-            <CardSlice first={index === 0} last={index === tasks.length - 1}>
-              <TaskRow task={item} />
-            </CardSlice>
-          )}
+    <TaskBrowser
+      title="Tasks"
+      listId={listId}
+      pages={pages}
+      actions={
+        <>
+          <IconButton label="Search tasks" icon="search" onPress={() => openScreen('TaskSearch')} />
+          <IconButton label="Upcoming" icon="date-range" onPress={() => openScreen('Upcoming')} />
+        </>
+      }
+      top={
+        <>
+          <ListSwitcher
+            lists={lists ?? []}
+            currentId={listId}
+            onChoose={(id) => navigation.setParams({ listId: id })}
+          />
+          <QuickAdd listId={listId} lists={lists ?? []} />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={listId === INBOX_ID ? 'inbox' : 'task-alt'}
+          title={`${list?.name ?? 'Inbox'} is clear`}
+          text="Type “dentist fri 3pm” above, or tap the mic and say what needs doing."
         />
-      )}
-    </Page>
+      }
+      end={
+        <Inline wrap style={styles.links}>
+          <Button look="plain" label="Completed" onPress={() => openScreen('Completed')} />
+          <Button look="plain" label="Recently deleted" onPress={() => openScreen('DeletedTasks')} />
+        </Inline>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ links: { justifyContent: 'center', paddingTop: theme.space.sm } }));

@@ -17,7 +17,7 @@ import { moveTasks } from './tree';
 
 type Named = Pick<Task, 'id' | 'title'>;
 
-export const nameOf = (chosen: Named[]): string =>
+export const nameOf = (chosen: Pick<Task, 'title'>[]): string =>
   chosen.length === 1 ? `“${chosen[0]?.title}”` : countOf(chosen.length, 'task');
 
 const commitEach = (
