@@ -22,7 +22,7 @@ export function ToastHost(): ReactNode {
     <View role="status" pointerEvents="box-none" style={styles.place}>
       {toast && (
         <View style={[styles.toast, toast.tone === 'error' && styles.error]}>
-          <Txt kind="label" numberOfLines={3} style={styles.message}>
+          <Txt kind="label" numberOfLines={8} style={styles.message}>
             {toast.message}
           </Txt>
           {toast.action && <Button look="plain" label={toast.action.label} onPress={toast.action.run} />}

@@ -2,6 +2,7 @@ export * from './account-contract';
 export * from './currency';
 export * from './day';
 export * from './grammar';
+export * from './mood-contract';
 export * from './parse-contract';
 export * from './record-rules';
 export * from './text';

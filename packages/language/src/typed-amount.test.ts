@@ -19,6 +19,8 @@ test.each([
 test.each([
   ['', 'USD', /digits/],
   ['-5', 'USD', /digits/],
+  ['€12', 'USD', /in USD, not €/],
+  ['50¢', 'USD', /cents/],
   ['0', 'USD', /zero/],
   ['1.2.3', 'USD', /separators/],
   ['0.125', 'USD', /decimal places/],

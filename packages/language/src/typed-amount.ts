@@ -2,11 +2,25 @@ import { MAX_AMOUNT_MINOR, minorDigits } from './currency';
 
 export type TypedAmount = { amountMinor: number; error?: undefined } | { amountMinor?: undefined; error: string };
 
+/** The currencies that each common sign can stand for. Dollars' codes end in D. */
+const SIGN_USERS: Record<string, RegExp> = {
+  $: /D$|ARS|BRL|CLP|COP|CUP|CVE|DOP|MOP|MXN|NIO|TOP|UYU|WST/,
+  '€': /EUR/,
+  '£': /P$/,
+  '¥': /JPY|CNY/,
+  '₹': /INR/,
+  '₩': /KRW|KPW/,
+};
+
 const GROUPED = /^[1-9]\d{0,2}(?:([.,' ])\d{2,3}(?=\1))*[.,' ]\d{3}$/;
 
 /** Reads an amount as people type it ("12,50", "1,234.50", "$12"), or says why it cannot. */
 export function readTypedAmount(typed: string, currency: string): TypedAmount {
   const digits = minorDigits(currency);
+  const sign = /\p{Sc}/u.exec(typed.normalize('NFKC'))?.[0];
+  if (sign && SIGN_USERS[sign]?.test(currency) === false)
+    return { error: `This amount is in ${currency}, not ${sign}.` };
+  if (sign === '¢') return { error: 'Enter cents after the point, such as 0.50.' };
   const text = typed
     .normalize('NFKC')
     .replace(new RegExp(`\\p{Sc}|${currency}`, 'giu'), '')
