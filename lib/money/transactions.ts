@@ -1,16 +1,59 @@
-import { fieldSchemas, foldText, OTHER_CATEGORY, type FieldsOf } from '@voice-planner/language';
+import {
+  endOfMonth,
+  fieldSchemas,
+  OTHER_CATEGORY,
+  startOfMonth,
+  type Day,
+  type FieldsOf,
+} from '@voice-planner/language';
+import { between, desc, eq, sql } from 'drizzle-orm';
 
-import type { Tx } from '@/lib/db';
+import type { Db, Tx } from '@/lib/db';
 import { transactions } from '@/lib/db/schema';
 import { newId } from '@/lib/device/ids';
 
-import { categoryNames } from './categories';
+import { allCategories, categoryNamed } from './categories';
+import { summarise } from './summary';
+
+export type Transaction = typeof transactions.$inferSelect;
+
+async function columnsOf(tx: Tx, input: FieldsOf<'transaction'>): Promise<Omit<Transaction, 'id'>> {
+  const fields = fieldSchemas.transaction.parse(input);
+  const known = categoryNamed(await allCategories(tx), fields.direction, fields.category);
+  return { ...fields, category: known?.name ?? OTHER_CATEGORY, note: fields.note?.trim() || null };
+}
 
 export async function createTransaction(tx: Tx, input: FieldsOf<'transaction'>): Promise<string> {
-  const fields = fieldSchemas.transaction.parse(input);
-  const known = (await categoryNames(tx))[fields.direction];
-  const category = known.find((name) => foldText(name) === foldText(fields.category)) ?? OTHER_CATEGORY;
   const id = newId();
-  await tx.insert(transactions).values({ id, ...fields, category });
+  await tx.insert(transactions).values({ id, ...(await columnsOf(tx, input)) });
   return id;
 }
+
+export async function updateTransaction(tx: Tx, id: string, input: FieldsOf<'transaction'>): Promise<void> {
+  const columns = await columnsOf(tx, input);
+  await tx.update(transactions).set(columns).where(eq(transactions.id, id));
+}
+
+export async function deleteTransaction(tx: Tx, id: string): Promise<void> {
+  await tx.delete(transactions).where(eq(transactions.id, id));
+}
+
+export const findTransaction = async (db: Db, id: string): Promise<Transaction | null> =>
+  (await db.select().from(transactions).where(eq(transactions.id, id)))[0] ?? null;
+
+const transactionsBetween = (db: Db, first: Day, last: Day): Promise<Transaction[]> =>
+  db
+    .select()
+    .from(transactions)
+    .where(between(transactions.date, first, last))
+    .orderBy(desc(transactions.date), desc(sql`rowid`));
+
+/** The month that holds `day`, newest first. */
+export const transactionsInMonth = (db: Db, day: Day): Promise<Transaction[]> =>
+  transactionsBetween(db, startOfMonth(day), endOfMonth(day));
+
+/** A day's expenses, with one total for each currency that was spent. */
+export const spentOn = async (db: Db, day: Day): Promise<{ currency: string; amountMinor: number }[]> =>
+  summarise(await transactionsBetween(db, day, day))
+    .map(({ currency, expense }) => ({ currency, amountMinor: expense.totalMinor }))
+    .filter(({ amountMinor }) => amountMinor > 0);

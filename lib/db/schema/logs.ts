@@ -12,7 +12,10 @@ export const journalEntries = sqliteTable(
     createdAt: text().notNull(),
     sourceCaptureId: text(),
   },
-  (table) => [index('journal_entries_by_time').on(table.createdAt)],
+  (table) => [
+    index('journal_entries_by_time').on(table.createdAt),
+    index('journal_entries_by_kind').on(table.kind, table.createdAt),
+  ],
 );
 
 export const habits = sqliteTable('habits', {

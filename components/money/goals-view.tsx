@@ -1,0 +1,98 @@
+import { amountSchema } from '@voice-planner/language';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AmountField } from '@/components/fields/number-fields';
+import { RecordList } from '@/components/records/record-list';
+import { useDraft } from '@/components/records/use-editor';
+import { Button, IconButton } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/notice';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Sheet } from '@/components/ui/sheet';
+import { Column, Inline } from '@/components/ui/stack';
+import { Txt } from '@/components/ui/txt';
+import { fieldErrors } from '@/lib/common/errors';
+import { formatDay, formatMoney } from '@/lib/common/format';
+import { openScreen } from '@/lib/common/navigation';
+import { useQuery } from '@/lib/db';
+import { useToday } from '@/lib/device/clock';
+import { addSavings, allMoneyGoals, type MoneyGoal } from '@/lib/money/money-goals';
+
+function SavingsSheet({ goal, onClose }: { goal: MoneyGoal; onClose: () => void }): ReactNode {
+  const { form, change, errors, save } = useDraft<{ amountMinor?: number }>({}, ({ amountMinor }) => ({
+    amountMinor: fieldErrors(amountSchema, amountMinor)[''],
+  }));
+  const { amountMinor = 0 } = form;
+  async function submit(): Promise<void> {
+    const message = `Added ${formatMoney(amountMinor, goal.currency)} to “${goal.name}”`;
+    if (await save((tx) => addSavings(tx, goal.id, amountMinor), message)) onClose();
+  }
+  return (
+    <Sheet title={`Add to ${goal.name}`} onClose={onClose} footer={<Button label="Save" onPress={submit} />}>
+      <AmountField
+        label="Amount"
+        autoFocus
+        currency={goal.currency}
+        value={form.amountMinor}
+        error={errors.amountMinor}
+        onChange={(typed) => change({ amountMinor: typed })}
+      />
+    </Sheet>
+  );
+}
+
+function GoalRow({ goal, onSave }: { goal: MoneyGoal; onSave: () => void }): ReactNode {
+  const { id, name, targetMinor, savedMinor, currency, deadline } = goal;
+  const today = useToday();
+  const left = targetMinor - savedMinor;
+  const late = !!deadline && deadline < today;
+  const when = deadline && `${late ? 'Was due' : 'Due'} ${formatDay(deadline, today)}`;
+  return (
+    <Column gap="sm" style={styles.goal}>
+      <Inline gap="none" style={styles.heading}>
+        <Column gap="none" grow>
+          <Txt kind="strong">{name}</Txt>
+          <Txt kind="detail">{`${formatMoney(savedMinor, currency)} of ${formatMoney(targetMinor, currency)}`}</Txt>
+        </Column>
+        <IconButton label={`Edit ${name}`} icon="edit" onPress={() => openScreen('MoneyGoalEdit', { id })} />
+      </Inline>
+      <ProgressBar label={name} done={savedMinor} total={targetMinor} />
+      <Inline spread style={styles.heading}>
+        <Column grow>
+          <Txt kind="detail" color={left <= 0 ? 'good' : late ? 'warning' : 'textSoft'}>
+            {left > 0 ? [`${formatMoney(left, currency)} to go`, when].filter(Boolean).join('\n') : 'Reached'}
+          </Txt>
+        </Column>
+        <Button look="plain" icon="add" label="Add savings" aria-label={`Add savings to ${name}`} onPress={onSave} />
+      </Inline>
+    </Column>
+  );
+}
+
+export function GoalsView({ onAdd }: { onAdd: () => void }): ReactNode {
+  const goals = useQuery(allMoneyGoals);
+  const [saving, setSaving] = useState<MoneyGoal>();
+  return (
+    <>
+      <RecordList
+        records={goals}
+        row={(goal) => <GoalRow goal={goal} onSave={() => setSaving(goal)} />}
+        empty={
+          <EmptyState
+            icon="savings"
+            title="No money goals yet"
+            text="Add one here, or say “save 2000 for a bike by June”."
+            action={{ label: 'Add a goal', onPress: onAdd }}
+          />
+        }
+      />
+      {saving && <SavingsSheet goal={saving} onClose={() => setSaving(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  goal: { paddingHorizontal: theme.space.lg, paddingVertical: theme.space.md },
+  // The buttons bring padding of their own.
+  heading: { marginRight: -theme.space.sm },
+}));

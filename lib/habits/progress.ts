@@ -1,0 +1,95 @@
+import { addDays, daysFrom, startOfWeek, weekdayOf, type Day } from '@voice-planner/language';
+import { and, between, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from '@/lib/db';
+import { habitLogs, habits } from '@/lib/db/schema';
+
+import type { Habit } from './habits';
+
+/** A habit with what was logged on each day of some span. */
+export type TrackedHabit = Habit & {
+  /** The earlier of its creation day and its first log. */
+  startsOn: Day;
+  values: Record<Day, number>;
+};
+
+export const STRIP_DAYS = 7;
+const CHART_WEEKS = 6;
+
+export const isScheduled = (habit: Habit, day: Day): boolean => habit.weekdays.includes(weekdayOf(day));
+export const valueOn = (habit: TrackedHabit, day: Day): number => habit.values[day] ?? 0;
+export const isComplete = (habit: TrackedHabit, day: Day): boolean => valueOn(habit, day) >= habit.target;
+
+/** Completed out of scheduled days in the week of `day`, up to and with today; `null` if none was scheduled. */
+export function weekPercent(habit: TrackedHabit, day: Day, today: Day): number | null {
+  const due = daysFrom(startOfWeek(day), 7).filter(
+    (one) => habit.startsOn <= one && one <= today && isScheduled(habit, one),
+  );
+  return due.length ? Math.round((due.filter((one) => isComplete(habit, one)).length * 100) / due.length) : null;
+}
+
+async function track(db: Db, which: SQL, first: Day, last: Day): Promise<TrackedHabit[]> {
+  const firstLog = db
+    .select({ date: sql`min(${habitLogs.date})` })
+    .from(habitLogs)
+    .where(eq(habitLogs.habitId, habits.id));
+  const rows = await db
+    .select({ ...getTableColumns(habits), startsOn: sql<Day>`min(${habits.createdOn}, ifnull(${firstLog}, '9999'))` })
+    .from(habits)
+    .where(which)
+    .orderBy(sql`rowid`);
+  const tracked = new Map<string, TrackedHabit>(rows.map((row) => [row.id, { ...row, values: {} }]));
+  const logs = await db
+    .select({ habitId: habitLogs.habitId, date: habitLogs.date, value: habitLogs.value })
+    .from(habitLogs)
+    .where(and(inArray(habitLogs.habitId, [...tracked.keys()]), between(habitLogs.date, first, last)));
+  for (const { habitId, date, value } of logs) tracked.get(habitId)!.values[date] = value;
+  return [...tracked.values()];
+}
+
+/** The habits in use over the seven days that end today, which always cover this week so far. */
+export const recentHabits = (db: Db, today: Day): Promise<TrackedHabit[]> =>
+  track(db, eq(habits.archived, false), addDays(today, 1 - STRIP_DAYS), today);
+
+/** The habits that are scheduled on a day, or were logged on it anyway. */
+export const habitsOn = async (db: Db, day: Day): Promise<TrackedHabit[]> =>
+  (await track(db, eq(habits.archived, false), day, day)).filter(
+    (habit) => habit.startsOn <= day && (isScheduled(habit, day) || valueOn(habit, day) > 0),
+  );
+
+/** Reads back in ever longer spans and stops at the first miss, so its cost follows the streak, not the history. */
+async function streakOf(db: Db, latest: TrackedHabit, readFrom: Day, today: Day): Promise<number> {
+  let [habit, first, span] = [latest, readFrom, 60];
+  let streak = 0;
+  for (let day = today; day >= habit.startsOn; day = addDays(day, -1)) {
+    if (day < first) {
+      first = addDays(day, -(span *= 3));
+      habit = (await track(db, eq(habits.id, habit.id), first, day))[0]!;
+    }
+    if (!isScheduled(habit, day)) continue;
+    if (isComplete(habit, day)) streak++;
+    else if (day !== today) break;
+  }
+  return streak;
+}
+
+export type HabitProgress = {
+  habit: TrackedHabit;
+  streak: number;
+  /** Oldest first, ending with this week. */
+  weeks: { monday: Day; percent: number | null }[];
+};
+
+export async function habitProgress(db: Db, id: string, today: Day): Promise<HabitProgress | null> {
+  const first = addDays(startOfWeek(today), 7 * (1 - CHART_WEEKS));
+  const [habit] = await track(db, eq(habits.id, id), first, today);
+  if (!habit) return null;
+  const weeks = Array.from({ length: CHART_WEEKS }, (_, week) => addDays(first, 7 * week)).map((monday) => ({
+    monday,
+    percent: weekPercent(habit, monday, today),
+  }));
+  return { habit, weeks, streak: await streakOf(db, habit, first, today) };
+}
+
+export const habitActivity = (db: Db, id: string, limit: number): Promise<(typeof habitLogs.$inferSelect)[]> =>
+  db.select().from(habitLogs).where(eq(habitLogs.habitId, id)).orderBy(desc(habitLogs.date)).limit(limit);
