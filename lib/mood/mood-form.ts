@@ -1,4 +1,5 @@
-import { supportRequestSchema, type FieldsOf } from '@voice-planner/language';
+import type { FieldsOf } from '@voice-planner/language';
+import { supportRequestSchema } from '@/packages/language/src/mood-contract';
 
 import { fieldErrors } from '@/lib/common/errors';
 

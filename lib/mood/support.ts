@@ -1,4 +1,4 @@
-import { CRISIS_MESSAGE, moodMentionsSelfHarm } from '@voice-planner/language';
+import { CRISIS_MESSAGE, moodMentionsSelfHarm } from '@/packages/language/src/mood-contract';
 import { eq } from 'drizzle-orm';
 
 import { moodClient } from '@/lib/api/mood-client';

@@ -1,4 +1,5 @@
-import { foldText, type SupportRequest } from '@voice-planner/language';
+import { foldText } from '@voice-planner/language';
+import type { SupportRequest } from '../../../packages/language/src/mood-contract';
 
 /** For levels 1 to 5: a first sentence, and a second for when the words suggest no other. */
 const BY_LEVEL = [
