@@ -82,6 +82,7 @@ CREATE TABLE `journal_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `journal_entries_by_time` ON `journal_entries` (`created_at`);--> statement-breakpoint
+CREATE INDEX `journal_entries_by_kind` ON `journal_entries` (`kind`,`created_at`);--> statement-breakpoint
 CREATE TABLE `mood_logs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`level` integer NOT NULL,
