@@ -8,6 +8,7 @@ import { startNetworkWatch } from '@/lib/device/network';
 import { startCaptureServices } from './capture';
 import { startDeviceServices } from './device';
 import { startReviewServices } from './review';
+import { startTaskServices } from './tasks';
 
 /** Starts everything that runs beside the screens for as long as the app does. */
 export function startServices(): void {
@@ -21,4 +22,5 @@ export function startServices(): void {
   files.clearShared();
   startReviewServices();
   startDeviceServices();
+  startTaskServices();
 }

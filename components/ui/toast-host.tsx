@@ -56,5 +56,5 @@ const styles = StyleSheet.create((theme, runtime) => ({
     boxShadow: theme.shadow.raised,
   },
   error: { borderColor: theme.colors.danger, backgroundColor: theme.colors.dangerTint },
-  message: { flex: 1, paddingVertical: theme.space.lg },
+  message: { flex: 1, marginVertical: theme.space.lg },
 }));
