@@ -77,9 +77,10 @@ const run = inTurn(async () => {
   const thorough = lookOutside;
   lookOutside = false;
   try {
+    // The screens show these, so they come before any wait for the database.
+    const stores = await Promise.all(SYNC_KINDS.map(async (kind) => ({ kind, status: await refreshStatus(kind) })));
     if (thorough) await forgetOtherInstalls();
-    for (const kind of SYNC_KINDS) {
-      const status = await refreshStatus(kind);
+    for (const { kind, status } of stores) {
       await emptyOutbox(kind, status);
       if (thorough && status.access === 'granted') await noticeDeletions(kind);
     }
