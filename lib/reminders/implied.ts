@@ -1,11 +1,12 @@
 import { addMinutes, dayOf, timeOf, type Day, type Instant, type WallTime } from '@voice-planner/language';
-import { and, between, eq, gt, gte, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, between, gt, gte, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import { formatWhen } from '@/lib/common/format';
 import type { Db } from '@/lib/db';
 import { events, tasks } from '@/lib/db/schema';
 import { now, toInstant, toWallTime, wallNow } from '@/lib/device/clock';
 import type { Notice } from '@/lib/device/notifier-types';
+import { isOpen } from '@/lib/tasks/rows';
 
 import { noticeId, subjectOf, type Subject } from './subject';
 
@@ -29,8 +30,6 @@ const before = (start: Instant, minutes: number): Instant =>
   minutes > 0 && minutes % MINUTES_PER_DAY === 0
     ? toInstant(addMinutes(toWallTime(start), -minutes))
     : minutesAfter(start, -minutes);
-
-const isOpen = and(eq(tasks.done, false), isNull(tasks.deletedAt));
 
 async function taskReminders(db: Db, since: Instant): Promise<Timed[]> {
   const columns = {

@@ -1,20 +1,18 @@
 import { StackActions } from '@react-navigation/native';
-import { eq } from 'drizzle-orm';
 
 import { commit } from '@/lib/common/commit';
 import { showError } from '@/lib/common/errors';
-import { navigation } from '@/lib/common/navigation';
+import { navigation, type Routes } from '@/lib/common/navigation';
 import { read } from '@/lib/db';
-import { tasks } from '@/lib/db/schema';
 import { now } from '@/lib/device/clock';
 import { notifier } from '@/lib/device/notifier';
 import { SNOOZE_MINUTES, type Reply } from '@/lib/device/notifier-types';
-import { setTaskDone } from '@/lib/tasks/tasks';
+import { findTask, setTaskDone, snoozeTask } from '@/lib/tasks/tasks';
 
 import { minutesAfter } from './implied';
 import { subjectOf, type Subject } from './subject';
 
-const EDITORS = { task: 'TaskEdit', event: 'EventEdit' };
+const EDITORS = { task: 'TaskEdit', event: 'EventEdit' } satisfies Record<Subject['kind'], keyof Routes>;
 
 function open(subject: Subject): void {
   if (!navigation.isReady()) {
@@ -30,16 +28,12 @@ function open(subject: Subject): void {
 }
 
 async function changeTask(id: string, action: 'done' | 'snooze'): Promise<void> {
-  const task = await read((db) => db.select().from(tasks).where(eq(tasks.id, id)).get());
-  if (!task || task.done || task.deletedAt) return;
+  const task = await read((db) => findTask(db, id));
+  if (!task || task.done) return;
   if (action === 'done') await commit((tx) => setTaskDone(tx, id, true), `Completed “${task.title}”`);
   else
     await commit(
-      (tx) =>
-        tx
-          .update(tasks)
-          .set({ snoozedUntil: minutesAfter(now(), SNOOZE_MINUTES) })
-          .where(eq(tasks.id, id)),
+      (tx) => snoozeTask(tx, id, minutesAfter(now(), SNOOZE_MINUTES)),
       `Snoozed “${task.title}” for ${SNOOZE_MINUTES} minutes`,
     );
 }
