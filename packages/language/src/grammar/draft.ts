@@ -1,21 +1,15 @@
 import type { ItemOf } from '../parse-contract';
-import { capitalise } from '../text';
-import { findWhen } from './find';
+import { buildTask } from './build';
+import { wholeOf } from './spans';
+import { readSpeech } from './speech';
 import type { Setting } from './types';
+
+/** Under the confidence that saves itself, since no model has checked that the words are one task. */
+const DRAFT_CONFIDENCE = 0.7;
 
 /** Reads `text` as one task, with no model and no network. The title is never empty. */
 export function draftTask(text: string, setting: Setting): ItemOf<'task'> {
-  const when = findWhen(text, setting);
-  const rest = when ? `${text.slice(0, when.start).replace(/\b(?:on|by|at)\s+$/i, '')} ${text.slice(when.end)}` : text;
-  const title = rest
-    .replace(/^\s*(?:remind me to|i need to)\s+/i, '')
-    .replace(/\s+/g, ' ')
-    .replace(/[ .]+$/, '')
-    .trim();
-  return {
-    type: 'task',
-    fields: { title: capitalise(title || text.trim()), date: when?.date, time: when?.time },
-    confidence: 0.7,
-    heard: { text, fields: when && { date: text.slice(when.start, when.end) } },
-  };
+  const speech = readSpeech(text, setting);
+  const { type, fields, unsure, heard } = buildTask(speech, wholeOf(speech));
+  return { type, fields, confidence: DRAFT_CONFIDENCE, unsure, heard };
 }

@@ -1,39 +1,61 @@
-import { casual } from 'chrono-node';
-
-import { dayFrom, dayOf, partsOf, timeFrom, timeOf, type Day, type Time } from '../day';
-import { readTypedAmount } from '../typed-amount';
-import type { Highlight, Setting } from './types';
+import type { Day, Time } from '../day';
+import { Cursor } from './cursor';
+import { findHabits } from './habits';
+import { PAYING, resolveAmount } from './resolve-amount';
+import { resolveWhen } from './resolve-when';
+import { covers, wholeOf } from './spans';
+import { readSpeech } from './speech';
+import { offsetsOf } from './tokens';
+import type { Highlight, Setting, Span, Speech } from './types';
 
 export function findWhen(
   text: string,
-  { now }: Setting,
+  setting: Setting,
   future = true,
 ): (Highlight & { date: Day; time?: Time }) | undefined {
-  const { year, month, date } = partsOf(dayOf(now));
-  const instant = new Date(`${dayFrom(year, month, date)}T${timeOf(now)}:00Z`);
-  const [found] = casual.parse(text, { instant, timezone: 0 }, { forwardDate: future });
-  if (!found) return undefined;
-  const part = (name: 'year' | 'month' | 'day' | 'hour' | 'minute'): number => found.start.get(name) ?? 0;
-  const afternoon = !found.start.isCertain('meridiem') && part('hour') >= 1 && part('hour') <= 6;
-  return {
-    kind: 'when',
-    start: found.index,
-    end: found.index + found.text.length,
-    date: dayFrom(part('year'), part('month'), part('day')),
-    time: found.start.isCertain('hour') ? timeFrom(part('hour') + (afternoon ? 12 : 0), part('minute')) : undefined,
-  };
+  const speech = readSpeech(text, setting);
+  const when = resolveWhen(speech, wholeOf(speech), future ? 'future' : 'past');
+  const [first] = when?.spans ?? [];
+  return when && first && { kind: 'when', start: first.start, end: first.end, date: when.date, time: when.time };
 }
 
-export function findAmount(text: string, { currency }: Setting): (Highlight & { amountMinor: number }) | undefined {
-  const found = /\p{Sc}?\d(?:[\d.,]{0,20}\d)?/u.exec(text);
-  const amountMinor = found && readTypedAmount(found[0], currency).amountMinor;
-  return amountMinor
-    ? { kind: 'amount', start: found.index, end: found.index + found[0].length, amountMinor }
-    : undefined;
+export function findAmount(
+  text: string,
+  setting: Setting,
+): (Highlight & { amountMinor: number; currency: string }) | undefined {
+  const speech = readSpeech(text, setting);
+  const amount = resolveAmount(speech, wholeOf(speech));
+  if (!amount) return undefined;
+  const { span, amountMinor, currency } = amount;
+  return { kind: 'amount', start: span.start, end: span.end, amountMinor, currency };
+}
+
+function highlightKind(speech: Speech, span: Span): Highlight['kind'] | undefined {
+  switch (span.kind) {
+    case 'when':
+      return span.rank > 0 ? 'when' : undefined;
+    case 'number':
+      return new Cursor(speech, speech.setting, span.from).saw(PAYING, 2) ? 'amount' : undefined;
+    case 'correction':
+    case 'retraction':
+    case 'filler':
+      return undefined;
+    default:
+      return span.kind;
+  }
 }
 
 /** The dates, amounts and known names in `text`, in order and never overlapping. */
 export function findHighlights(text: string, setting: Setting): Highlight[] {
-  const found = findWhen(text, setting) ?? findAmount(text, setting);
-  return found ? [found] : [];
+  const speech = readSpeech(text, setting);
+  const found = speech.spans.flatMap((span) => {
+    const kind = highlightKind(speech, span);
+    return kind ? [{ kind, start: span.start, end: span.end }] : [];
+  });
+  const habits = findHabits(speech, wholeOf(speech))
+    .filter(({ exact, from, to }) => exact && !covers(speech.spans, from) && !covers(speech.spans, to - 1))
+    .map((mention): Highlight => ({ kind: 'habit', ...offsetsOf(speech, mention) }));
+  return [...found, ...habits]
+    .sort((one, other) => one.start - other.start)
+    .filter(({ start }, index, all) => start >= (all[index - 1]?.end ?? 0));
 }

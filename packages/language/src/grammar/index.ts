@@ -1,3 +1,12 @@
+export { buildEvent, buildTask, type Built } from './build';
 export * from './draft';
 export * from './find';
+export { findHabits, type HabitMention } from './habits';
+export { findCategory } from './names';
+export { resolveAmount, type Amount } from './resolve-amount';
+export { resolveWhen, type When } from './resolve-when';
+export { spansIn } from './spans';
+export { readSpeech } from './speech';
+export { cleanTitle } from './title';
+export { textOf, tokenize } from './tokens';
 export * from './types';

@@ -1,0 +1,139 @@
+import { MAX_AMOUNT_MINOR, minorDigits } from '../currency';
+import { readCurrency, readCurrencyPrefix, readHundredths } from './currency-words';
+import { phrase, wordSet, type Cursor } from './cursor';
+import { readLength } from './lengths';
+import { readAndFraction, readNumber, readOrdinal, readPair, readQuantity, readSmall } from './numbers';
+import type { Money, SpanValue } from './types';
+
+/** Where small change is out of use, so that "two fifty" is 250. */
+const WHOLE_PRICES = wordSet('INR PKR LKR NPR BDT NGN KES PHP THB IDR HUF RUB TWD COP ARS');
+const NOTES: [RegExp, number][] = [
+  [phrase('[a] fiver'), 5],
+  [phrase('[a] tenner'), 10],
+];
+const JOINER = phrase('[,] [and|with]');
+const MILLIONS = phrase('m|mm');
+const PENSION_PLAN = phrase('401 k|403 b');
+
+/** A number as prices are said. With `pair`, it was two numbers, as in "twelve fifty". */
+type Figure = { value: number; pair?: number };
+
+function moneyOf({ value, pair }: Figure, currency: string): Money | undefined {
+  const scale = 10 ** minorDigits(currency);
+  const minor = (units: number): number => Math.round(Number((units * scale).toPrecision(15)));
+  const readings = pair === undefined ? [value] : [value + pair / 100, ...(value < 100 ? [value * 100 + pair] : [])];
+  if (scale === 1 || WHOLE_PRICES.has(currency)) readings.reverse();
+  const [amountMinor = 0, otherMinor] = readings.map(minor);
+  if (!(amountMinor > 0 && amountMinor <= MAX_AMOUNT_MINOR)) return undefined;
+  return otherMinor && scale > 1 ? { amountMinor, currency, otherMinor } : { amountMinor, currency };
+}
+
+/** Whether the number just read belongs to what follows it, as in "20 minutes" or "15th". */
+function readCents(cursor: Cursor): number | undefined {
+  if (cursor.peek(readLength) ?? cursor.peek(readOrdinal)) return undefined;
+  const cents = readPair(cursor);
+  return cursor.sees(NOT_CENTS) ? undefined : cents;
+}
+const NOT_CENTS = phrase('am|pm|%|percent|hundred|thousand|k|pages|glasses|pushups|push ups|reps');
+
+function readFigure(cursor: Cursor): Figure | undefined {
+  const word = cursor.word();
+  // Dictation writes "twelve fifty" as a time, and much of Europe writes a thousand as 1.000.
+  const written = /^(\d\d?):(\d\d)$/.exec(word);
+  const dotted = /^[1-9]\d{0,2}\.\d{3}$/.test(word) && minorDigits(cursor.setting.currency) < 3;
+  const point = word === '.' && cursor.token(1)?.glued && !cursor.token()?.glued && /^\d\d?$/.test(cursor.word(1));
+  if (written ?? point) {
+    cursor.at += point ? 2 : 1;
+    return { value: Number(written ? `${written[1]}.${written[2]}` : `0.${cursor.word(-1)}`) };
+  }
+  const from = cursor.at;
+  let value = readNumber(cursor);
+  if (value === undefined) return undefined;
+  if (dotted && cursor.at === from + 1) return { value: Math.round(value * 1000) };
+  if (!Number.isInteger(value)) return { value };
+  while (value < 1e9 && /^\d{1,3}$/.test(word) && /^(?:000|\d{3}[.,]\d\d)$/.test(cursor.word())) {
+    value = value * 1000 + Number(cursor.source.tokens[cursor.at++]?.word.replace(',', '.'));
+  }
+  const pair = Number.isInteger(value) ? cursor.read(readCents) : undefined;
+  if (pair === undefined) return { value };
+  // "One twenty five fifty".
+  const cents = value < 100 ? cursor.read(readCents) : undefined;
+  return cents === undefined ? { value, pair } : { value: value * 100 + pair + cents / 100 };
+}
+
+/** What follows the unit in "13 dollars and 45 cents", "four pounds twenty" or "a dollar and a half". */
+function readChange(cursor: Cursor): number | undefined {
+  const named = cursor.readAfter(JOINER, () => {
+    const cents = cursor.skip('a') ? 1 : readSmall(cursor);
+    return readHundredths(cursor) ? cents : undefined;
+  });
+  if (named !== undefined) return named / 100;
+  const fraction = cursor.read(readAndFraction);
+  if (fraction) return fraction;
+  const joined = cursor.skip('and');
+  const cents = readCents(cursor);
+  const complete = joined ? cursor.atStop() || cursor.sees(SPENT_ON) : cursor.atBreak() || !/s$/.test(cursor.word());
+  return cents !== undefined && complete && !cursor.peek(readCurrency) ? cents / 100 : undefined;
+}
+const SPENT_ON = phrase('on|for|at');
+
+function withChange(cursor: Cursor, figure: Figure, currency: string): Money | undefined {
+  const takesChange = figure.pair === undefined && Number.isInteger(figure.value) && minorDigits(currency) > 0;
+  const change = takesChange ? cursor.read(readChange) : undefined;
+  return moneyOf(change ? { value: figure.value + change } : figure, currency);
+}
+
+/** "$12.50", "rs 500", "$20 43", "$1.2m". */
+function readPrefixed(cursor: Cursor): Money | undefined {
+  const prefix = readCurrencyPrefix(cursor);
+  const figure = prefix ? readFigure(cursor) : undefined;
+  if (!prefix || !figure) return undefined;
+  if (cursor.token()?.glued && cursor.take(MILLIONS)) figure.value *= 1e6;
+  if (figure.pair !== undefined) {
+    cursor.read(readHundredths);
+    return moneyOf({ value: figure.value + figure.pair / 100 }, prefix);
+  }
+  const suffix = cursor.token()?.kind === 'word' ? cursor.read(readCurrency) : undefined;
+  return withChange(cursor, figure, suffix ?? prefix);
+}
+
+/** "40 quid", "a dollar fifty", "75 cents", "a tenner". */
+function readSuffixed(cursor: Cursor): Money | undefined {
+  const note = cursor.choose(NOTES);
+  if (note) return moneyOf({ value: note }, cursor.setting.currency);
+  const counted = cursor.read(readFigure);
+  const figure = counted ?? { value: cursor.word() === 'another' ? 0 : (readQuantity(cursor) ?? 0) };
+  // A sign belongs to the number that it touches: "2 $5 coffees".
+  const signOfNext =
+    cursor.token()?.kind === 'mark' &&
+    !cursor.token()?.glued &&
+    cursor.token(1)?.glued &&
+    cursor.token(1)?.kind === 'number';
+  if (!figure.value && !counted) return undefined;
+  if (signOfNext) return undefined;
+  if (cursor.token()?.glued && cursor.token(1)?.kind === 'word' && cursor.take(MILLIONS)) figure.value *= 1e6;
+  if (cursor.token()?.glued) cursor.skip('-');
+  const currency = cursor.read(readCurrency);
+  // "A dollar store" and "a pound cake" are no amounts.
+  if (currency)
+    return counted || cursor.atBreak() || cursor.peek(readSmall) ? withChange(cursor, figure, currency) : undefined;
+  const whole = readHundredths(cursor);
+  if (!whole) return undefined;
+  return moneyOf({ value: figure.pair === undefined ? figure.value / 100 : figure.value + figure.pair / 100 }, whole);
+}
+
+/** Money that says its currency. */
+export function readAmount(cursor: Cursor): SpanValue | undefined {
+  const money = cursor.read(readPrefixed) ?? readSuffixed(cursor);
+  return money && { kind: 'amount', money };
+}
+
+/** Any other number, with what it would be as a price. */
+export function readBareNumber(cursor: Cursor): SpanValue | undefined {
+  const inName = cursor.token()?.glued && cursor.token(-1)?.kind === 'word' && cursor.token()?.kind === 'number';
+  if (inName || cursor.sees(PENSION_PLAN) || cursor.peek(readOrdinal)) return undefined;
+  const figure = readFigure(cursor);
+  if (!figure) return undefined;
+  const value = figure.pair === undefined ? figure.value : figure.value * 100 + figure.pair;
+  return { kind: 'number', value, money: moneyOf(figure, cursor.setting.currency) };
+}

@@ -1,0 +1,138 @@
+import { dayOf, type Time } from '../day';
+import type { ItemOf } from '../parse-contract';
+import { MAX_TITLE_LENGTH } from '../record-rules';
+import { capitalise } from '../text';
+import { REMINDING } from './carriers';
+import { Cursor } from './cursor';
+import { resolveWhen, type When } from './resolve-when';
+import { spansIn } from './spans';
+import { titleOf } from './title';
+import { textOf } from './tokens';
+import type { Doubt, PartOfDay, Span, Speech, TokenRange } from './types';
+
+/** An item but for its confidence, with the reasons to doubt it. */
+export type Built<T extends 'task' | 'event'> = Omit<ItemOf<T>, 'confidence'> & { doubts: Doubt[] };
+
+const DOUBTED_FIELD: Record<Doubt, string | undefined> = {
+  meridiem: 'time',
+  week: 'date',
+  order: 'date',
+  vague: 'date',
+  rival: 'date',
+  pattern: 'repeat',
+  reworded: 'title',
+  untitled: 'title',
+  leftover: undefined,
+};
+const USUAL_TIMES: Record<PartOfDay, Time> = {
+  morning: '09:00',
+  midday: '12:00',
+  afternoon: '14:00',
+  evening: '18:00',
+  night: '19:00',
+};
+const FIELD_OF_SPAN: Partial<Record<Span['kind'], string>> = {
+  repeat: 'repeat',
+  reminder: 'reminderMinutesBefore',
+  list: 'list',
+  goal: 'goal',
+};
+
+const defined = <T extends object>(fields: T): T =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
+
+/** Cuts at a space if there is one, and never inside a surrogate pair. */
+function shorten(title: string): string {
+  if (title.length <= MAX_TITLE_LENGTH) return title;
+  const head = title.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '');
+  const space = head.lastIndexOf(' ');
+  return `${space > MAX_TITLE_LENGTH / 2 ? head.slice(0, space) : head}…`;
+}
+
+function heardFields(speech: Speech, lifted: Span[]): Record<string, string> | undefined {
+  const fields: Record<string, string> = {};
+  for (const span of lifted) {
+    const onlyTime = span.kind === 'when' && !span.parts.day && span.parts.clock;
+    const field = FIELD_OF_SPAN[span.kind] ?? (onlyTime ? 'time' : 'date');
+    fields[field] = [fields[field], textOf(speech, span)].filter(Boolean).join(' ');
+  }
+  return lifted.length ? fields : undefined;
+}
+
+/** What tasks and events share: the title, the words behind the fields, and what was guessed. */
+function describe(
+  speech: Speech,
+  range: TokenRange,
+  options: { skip: TokenRange[]; lifted: Span[]; when?: When; event?: boolean; guessed?: string[] },
+): Pick<Built<'task'>, 'unsure' | 'heard' | 'doubts'> & { title: string } {
+  const { title, reworded } = titleOf(speech, range, options);
+  const text = textOf(speech, range);
+  const lifted = new Set(options.lifted);
+  const doubts = new Set(options.when?.doubts);
+  if (reworded) doubts.add('reworded');
+  if (!title) doubts.add('untitled');
+  if (spansIn(speech, range, options.skip).some((span) => span.kind === 'when' && !lifted.has(span)))
+    doubts.add('leftover');
+  const unsure = [
+    ...new Set([...[...doubts].flatMap((doubt) => DOUBTED_FIELD[doubt] ?? []), ...(options.guessed ?? [])]),
+  ];
+  return {
+    title: title || capitalise(text.replace(/\s+/g, ' ').trim()) || 'Untitled',
+    doubts: [...doubts],
+    heard: defined({ text, fields: title ? heardFields(speech, options.lifted) : undefined }),
+    ...(unsure.length > 0 && { unsure }),
+  };
+}
+
+function reminderOf(speech: Speech, range: TokenRange, spans: Span[], when: When | undefined): number | undefined {
+  const offset = spans.findLast((span) => span.kind === 'reminder');
+  if (offset) return offset.minutes;
+  const asked = when && new Cursor(speech, speech.setting, range.to).saw(REMINDING, range.to - range.from);
+  return asked ? 0 : undefined;
+}
+
+/** Reads `range` as one task. Tokens in `skip` count for nothing. */
+export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] = []): Built<'task'> {
+  const when = resolveWhen(speech, range, 'future', { skip });
+  const spans = spansIn(speech, range, skip);
+  const nameOf = (kind: 'list' | 'goal'): string | undefined =>
+    spans.flatMap((span) => (span.kind === kind ? [span.name] : [])).at(-1);
+  // A task has no length, so "for 20 minutes" stays in its title.
+  const dating = when?.spans.filter((span) => span.kind !== 'when' || span.rank > 0) ?? [];
+  const lifted = [...dating, ...spans.filter(({ kind }) => kind === 'list' || kind === 'goal' || kind === 'reminder')];
+  const { title, ...rest } = describe(speech, range, { skip, lifted, when });
+  const fields = defined({
+    title: shorten(title),
+    notes: title.length > MAX_TITLE_LENGTH ? title : undefined,
+    date: when?.date,
+    time: when?.time,
+    list: nameOf('list'),
+    goal: nameOf('goal'),
+    reminderMinutesBefore: reminderOf(speech, range, spans, when),
+    repeat: when?.repeat,
+  });
+  return { type: 'task', fields, ...rest };
+}
+
+/** Reads `range` as one event. Tokens in `skip` count for nothing. */
+export function buildEvent(speech: Speech, range: TokenRange, skip: TokenRange[] = []): Built<'event'> {
+  const when = resolveWhen(speech, range, 'future', { skip, useMentions: true });
+  const spans = spansIn(speech, range, skip);
+  const usualTime =
+    when?.partOfDay && !when.time && !when.allDay && !when.endDate ? USUAL_TIMES[when.partOfDay] : undefined;
+  const time = when?.time ?? usualTime;
+  const dating = when?.spans.filter((span) => span.kind === 'when' && (span.rank > 0 || span.parts.minutes)) ?? [];
+  const lifted = [...dating, ...spans.filter(({ kind }) => kind === 'reminder')];
+  const guessed = [...(when?.saidDay || when?.time ? [] : ['date']), ...(usualTime ? ['time'] : [])];
+  const { title, ...rest } = describe(speech, range, { skip, lifted, when, event: true, guessed });
+  const fields = defined({
+    title: shorten(title),
+    date: when?.date ?? dayOf(speech.setting.now),
+    allDay: !time,
+    time,
+    endDate: when?.endDate,
+    endTime: when?.endTime,
+    reminderMinutesBefore: reminderOf(speech, range, spans, when),
+  });
+  return { type: 'event', fields, ...rest };
+}

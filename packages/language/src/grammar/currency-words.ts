@@ -1,0 +1,118 @@
+import { isCurrency } from '../currency';
+import { phrase, wordMap, wordSet, type Cursor } from './cursor';
+
+const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD JMD TTD BBD BSD BZD BMD FJD NAD XCD BND GYD';
+const PESOS = 'MXN PHP ARS CLP COP DOP UYU CUP';
+
+/** The currencies that a word can mean: the speaker's own if it is among them, or else the first. */
+const MEANINGS = wordMap(
+  Object.entries({
+    $: `${DOLLARS} ${PESOS} BRL`,
+    'dollar dollars': DOLLARS,
+    'buck bucks': `${DOLLARS} ZAR INR`,
+    '£ pound pounds': 'GBP EGP GIP FKP LBP',
+    'quid sterling': 'GBP',
+    '€ euro euros': 'EUR',
+    '₹ rs rupee rupees': 'INR PKR LKR NPR MUR',
+    '¥': 'JPY CNY',
+    'yen 円': 'JPY',
+    'yuan rmb renminbi': 'CNY',
+    '₩ won': 'KRW',
+    'peso pesos': PESOS,
+    '₱': 'PHP',
+    'franc francs': 'CHF XOF XAF RWF',
+    'kr krona kronor krone kroner': 'SEK NOK DKK ISK',
+    'rand rands': 'ZAR',
+    '₦ naira': 'NGN',
+    'shilling shillings bob ksh': 'KES UGX TZS',
+    'cedi cedis ₵': 'GHS',
+    'dirham dirhams dhs': 'AED MAD',
+    'riyal riyals': 'SAR QAR',
+    'dinar dinars': 'KWD BHD JOD IQD TND RSD DZD',
+    'ringgit rm': 'MYR',
+    '฿ baht': 'THB',
+    'rupiah rp': 'IDR',
+    '₫ dong': 'VND',
+    '৳ taka': 'BDT',
+    '₺ lira': 'TRY',
+    '₽ ruble rubles rouble roubles': 'RUB',
+    '₪ shekel shekels': 'ILS',
+    '₴ hryvnia': 'UAH',
+    'zloty zlotys zł': 'PLN',
+    'forint forints': 'HUF',
+    koruna: 'CZK',
+    reais: 'BRL',
+  }).map(([words, codes]) => [words, codes.split(' ')]),
+);
+const NATIONAL = Object.entries({
+  '(us|u . s .|american|united states) (dollars?|$)': 'USD',
+  'canadian dollars?|(c|ca|can) $': 'CAD',
+  '(australian|aussie) dollars?|au $': 'AUD',
+  '(new zealand|nz|kiwi) (dollars?|$)': 'NZD',
+  '(singapore|sing) dollars?|s $': 'SGD',
+  '(hong kong|hk) (dollars?|$)': 'HKD',
+  'r $': 'BRL',
+  'british pounds?|pounds? sterling': 'GBP',
+  'egyptian pounds?': 'EGP',
+  'indian rupees?': 'INR',
+  'pakistani rupees?': 'PKR',
+  'japanese yen': 'JPY',
+  'chinese yuan': 'CNY',
+  'korean won': 'KRW',
+  'mexican pesos?': 'MXN',
+  'philippine pesos?': 'PHP',
+  'swiss francs?': 'CHF',
+  'thai baht': 'THB',
+  'norwegian kroner?': 'NOK',
+  'danish kroner?': 'DKK',
+  'swedish (krona|kronor)': 'SEK',
+}).map(([pattern, code]): [RegExp, string] => [phrase(pattern), code]);
+const ANY_NATIONAL = new RegExp(NATIONAL.map(([pattern]) => pattern.source).join('|'), 'y');
+
+/** Codes that count in lower case too. Others, such as "all" and "cup", must be in capitals. */
+const PLAIN_CODES = wordSet('usd eur gbp inr jpy cad aud nzd sgd hkd chf cny aed zar mxn php krw sek nok dkk ngn kes');
+/** Words that come before their number. */
+const PREFIXES = wordSet('rs rm rp ksh kr dhs rupees');
+const HUNDREDTHS = wordMap([
+  ['cent cents ¢ c', `${DOLLARS} EUR ZAR KES`.split(' ')],
+  ['p pence penny pennies', ['GBP', 'USD']],
+  ['paise paisa', ['INR']],
+]);
+const WEIGHED = phrase('(pounds?|won) (of|a|the)|bob _');
+
+const among = (codes: string[] | undefined, own: string): string | undefined =>
+  codes?.includes(own) ? own : codes?.[0];
+
+export function readCurrency(cursor: Cursor): string | undefined {
+  if (cursor.sees(ANY_NATIONAL)) return cursor.choose(NATIONAL);
+  const { currency } = cursor.setting;
+  const token = cursor.token();
+  // "Two pounds of mince" is a weight, except where pounds are the money.
+  if (!token || (cursor.sees(WEIGHED) && !MEANINGS.get(token.word)?.includes(currency))) return undefined;
+  const named = among(cursor.pick(MEANINGS), currency);
+  if (named) return named;
+  const code = PLAIN_CODES.has(token.word) ? token.word.toUpperCase() : token.text;
+  if (!isCurrency(code)) return undefined;
+  cursor.at++;
+  return code;
+}
+
+/** A sign, code or short form that stands before its number. */
+export function readCurrencyPrefix(cursor: Cursor): string | undefined {
+  const word = cursor.word();
+  if (word === 'r' && cursor.setting.currency === 'ZAR' && cursor.skip('r')) return 'ZAR';
+  const currency = readCurrency(cursor);
+  const last = cursor.token(-1);
+  if (!currency || (last?.kind !== 'mark' && !PREFIXES.has(word) && word !== currency.toLowerCase())) return undefined;
+  if (PREFIXES.has(word)) cursor.skip('.');
+  return currency;
+}
+
+/** The currency that "cents" or "pence" is a hundredth of. */
+export function readHundredths(cursor: Cursor): string | undefined {
+  const letter = cursor.word() === 'c' && !cursor.token()?.glued;
+  return letter ? undefined : among(cursor.pick(HUNDREDTHS), cursor.setting.currency);
+}
+
+export const seesCurrency = (cursor: Cursor): boolean =>
+  cursor.token(1)?.kind !== 'number' && (cursor.peek(readCurrency) ?? cursor.peek(readHundredths)) !== undefined;

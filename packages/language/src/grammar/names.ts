@@ -1,0 +1,109 @@
+import { DEFAULT_CATEGORIES, OTHER_CATEGORY, type Direction } from '../record-rules';
+import { phrase, type Cursor } from './cursor';
+import { closestName, indexOfNames, isSlight, stemOf } from './stems';
+import type { SpanValue, Speech, TokenRange } from './types';
+
+const LIST_LEAD = phrase('(to|on|onto|on to|in|into|for|under) [my|the|our]');
+const LIST_WORD = phrase('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
+const LIST_NAMED = phrase('list [called|named|:]');
+const OWNER = phrase('my|the|our');
+const ADDING = phrase('add|put|pop|stick|chuck|throw|file|save|move');
+const GOAL_LEAD = phrase(`
+  [(and|that's|it's|this is)] (for|towards?|under|to|as part of|part of|(link|linked|add|attach) [it|that|this] to|on) [my|the|our]`);
+const GOAL_NAMED = phrase('goal [of|to|called|:]');
+const TOWARDS = phrase('towards?');
+const HEADING = phrase(':');
+const SHOPPING = ['shopping', 'grocery', 'supermarket', 'food'].map(stemOf);
+const LONGEST_NAME = 8;
+
+/** The longest run of words from here that fits one of `names` and after which `ends` holds. */
+function readName(cursor: Cursor, names: string[], ends: (share: number) => boolean): string | undefined {
+  const from = cursor.at;
+  const said: string[] = [];
+  let best: [name: string, end: number] | undefined;
+  for (let at = from; at < from + LONGEST_NAME; at++) {
+    const token = cursor.source.tokens[at];
+    if (!token || (token.kind === 'mark' && token.word !== '&')) break;
+    if (isSlight(token.word) && !indexOfNames(names).has(token.word)) {
+      if (at === from && token.word.length < 3 && !/^(?:do|go|be)$/.test(token.word)) break;
+      if (!said.length || /^(?:list|goal)$/.test(token.word)) continue;
+    } else said.push(stemOf(token.word));
+    const match = closestName(names, said) ?? synonymOf(names, said);
+    if (!match) break;
+    cursor.at = at + 1;
+    if (ends(match.share) && (!best || !isSlight(token.word) || cursor.at > at + 1)) best = [match.name, cursor.at];
+  }
+  cursor.at = best?.[1] ?? from;
+  return best?.[0];
+}
+
+/** People say "shopping list" of the list that they called Groceries, and the other way round. */
+function synonymOf(names: string[], said: string[]): { name: string; share: number } | undefined {
+  if (!said.every((stem) => SHOPPING.includes(stem))) return undefined;
+  const match = SHOPPING.map((stem) => closestName(names, [stem])).find(Boolean);
+  return match && { name: match.name, share: 0.5 };
+}
+
+export function readList(cursor: Cursor): SpanValue | undefined {
+  const names = cursor.setting.context?.lists;
+  if (!names?.length) return undefined;
+  const opens = cursor.atOpening();
+  const tagged = cursor.skip('#');
+  const lead = cursor.word();
+  const led = cursor.take(LIST_LEAD);
+  if (!led) cursor.take(OWNER);
+  const named = led && cursor.take(LIST_NAMED);
+  const from = cursor.at;
+  const name = readName(cursor, names, (share) => {
+    if (cursor.take(LIST_WORD))
+      return led || opens || tagged || cursor.atBreak() || !cursor.sees(OWNER, from - cursor.at - 1);
+    if (share < 1) return false;
+    if (tagged || named) return true;
+    if (!led) return opens && cursor.sees(HEADING);
+    // "Add milk to groceries", but not "take the laptop to work".
+    return (
+      lead === 'under' ||
+      (lead !== 'for' &&
+        cursor.saw(lead === 'to' ? ADDING : ADD, 24) &&
+        (cursor.atBreak() || cursor.sees(ADDING, from - cursor.at - 2)))
+    );
+  });
+  return name === undefined ? undefined : { kind: 'list', name };
+}
+const ADD = phrase('add|put|pop|stick|chuck');
+
+export function readGoal(cursor: Cursor): SpanValue | undefined {
+  const names = cursor.setting.context?.goals;
+  if (!names?.length) return undefined;
+  const opens = cursor.atOpening();
+  const towards = cursor.sees(TOWARDS);
+  const led = cursor.take(GOAL_LEAD);
+  if (!led && !opens) return undefined;
+  const named = cursor.take(GOAL_NAMED);
+  if (named && !led) return undefined;
+  const from = cursor.at;
+  const name = readName(cursor, names, (share) => {
+    if (cursor.skip('goal')) return true;
+    return (
+      named ||
+      (led &&
+        share === 1 &&
+        (towards || (cursor.at - from > 1 && /^(?:for|under)$/.test(cursor.source.tokens[from - 1]?.word ?? ''))))
+    );
+  });
+  return name === undefined ? undefined : { kind: 'goal', name };
+}
+
+/** The speaker's category that is named outright. The longest name wins, and then the last said. */
+export function findCategory({ tokens, setting }: Speech, range: TokenRange, direction: Direction): string | undefined {
+  const index = indexOfNames((setting.context?.categories ?? DEFAULT_CATEGORIES)[direction]);
+  const said = new Set(tokens.slice(range.from, range.to).map(({ word }) => stemOf(word)));
+  let best: { name: string; stems: string[] } | undefined;
+  for (const stem of said) {
+    for (const category of index.get(stem) ?? []) {
+      const whole = category.name !== OTHER_CATEGORY && category.stems.every((each) => said.has(each));
+      if (whole && category.stems.length >= (best?.stems.length ?? 0)) best = category;
+    }
+  }
+  return best?.name;
+}

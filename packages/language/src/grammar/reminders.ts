@@ -1,0 +1,56 @@
+import { phrase, type Cursor } from './cursor';
+import { MINUTES_PER_DAY, minutesIn, readLength } from './lengths';
+import type { SpanValue } from './types';
+
+const LONGEST = 365 * MINUTES_PER_DAY;
+const NOTICE = '(reminder|alert|alarm|notification|warning|notice|heads up|nudge|ping)';
+const OPENING = phrase('[and|but] [please|can you|also]');
+const ASKING = phrase(`
+  (remind|alert|ping|notify|warn|nudge|buzz|tell) (me|us) [about (it|that|this)|of (it|that)]|let me know|remind|
+  [with|set|add|give me|send me|put|i want|i need] [an?|the] ${NOTICE} [for|of|set for|:]`);
+const WITH_A = phrase('[with|set|add|give me|send me]');
+const NOTICE_WORD = phrase(NOTICE);
+const ROUGHLY = phrase('[,] [about|like|around|at least]');
+const BEFORE = phrase(`
+  (before|beforehand|prior|ahead|early|earlier|in advance) [hand|of time|it starts|it's due|it is due|that|then|it]`);
+const THE_DAY = phrase('the (day|night|evening)');
+const THE_WEEK = phrase('the week');
+const ON_TIME = phrase('at the time|on time|when it (starts|begins)');
+
+function readOffset(cursor: Cursor): number | undefined {
+  if (cursor.take(THE_DAY)) return MINUTES_PER_DAY;
+  if (cursor.take(THE_WEEK)) return 7 * MINUTES_PER_DAY;
+  const length = readLength(cursor);
+  return length && minutesIn(length) <= LONGEST ? minutesIn(length) : undefined;
+}
+
+/** "remind me 15 minutes before". */
+function readAsked(cursor: Cursor): number | undefined {
+  if (!cursor.take(ASKING)) return undefined;
+  cursor.take(ROUGHLY);
+  if (cursor.take(ON_TIME)) return 0;
+  const minutes = readOffset(cursor);
+  return minutes !== undefined && cursor.take(BEFORE) ? minutes : undefined;
+}
+
+/** "with a 10 minute warning". */
+function readNotice(cursor: Cursor): number | undefined {
+  cursor.take(WITH_A);
+  const minutes = cursor.read(readOffset) ?? (cursor.skip('a') ? readOffset(cursor) : undefined);
+  if (minutes === undefined || !cursor.take(NOTICE_WORD)) return undefined;
+  cursor.take(BEFORE);
+  return minutes;
+}
+
+export function readReminder(cursor: Cursor): SpanValue | undefined {
+  cursor.take(OPENING);
+  const minutes = cursor.read(readAsked) ?? readNotice(cursor);
+  return minutes === undefined ? undefined : { kind: 'reminder', minutes };
+}
+
+/** The "an hour before" of "remind me 10 minutes before, no, an hour before". */
+export function readCorrectedReminder(cursor: Cursor): SpanValue | undefined {
+  const minutes = readOffset(cursor);
+  cursor.take(BEFORE);
+  return minutes === undefined ? undefined : { kind: 'reminder', minutes };
+}

@@ -1,0 +1,82 @@
+import { minorDigits } from '../currency';
+import { readBareNumber } from './amounts';
+import { Cursor, phrase } from './cursor';
+import { spansIn } from './spans';
+import { offsetsOf } from './tokens';
+import type { Money, Span, Speech, TokenRange } from './types';
+
+export type Amount = Money & {
+  /** A currency was said. */
+  explicit: boolean;
+  /** Another number or another reading is nearly as likely. */
+  unsure: boolean;
+  span: Span;
+};
+
+export const PAYING = phrase(`
+  spent|spend|paid|pay|cost|costs|charged|earned|made|received|refunded|dropped|blew|tipped|gave|sent|owe|won|saved`);
+const PRICING = phrase('was|were|is|for|to|of|me|about|around|like|total|got|another|:');
+const PRICED = phrase('on|for|at|in|to|from|total|back|today|yesterday');
+const MEASURED = phrase(`
+  %|percent|x|[-] (pack|kg|kilos?|lbs?|litres?|liters?|gallons?|miles?|km|months?|weeks?|days?|years?|hours?|minutes?|nights?|people)|of`);
+const LABELLED = phrase('number|no|#|route|bus|gate|room|size|iphone|table|terminal|flight');
+
+type Candidate = { span: Span; money: Money; score: number };
+
+function scoreOf(speech: Speech, span: Span, money: Money): number {
+  const cursor = new Cursor(speech, speech.setting, span.from);
+  const fractional = money.amountMinor % 10 ** minorDigits(money.currency) > 0;
+  let score = (span.kind === 'amount' ? 8 : 0) + (fractional ? 2 : 0);
+  if (cursor.saw(PAYING, 1)) score += 3;
+  else if (cursor.saw(PRICING, 1) || cursor.saw(PAYING, 3)) score += 1.5;
+  if (cursor.saw(LABELLED, 1) || cursor.word() === 'one') score -= 1;
+  cursor.at = span.to;
+  if (cursor.sees(MEASURED) && span.kind !== 'amount') score -= 4;
+  else if (cursor.atStop() || cursor.sees(PRICED)) score += 2;
+  else if (cursor.token()?.glued) score -= 3;
+  // Of two bare numbers, the small one is usually a count.
+  return score + Math.min(Math.log10(money.amountMinor), 6) / 4;
+}
+
+/** A number that was taken for a time only because of its place, as in "lunch today 12.50". */
+function looseNumberIn(speech: Speech, span: Span): Span | undefined {
+  if (span.kind !== 'when' || !span.parts.clock) return undefined;
+  const written = speech.tokens.slice(span.from, span.to).findIndex(({ word }) => /^\d\d?:\d\d$/.test(word));
+  const from =
+    span.parts.clock.looseAt ??
+    (written < 0 || speech.tokens[span.from]?.word === 'at' ? undefined : span.from + written);
+  if (from === undefined) return undefined;
+  const cursor = new Cursor(speech, speech.setting, from);
+  const value = readBareNumber(cursor);
+  const range = { from, to: cursor.at };
+  return value && { ...value, ...range, ...offsetsOf(speech, range) };
+}
+
+/** The likeliest price in `range`. */
+export function resolveAmount(speech: Speech, range: TokenRange): Amount | undefined {
+  let candidates: Candidate[] = [];
+  let correctedAt = -1;
+  for (const found of spansIn(speech, range)) {
+    if (found.kind === 'correction') correctedAt = found.to;
+    const span = looseNumberIn(speech, found) ?? found;
+    if ((span.kind !== 'amount' && span.kind !== 'number') || !span.money) continue;
+    const score = scoreOf(speech, span, span.money) - (span === found ? 0 : 2.5);
+    const earlier = correctedAt >= 0 && span.from - correctedAt <= 3 && span === found ? candidates.at(-1) : undefined;
+    if (!earlier) {
+      candidates.push({ span, money: span.money, score });
+      continue;
+    }
+    // "Twenty euros, no, thirty" is still in euros.
+    const { currency } = span.kind === 'amount' ? span.money : earlier.money;
+    const cursor = new Cursor(speech, { ...speech.setting, currency }, span.from);
+    const again = span.kind === 'number' ? readBareNumber(cursor) : undefined;
+    const money = (again?.kind === 'number' && again.money) || span.money;
+    candidates[candidates.length - 1] = { span, money, score: Math.max(score, earlier.score) };
+  }
+  candidates = candidates.sort((one, other) => other.score - one.score);
+  const [best, rival] = candidates;
+  if (!best) return undefined;
+  const unsure =
+    best.money.otherMinor !== undefined || best.score < 0 || (rival !== undefined && best.score - rival.score < 2);
+  return { ...best.money, explicit: best.score >= 8 || best.span.kind === 'amount', unsure, span: best.span };
+}

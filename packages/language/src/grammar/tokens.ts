@@ -1,0 +1,62 @@
+import { foldText } from '../text';
+import type { Speech, Token, TokenLine, TokenRange } from './types';
+
+const TOKEN = new RegExp(
+  [
+    String.raw`([ap]\. ?m\b\.?)`,
+    String.raw`(\d+(?:[.,:]\d+)*)`,
+    // A web address is one word, so that "monday.com" is no date.
+    String.raw`([\p{L}\p{M}]+(?:['’]\p{L}+|\.(?:com|org|net|io|co|uk|app|gov|edu)\b)*)`,
+    String.raw`[^\s]|\n`,
+  ].join('|'),
+  'giu',
+);
+const PLAIN = /^[!-~]+$/;
+const LETTER = /\p{L}/u;
+const SAME_MARK: Record<string, string> = { '–': '-', '—': '-', '“': '"', '”': '"', '\n': '\n' };
+
+const fold = (text: string): string =>
+  PLAIN.test(text) ? text.toLowerCase() : (SAME_MARK[text] ?? (foldText(text).replace(/ /g, '') || text));
+
+export function tokenize(text: string): Token[] {
+  const tokens: Token[] = [];
+  let lastEnd = -1;
+  TOKEN.lastIndex = 0;
+  for (let found = TOKEN.exec(text); found; found = TOKEN.exec(text)) {
+    const [said, meridiem, digits, letters] = found;
+    const start = found.index;
+    const end = start + said.length;
+    const glued = start === lastEnd;
+    lastEnd = end;
+    if (said === '-' && glued && tokens.at(-1)?.kind === 'word' && LETTER.test(text.charAt(end))) continue;
+    const word = meridiem ? `${said.charAt(0).toLowerCase()}m` : fold(said);
+    tokens.push({
+      text: said,
+      word,
+      start,
+      end,
+      kind: digits ? 'number' : meridiem || letters ? 'word' : 'mark',
+      glued,
+    });
+  }
+  return tokens;
+}
+
+export function lineUp(tokens: Token[]): TokenLine {
+  let line = '';
+  const offsets = [0];
+  for (const { word } of tokens) {
+    line += `${word} `;
+    offsets.push(line.length);
+  }
+  return { tokens, line, offsets };
+}
+
+export const offsetsOf = ({ tokens }: TokenLine, { from, to }: TokenRange): { start: number; end: number } =>
+  from < to ? { start: tokens[from]?.start ?? 0, end: tokens[to - 1]?.end ?? 0 } : { start: 0, end: 0 };
+
+/** The words of `range`, as they were said. */
+export function textOf(speech: Speech, range: TokenRange): string {
+  const { start, end } = offsetsOf(speech, range);
+  return speech.text.slice(start, end);
+}
