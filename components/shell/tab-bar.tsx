@@ -17,11 +17,15 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  function open(key: string, name: string): void {
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
   const tabs = state.routes.map(({ key, name }, index) => {
     const current = index === state.index;
     const color = current ? 'accentText' : 'textSoft';
     return (
-      <Tap key={key} role="tab" aria-selected={current} style={styles.tab} onPress={() => navigation.navigate(name)}>
+      <Tap key={key} role="tab" aria-selected={current} style={styles.tab} onPress={() => open(key, name)}>
         <Icon name={ICONS[name as keyof TabRoutes]} size={24} color={color} />
         <Txt kind="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {name}
