@@ -2,6 +2,7 @@ import {
   amountSchema,
   currencySchema,
   daySchema,
+  fieldSchemas,
   isTimeZone,
   moodLevelSchema,
   reminderSchema,
@@ -36,7 +37,10 @@ const RULES: [RegExp, z.ZodType][] = [
   [/^repeat$/, repeatSchema.loose()],
   [/^tags$/, z.array(z.string())],
   [/^preset$/, z.record(z.string(), z.string())],
-  [/^proposal$/, z.array(z.looseObject({ type: z.string(), fields: z.looseObject({}) }))],
+  [
+    /^proposal$/,
+    z.array(z.looseObject({ key: z.string(), type: z.enum(Object.keys(fieldSchemas)), fields: z.looseObject({}) })),
+  ],
 ];
 
 function schemaOf(name: string, { dataType, enumValues }: Column): z.ZodType {
