@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ReminderHost } from '@/components/reminders/reminder-host';
 import { useNavigationTheme } from '@/components/shell/appearance';
 import { DatabaseTrouble } from '@/components/shell/trouble';
 import { QuestionHost } from '@/components/ui/question-host';
 import { ToastHost } from '@/components/ui/toast-host';
+import { followScreens } from '@/lib/capture/listening';
 import { navigation } from '@/lib/common/navigation';
 
 import { linking } from './linking';
@@ -18,7 +20,15 @@ export function Root(): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+        <ReminderHost />
+        <NavigationContainer
+          onReady={followScreens}
+          onStateChange={followScreens}
+          ref={navigation}
+          theme={theme}
+          linking={linking}
+          documentTitle={{ enabled: false }}
+        >
           <Navigator />
         </NavigationContainer>
         <ToastHost />

@@ -1,17 +1,17 @@
 import { CapturePage } from '@/components/capture/capture-page';
+import { ShortcutPage } from '@/components/shortcut/shortcut-page';
 
 import type { RouteTable } from './route-table';
 
 declare module '@/lib/common/navigation' {
   interface Routes {
-    Capture: { listen?: boolean } | undefined;
+    /** Open it with `startCapture`. */
+    Capture: undefined;
+    Shortcut: undefined;
   }
 }
 
 export const captureRoutes: RouteTable = {
-  Capture: {
-    path: 'capture',
-    render: (params) => <CapturePage listenFirst={params?.listen === true} />,
-    options: { animation: 'slide_from_bottom' },
-  },
+  Capture: { path: 'capture', render: () => <CapturePage />, options: { animation: 'slide_from_bottom' } },
+  Shortcut: { path: 'settings/shortcut', render: () => <ShortcutPage /> },
 };

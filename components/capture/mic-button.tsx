@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/ui/icon';
 import { Tap } from '@/components/ui/tap';
-import { openScreen } from '@/lib/common/navigation';
+import { startCapture } from '@/lib/capture/listening';
 
 export function MicButton(): ReactNode {
   return (
-    <Tap aria-label="Start voice capture" style={styles.mic} onPress={() => openScreen('Capture', { listen: true })}>
+    <Tap aria-label="Start voice capture" style={styles.mic} onPress={() => startCapture({ origin: 'mic' })}>
       <Icon name="mic" size={32} color="onAccent" />
     </Tap>
   );
