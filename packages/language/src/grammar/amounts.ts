@@ -11,7 +11,10 @@ const NOTES: [RegExp, number][] = [
   [phrase('[a] fiver'), 5],
   [phrase('[a] tenner'), 10],
 ];
+const NOT_CENTS = phrase('am|pm|%|percent|hundred|thousand|k|pages|glasses|pushups|push ups|reps');
+const SPENT_ON = phrase('on|for|at');
 const JOINER = phrase('[,] [and|with]');
+const SPACED_CURRENCY = phrase('€|euros?|eur|kr|kronor|kroner|rand|zloty');
 const MILLIONS = phrase('m|mm');
 const PENSION_PLAN = phrase('401 k|403 b');
 
@@ -28,13 +31,16 @@ function moneyOf({ value, pair }: Figure, currency: string): Money | undefined {
   return otherMinor && scale > 1 ? { amountMinor, currency, otherMinor } : { amountMinor, currency };
 }
 
-/** Whether the number just read belongs to what follows it, as in "20 minutes" or "15th". */
+/** Two digits of small change, unless they belong to what follows, as in "20 minutes" or "15th". */
 function readCents(cursor: Cursor): number | undefined {
   if (cursor.peek(readLength) ?? cursor.peek(readOrdinal)) return undefined;
   const cents = readPair(cursor);
   return cursor.sees(NOT_CENTS) ? undefined : cents;
 }
-const NOT_CENTS = phrase('am|pm|%|percent|hundred|thousand|k|pages|glasses|pushups|push ups|reps');
+
+/** The last part of "1 000" or "2 500 euros", where a space groups the digits. */
+const seesGroup = (cursor: Cursor): boolean =>
+  /^(?:000|\d{3}[.,]\d\d)$/.test(cursor.word()) || (/^\d{3}$/.test(cursor.word()) && cursor.sees(SPACED_CURRENCY, 1));
 
 function readFigure(cursor: Cursor): Figure | undefined {
   const word = cursor.word();
@@ -50,8 +56,8 @@ function readFigure(cursor: Cursor): Figure | undefined {
   let value = readNumber(cursor);
   if (value === undefined) return undefined;
   if (dotted && cursor.at === from + 1) return { value: Math.round(value * 1000) };
-  if (!Number.isInteger(value)) return { value };
-  while (value < 1e9 && /^\d{1,3}$/.test(word) && /^(?:000|\d{3}[.,]\d\d)$/.test(cursor.word())) {
+  if (cursor.token()?.text === 'M' && cursor.token()?.glued && cursor.skip('m')) return { value: value * 1e6 };
+  while (value < 1e9 && /^\d{1,3}$/.test(word) && seesGroup(cursor)) {
     value = value * 1000 + Number(cursor.source.tokens[cursor.at++]?.word.replace(',', '.'));
   }
   const pair = Number.isInteger(value) ? cursor.read(readCents) : undefined;
@@ -75,7 +81,6 @@ function readChange(cursor: Cursor): number | undefined {
   const complete = joined ? cursor.atStop() || cursor.sees(SPENT_ON) : cursor.atBreak() || !/s$/.test(cursor.word());
   return cents !== undefined && complete && !cursor.peek(readCurrency) ? cents / 100 : undefined;
 }
-const SPENT_ON = phrase('on|for|at');
 
 function withChange(cursor: Cursor, figure: Figure, currency: string): Money | undefined {
   const takesChange = figure.pair === undefined && Number.isInteger(figure.value) && minorDigits(currency) > 0;

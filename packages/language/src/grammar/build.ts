@@ -71,7 +71,11 @@ function describe(
   const doubts = new Set(options.when?.doubts);
   if (reworded) doubts.add('reworded');
   if (!title) doubts.add('untitled');
-  if (spansIn(speech, range, options.skip).some((span) => span.kind === 'when' && !lifted.has(span)))
+  if (
+    spansIn(speech, range, options.skip).some(
+      (span) => span.kind === 'when' && !span.parts.minutes && !lifted.has(span),
+    )
+  )
     doubts.add('leftover');
   const unsure = [
     ...new Set([...[...doubts].flatMap((doubt) => DOUBTED_FIELD[doubt] ?? []), ...(options.guessed ?? [])]),
@@ -97,8 +101,7 @@ export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] 
   const spans = spansIn(speech, range, skip);
   const nameOf = (kind: 'list' | 'goal'): string | undefined =>
     spans.flatMap((span) => (span.kind === kind ? [span.name] : [])).at(-1);
-  // A task has no length, so "for 20 minutes" stays in its title.
-  const dating = when?.spans.filter((span) => span.kind !== 'when' || span.rank > 0) ?? [];
+  const dating = when?.spans ?? [];
   const lifted = [...dating, ...spans.filter(({ kind }) => kind === 'list' || kind === 'goal' || kind === 'reminder')];
   const { title, ...rest } = describe(speech, range, { skip, lifted, when });
   const fields = defined({
@@ -121,7 +124,10 @@ export function buildEvent(speech: Speech, range: TokenRange, skip: TokenRange[]
   const usualTime =
     when?.partOfDay && !when.time && !when.allDay && !when.endDate ? USUAL_TIMES[when.partOfDay] : undefined;
   const time = when?.time ?? usualTime;
-  const dating = when?.spans.filter((span) => span.kind === 'when' && (span.rank > 0 || span.parts.minutes)) ?? [];
+  const dating =
+    when?.spans.filter(
+      (span) => span.kind === 'when' && (span.rank > 0 || (span.parts.minutes && (when.endTime ?? when.endDate))),
+    ) ?? [];
   const lifted = [...dating, ...spans.filter(({ kind }) => kind === 'reminder')];
   const guessed = [...(when?.saidDay || when?.time ? [] : ['date']), ...(usualTime ? ['time'] : [])];
   const { title, ...rest } = describe(speech, range, { skip, lifted, when, event: true, guessed });

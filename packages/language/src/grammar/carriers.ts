@@ -1,20 +1,15 @@
 import { phrase } from './cursor';
 
 const BOOK = `(calendar|calender|diary|schedule|agenda|planner|reminders?|[to do|todo|tasks?|reminders?] list|to do's?|todos?|tasks)`;
-const NOTE = '(reminder|task|to do|todo|[calendar] (event|entry)|item|note to self)';
+const NOTE = `(reminder [alarm]|reminders|remainder|notification|alert|task|to do|todo|[calendar] (event|entry)|note to self)`;
 const STRESS = '[really|also|still|just|definitely|probably|do|actually|urgently]';
 
 /** Words that open a sentence and say nothing. */
-export const OPENERS = phrase(
-  `
-  (hey|hi|ok|okay) (siri|google|alexa|olly|cortana)|alexa|olly|cortana|
-  oh|ok|okay|so|yeah|yep|yes|hey|alright|all right|anyway|and|also|then|plus|but|actually|basically|please|kindly|pls|just|maybe|
-  (right|well|now|like|next|first|separately|finally|lastly) ,|(right|well) (so|i|um|uh)?_never|you know|let's see|let me (see|think)|by the way|btw|
-  (one more|another|one other|last) thing|before i forget|while i remember|(can|could|would|will) you`.replace(
-    '|(right|well) (so|i|um|uh)?_never',
-    '',
-  ),
-);
+export const OPENERS = phrase(`
+  (hey|hi|ok|okay) (siri|google|alexa)|oh|ok|okay|so|yeah|yep|yes|hey|alright|all right|anyway|and|also|then|plus|but|
+  actually|basically|please|kindly|pls|just|maybe|(right|well|now|like|next|first|separately|finally|lastly|thanks) ,|
+  you know|let's see|let me (see|think)|by the way|btw|(one more|another|one other|last) thing|before i forget|
+  while i remember|(can|could|would|will) you`);
 
 /** Openers that are such only before another opener or a carrier: "right so", but not "right shoe". */
 export const WEAK_OPENERS = phrase('right|well|now|like');
@@ -25,19 +20,24 @@ export const REMINDING = phrase(`
 /** Ways of asking for a record, which come before its title. */
 export const CARRIERS = phrase(`
   (i|we) (need|want|would like) you to|i'd like you to|
-  (remind|ping|nudge|alert|notify) (me|us) [again] [,] [to|about|of|that|for]|tell me to|
+  (remind|ping|nudge|alert|notify) (me|us) [again] [,] [to|about|of|that|for]|(tell me|remind) to|let me know (about|of)|
   [i (need|want|would like) to] be reminded [to|about|of|that]|
   [(i|we) (can't|mustn't|must not)|(don't|do not) [let me]] forget (to|about|that)|(don't|do not) [let me] forget|
   (remember|make sure|be sure) (to|that|i|we)|note to self [to]|(make|leave) a note to|
-  [(i|we) (need|want)|set up|set|add|create|make|schedule|put in|put|give me|send me] [me] (a [new]|an|new) ${NOTE} [for me] [to|for|about|that|of|called|named|titled|saying|:]|
-  (set|add|create) ${NOTE} [to|for|about|that|called|:]|(reminder|task|to do|todo|event) (:|-|,)|(reminder|task) (to|for|about)|todo|
-  [i|we|i've|we've|i'm|we're|i am|i'll|i will] ${STRESS} ${STRESS} (need to|needs to|have to|[have] got to|gotta|ought to|supposed to|going to|gonna|want to|wanna|plan to|planning to) ${STRESS}|
-  (i|we) ${STRESS} (should|must|had better|better|will|would like to) ${STRESS}|(should|must) ${STRESS}|i'd (better|like to)|i'll|we'll|let's`);
+  [(i|we) (need|want)|set up|set|add|create|make|schedule|put in|put|give me|send me] [me] (a [new]|an|new) ${NOTE}
+    [for me] [to|for|about|that|of|called|named|titled|saying|:]|
+  (set|add|create) [me|the] ${NOTE} [to|for|about|that|called|:]|
+  (reminder|task|to do|todo|event) (:|-|,)|(reminder|task) (to|for|about)|todo|
+  [i|we|i've|we've|i'm|we're|i am|i'll|i will] ${STRESS} ${STRESS}
+    (need to|have to|[have] got to|gotta|ought to|supposed to|going to|gonna|want to|wanna|planning to) ${STRESS}|
+  (i|we) ${STRESS} (should|must|had better|better|will|would like to|plan to) ${STRESS}|(should|must) ${STRESS}|
+  i'd (better|like to)|i'll|we'll|let's`);
 
 /** The same for an event. */
 export const EVENT_CARRIERS = phrase(`
   (i|we) [also] (have got|have|got) [an?|my|our|the]|(i've|we've) [also] got [an?|my|our|the]|(there's|there is|got|have) an?|
-  (schedule|set up|book in|pencil in|block out|block off|block|add|put in|put down|create|mark) [an?|the|my]|it's`);
+  pencil me in for|(schedule|set up|book in|pencil in|block out|block off|add|put in|put down|write down|create) [an?|the|my|for]|
+  (set|make|mark|book) [me] an?|it's`);
 
 /** Verbs that only carry a title to a list or the calendar. */
 export const PLACING = phrase('(add|put|pop|stick|chuck|throw|jot|write|include|place|enter|save|mark) [down|in]');
@@ -50,9 +50,10 @@ export const DESTINATION = phrase(
 /** What is left at the end of a sentence once its date is gone. */
 export const CLOSERS = phrase(`
   please|pls|thanks|thank you|ok|okay|yeah|for me|as well|too|instead|though|i guess|i think|you know|at the latest|
-  [and] [please] (remind me|set a reminder) [about (it|that)|to do (it|that)]|[and] [i] (need|have) to do (it|that)|
+  [and] [can you|could you] [please] (remind me|(set|send me) [a] reminder) [about (it|that)|to do (it|that)]|[and] [i] (need|have) to do (it|that)|
   [and] (add|put) (it|that|this)|and|or|but|so|then|also|oh|plus`);
 
 /** What a date leaves hanging: "the party is", "haircut booked". */
 export const BEFORE_A_DATE = phrase(`
-  [which|that|it] (is|are|will be|is going to be) [due|booked|scheduled|set|happening|on]|it's [due]|that's [due]|due|starts|start|begins|booked|scheduled`);
+  [which|that|it] (is|are|will be|is going to be) [due|booked|scheduled|set|happening|on]|it's [due]|that's [due]|due`);
+export const BEFORE_AN_EVENTS_DATE = phrase('starts?|begins|booked|scheduled');

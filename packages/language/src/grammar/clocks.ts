@@ -1,7 +1,8 @@
+import type { WallTime } from '../day';
 import { MONTHS } from './calendar';
 import { phrase, wordMap, type Cursor } from './cursor';
 import { seesCurrency } from './currency-words';
-import { readPair, readSmall } from './numbers';
+import { readOrdinal, readPair, readSmall } from './numbers';
 import type { Clock, PartOfDay } from './types';
 
 /** `marked` is set when the words can be nothing but a time, as "3pm" and "half past two" are. */
@@ -20,20 +21,22 @@ const SHORT_MERIDIEMS = wordMap([
   ['p', 12],
 ]);
 const OCLOCK = phrase("o'clock|o ['] clock");
-const HOURS = phrase('hundred hours|hours|hrs|h');
+const HOURS = phrase('hours|hrs|h');
+const ON_THE_HOUR = phrase('hundred (hours|am|pm)');
+const LEADING_ZERO = phrase('oh|o|zero');
+const LABELLED = phrase('room|seat|flat|apartment|apt|gate|unit|class|form|platform|bus|row');
 const ROUGHLY = phrase('[-] ish|sharp|on the dot|or so');
 const MINUTES = phrase('minutes?|mins?');
 const QUARTER = phrase('[a] quarter');
 const PAST = phrase('past|after');
 const TO = phrase("to|till?|['] til|before|of");
+const ORDINAL_END = phrase('st|nd|rd|th');
 /** What shows that the number before it is no time. */
-const COUNTED = phrase(
-  `
-  %|percent|per|k|grand|hundred|thousand|million|lakhs?|degrees?|°|x|times|each|people|guests|kids|years?|months?|weeks?|
-  days?|hours?|minutes?|mins?|seconds|miles?|km|kg|kilos?|lbs?|grams?|inch|inches|feet|foot|cm|mm|met(ers|res)|pages?|
-  glasses|reps|points|stars?|st|nd|rd|th|out of|of|/|eleven|- eleven|
-  [_] [_] (street|road|avenue|ave|lane|boulevard|blvd|crescent|terrace)`.replace('met(ers|res)', 'meters|metres'),
-);
+const COUNTED = phrase(`
+  %|percent|per|k|grand|hundred|thousand|million|lakhs?|degrees?|°|x|times|people|guests|kids|years?|months?|weeks?|days?|
+  hours?|minutes?|mins?|seconds|miles?|km|kg|kilos?|lbs?|grams?|inch|inches|feet|foot|cm|mm|meters|metres|pages?|glasses|
+  reps|points|stars?|out of|of|/|[-] eleven`);
+const STREET = phrase('[_] [_] (street|road|avenue|ave|lane|boulevard|blvd|crescent|terrace)');
 
 export const PARTS_OF_DAY = wordMap<PartOfDay>([
   ['morning morn', 'morning'],
@@ -43,31 +46,53 @@ export const PARTS_OF_DAY = wordMap<PartOfDay>([
   ['night nite bedtime', 'night'],
 ]);
 
+export const clockAt = (wall: WallTime): Clock => ({
+  hour: Number(wall.slice(11, 13)),
+  minute: Number(wall.slice(14, 16)),
+  settled: true,
+});
+
+/** `written` is set by a colon or the like, and `padded` by a leading zero. */
 type Face = { hour: number; minute?: number; written?: boolean; padded?: boolean };
 
-/** "9", "9:30", "9.30", "930", "9 30", "9h30" or "nine thirty". */
+/** Whether a month follows that has no date of its own after it, so that the number before is its date. */
+const monthFollows = (cursor: Cursor): boolean =>
+  MONTHS.has(cursor.word()) &&
+  cursor.word(1) !== 'the' &&
+  !cursor.peek(() => (cursor.at++, cursor.read(readOrdinal) ?? readSmall(cursor)));
+
+function readMinutes(cursor: Cursor): number | undefined {
+  if (cursor.sees(ON_THE_HOUR) && cursor.skip('hundred')) return 0;
+  const pair = readPair(cursor);
+  return pair !== undefined && pair < 60 && !cursor.sees(ORDINAL_END) && !monthFollows(cursor) ? pair : undefined;
+}
+
+/** "9", "9:30", "9.30", "930", "9 30", "9h30", "nine thirty" or "oh nine hundred". */
 function readFace(cursor: Cursor): Face | undefined {
   const figures = /^(\d\d?)([:.]?)(\d\d)(?::\d\d)?$/.exec(cursor.word());
-  const padded = /^0\d/.test(cursor.word());
+  const padded = /^0\d/.test(cursor.word()) || (cursor.word(2) === 'hundred' && cursor.take(LEADING_ZERO));
   if (figures) {
     cursor.at++;
     return { hour: Number(figures[1]), minute: Number(figures[3]), written: figures[2] === ':', padded };
   }
   const hour = readSmall(cursor);
   if (hour === undefined) return undefined;
-  const written = cursor.token()?.glued && cursor.token(1)?.kind === 'number' && cursor.skip('h');
-  const minute = cursor.read(() => {
-    const pair = readPair(cursor);
-    // In "at 9 12 March" the second number is the date.
-    return pair !== undefined && pair < 60 && !cursor.sees(ORDINAL_END) ? pair : undefined;
-  });
-  return { hour, minute, written, padded };
+  // "2h" alone is more often a length.
+  const written = cursor.token()?.glued && (hour > 12 || cursor.token(1)?.glued) && cursor.skip('h');
+  const hundred = padded && cursor.skip('hundred');
+  return { hour, minute: hundred ? 0 : cursor.read(readMinutes), written, padded };
 }
-const ORDINAL_END = phrase('st|nd|rd|th');
 
-function readMeridiem(cursor: Cursor, { written }: Face): number | undefined {
-  const short = cursor.token()?.glued && (written || cursor.word() === 'p') ? cursor.pick(SHORT_MERIDIEMS) : undefined;
+function readMeridiem(cursor: Cursor): number | undefined {
+  const short = cursor.token()?.glued && !cursor.sees(LABELLED, -2) ? cursor.pick(SHORT_MERIDIEMS) : undefined;
   return short ?? cursor.choose(MERIDIEMS);
+}
+
+/** Whether the number just read counts or names something. */
+function countsSomething(cursor: Cursor, hasMinutes: boolean): boolean {
+  const gluedToWord = cursor.token()?.kind === 'word' && cursor.token()?.glued;
+  if (gluedToWord || cursor.sees(COUNTED) || seesCurrency(cursor)) return true;
+  return (!cursor.atBreak() && cursor.sees(STREET)) || (!hasMinutes && monthFollows(cursor));
 }
 
 function readPlainClock(cursor: Cursor): ClockReading | undefined {
@@ -79,39 +104,21 @@ function readPlainClock(cursor: Cursor): ClockReading | undefined {
   const from = cursor.at;
   const face = readFace(cursor);
   if (!face || face.hour > 24 || (face.minute ?? 0) > 59) return undefined;
-  const { hour, minute = 0 } = face;
+  const { hour, minute = 0, written = false, padded = false } = face;
   const hasMinutes = face.minute !== undefined;
-  const military =
-    hasMinutes &&
-    (face.written || (face.padded ?? false) || hour > 12) &&
-    cursor.word(-1).length > 3 &&
-    cursor.take(HOURS);
+  const military = hasMinutes && (written || !cursor.word(-1).includes('.')) && cursor.take(HOURS);
   const oclock = cursor.take(OCLOCK);
   const rough = cursor.take(ROUGHLY);
-  const meridiem = readMeridiem(cursor, face);
+  const meridiem = readMeridiem(cursor);
   cursor.take(ROUGHLY);
-  const marked = Boolean(face.written) || military || oclock || rough || meridiem !== undefined;
-  if (
-    !marked &&
-    ((cursor.sees(COUNTED) && !cursor.atBreak()) || cursor.word() === 'of' || seesCurrency(cursor) || gluedOn(cursor))
-  )
-    return undefined;
-  if (
-    !marked &&
-    !hasMinutes &&
-    MONTHS.has(cursor.word()) &&
-    cursor.token(1)?.kind !== 'number' &&
-    cursor.word(1) !== 'the'
-  )
-    return undefined;
-  const looseAt = marked ? undefined : from;
+  const marked = written || oclock || rough || meridiem !== undefined || (military && (padded || hour > 9));
+  if (!marked && (military || countsSomething(cursor, hasMinutes))) return undefined;
   if (meridiem !== undefined && hour <= 12) {
     return { hour: (hour % 12) + meridiem, minute, settled: true, marked, hasMinutes };
   }
-  return { hour, minute, settled: hour > 12 || hour === 0 || Boolean(face.padded), looseAt, marked, hasMinutes };
+  const settled = hour > 12 || hour === 0 || padded || military;
+  return { hour, minute, settled, looseAt: marked ? undefined : from, marked, hasMinutes };
 }
-
-const gluedOn = (cursor: Cursor): boolean => cursor.token()?.kind === 'word' && Boolean(cursor.token()?.glued);
 
 /** "quarter to eight", "20 min past 3pm", "half seven". */
 function readRelativeClock(cursor: Cursor): ClockReading | undefined {
@@ -119,20 +126,15 @@ function readRelativeClock(cursor: Cursor): ClockReading | undefined {
   const quarter = !half && cursor.take(QUARTER);
   const minutes = half ? 30 : quarter ? 15 : readSmall(cursor);
   if (!minutes || minutes > 59) return undefined;
-  const saidMinutes = cursor.take(MINUTES);
-  const past = cursor.take(PAST);
-  if (!past && !half && (cursor.word() === 'of' ? !quarter : false)) return undefined;
+  const named = cursor.take(MINUTES) || quarter;
   const link = cursor.word();
+  const past = cursor.take(PAST);
   if (!past && !half && !cursor.take(TO)) return undefined;
-  // "10 to 12" is more often a range, and "ten to twelve" is only a time after "at".
-  const isRound =
-    quarter ||
-    saidMinutes ||
-    half ||
-    (past ? cursor.word(-1) === 'past' || minutes % 5 === 0 : link === 'to' && minutes % 5 === 0);
-  const base = isRound ? readPlainClock(cursor) : undefined;
-  if (!base || base.hasMinutes || (base.hour > 12 && !base.marked)) return undefined;
-  const marked = quarter || saidMinutes || (past ? true : half ? cursor.atBreak() : minutes > 12 && base.marked);
+  const idiomatic = named || half || link === 'past' || (minutes % 5 === 0 && link !== 'of' && link !== 'before');
+  const base = idiomatic ? readPlainClock(cursor) : undefined;
+  if (!base || (base.hasMinutes && base.minute > 0) || (base.hour > 12 && !base.marked)) return undefined;
+  // "10 to 12" is more often a range, and "half seven" may go on as "half seven pounds".
+  const marked = named || past || (half ? cursor.atBreak() : minutes > 12 && base.marked);
   return { ...base, shift: past || half ? minutes : -minutes, looseAt: undefined, marked, hasMinutes: true };
 }
 

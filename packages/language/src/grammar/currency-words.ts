@@ -1,5 +1,5 @@
 import { isCurrency } from '../currency';
-import { phrase, wordMap, wordSet, type Cursor } from './cursor';
+import { anyOf, phrase, wordMap, wordSet, type Cursor } from './cursor';
 
 const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD JMD TTD BBD BSD BZD BMD FJD NAD XCD BND GYD';
 const PESOS = 'MXN PHP ARS CLP COP DOP UYU CUP';
@@ -67,15 +67,16 @@ const NATIONAL = Object.entries({
   'danish kroner?': 'DKK',
   'swedish (krona|kronor)': 'SEK',
 }).map(([pattern, code]): [RegExp, string] => [phrase(pattern), code]);
-const ANY_NATIONAL = new RegExp(NATIONAL.map(([pattern]) => pattern.source).join('|'), 'y');
+const ANY_NATIONAL = anyOf(NATIONAL);
 
 /** Codes that count in lower case too. Others, such as "all" and "cup", must be in capitals. */
-const PLAIN_CODES = wordSet('usd eur gbp inr jpy cad aud nzd sgd hkd chf cny aed zar mxn php krw sek nok dkk ngn kes');
+const PLAIN_CODE = phrase('usd|eur|gbp|inr|jpy|cad|aud|nzd|sgd|hkd|chf|cny|aed|zar|mxn|php|krw|sek|nok|dkk|ngn|kes');
 /** Words that come before their number. */
 const PREFIXES = wordSet('rs rm rp ksh kr dhs rupees');
 const HUNDREDTHS = wordMap([
   ['cent cents ¢ c', `${DOLLARS} EUR ZAR KES`.split(' ')],
-  ['p pence penny pennies', ['GBP', 'USD']],
+  ['p pence', ['GBP']],
+  ['penny pennies', ['GBP', 'USD', 'CAD']],
   ['paise paisa', ['INR']],
 ]);
 const WEIGHED = phrase('(pounds?|won) (of|a|the)|bob _');
@@ -91,7 +92,7 @@ export function readCurrency(cursor: Cursor): string | undefined {
   if (!token || (cursor.sees(WEIGHED) && !MEANINGS.get(token.word)?.includes(currency))) return undefined;
   const named = among(cursor.pick(MEANINGS), currency);
   if (named) return named;
-  const code = PLAIN_CODES.has(token.word) ? token.word.toUpperCase() : token.text;
+  const code = cursor.sees(PLAIN_CODE) ? token.word.toUpperCase() : token.text;
   if (!isCurrency(code)) return undefined;
   cursor.at++;
   return code;

@@ -1,24 +1,44 @@
 import { dayOf, type Day } from '../day';
 import type { Setting, Token, TokenLine } from './types';
 
+const SYNTAX = new Map(Object.entries({ '(': '(?:', '[': '(?:', ']': ')?', ')': ')', '|': '|', _: '[a-z][^ ]* ' }));
+
+/** Every word that a phrase or a word map holds, so that the scan can pass over all others at once. */
+const VOCABULARY = new Set<string>();
+
+export const isKnownWord = (word: string): boolean => VOCABULARY.has(word);
+
+function learn(word: string): void {
+  for (const form of [word.replace(/\?/g, ''), word.replace(/.\?/g, '')]) {
+    VOCABULARY.add(form).add(form.replace(/'/g, ''));
+  }
+}
+
 /**
- * Compiles a pattern of whole words: `(a|b c)` is a choice, `[a|b]` may be left out, `days?` has an optional last
- * letter, and `_` is any one word. The first choice that fits wins, so longer ones go first. Nothing can repeat,
- * which bounds the time that a match takes.
+ * Compiles a pattern of whole words: `(a|b c)` is a choice, `[a|b]` may be left out, `days?` has an optional letter,
+ * and `_` is any one word. An apostrophe may be missing. The first choice that fits wins, so longer ones go first.
+ * Nothing can repeat, which bounds the time that a match takes.
  */
 export function phrase(pattern: string): RegExp {
-  const syntax: Record<string, string> = { '(': '(?:', '[': '(?:', ']': ')?', ')': ')', '|': '|', _: '[a-z][^ ]* ' };
-  const source = (pattern.match(/[()[\]|]|[^\s()[\]|]+/g) ?? [])
-    .map((part) => syntax[part] ?? `${part.replace(/^\?|[.$+*]/g, '\\$&').replace(/'/g, "'?")} `)
-    .join('');
-  return new RegExp(`(?:${source})`, 'y');
+  const parts = pattern.match(/[()[\]|]|[^\s()[\]|]+/g) ?? [];
+  parts.forEach(learn);
+  const source = parts.map((part) => SYNTAX.get(part) ?? `${part.replace(/[.$]/g, '\\$&').replace(/'/g, "'?")} `);
+  return new RegExp(`(?:${source.join('')})`, 'y');
 }
+
+/** One pattern for all of `choices`, to rule them out in a single step. */
+export const anyOf = (choices: [RegExp, unknown][]): RegExp =>
+  new RegExp(choices.map(([pattern]) => pattern.source).join('|'), 'y');
 
 export const wordSet = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
 
 /** Maps each word of a group to the group's value. */
-export const wordMap = <T>(groups: [words: string, value: T][]): Map<string, T> =>
-  new Map(groups.flatMap(([words, value]) => [...wordSet(words)].map((word): [string, T] => [word, value])));
+export function wordMap<T>(groups: [words: string, value: T][]): Map<string, T> {
+  const values = new Map<string, T>();
+  for (const [words, value] of groups) for (const word of wordSet(words)) values.set(word, value);
+  values.forEach((_, word) => learn(word));
+  return values;
+}
 
 /** Words that cannot be what a number counts or a date describes, so that the phrase before them is complete. */
 const LINKING_WORDS = wordSet(`
@@ -83,7 +103,8 @@ export class Cursor {
 
   /** Takes the first of the phrases that fits. */
   choose<T>(choices: [RegExp, T][]): T | undefined {
-    return choices.find(([pattern]) => this.take(pattern))?.[1];
+    for (const choice of choices) if (this.take(choice[0])) return choice[1];
+    return undefined;
   }
 
   read<T>(reader: Reader<T>): T | undefined {
@@ -108,7 +129,9 @@ export class Cursor {
   /** The text ends here, or punctuation follows. */
   atStop(): boolean {
     const next = this.token();
-    return !next || (next.kind === 'mark' && !(next.glued && this.token(1)?.glued) && next.word !== '%');
+    if (next?.kind !== 'mark') return !next;
+    const joins = next.glued && this.token(1)?.start === next.end && this.token(1)?.kind !== 'mark';
+    return !joins && next.word !== '%';
   }
 
   /** What comes next cannot continue a noun phrase. */

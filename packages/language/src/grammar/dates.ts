@@ -14,6 +14,7 @@ export const STEPS = wordMap([
   ['last previous past', -1],
 ]);
 const MONTH_FIRST_REGIONS = wordSet('US PH CA JP CN KR TW');
+const THE_MONTH = phrase('the month');
 const SEPARATOR = phrase('/|-|.|,');
 const DATE_MARK = phrase('/|-');
 const BEFORE_YEAR = phrase('[,|/|-|.] [of|in] [the year]');
@@ -45,7 +46,7 @@ function readYear(cursor: Cursor): number | undefined {
   }
   const first = readNumber(cursor);
   const spoken = first === 20 ? 2000 + (readPair(cursor) ?? NaN) : first;
-  const fits = spoken && Number.isInteger(spoken) && spoken >= year - 30 && spoken <= year + 30;
+  const fits = spoken && Number.isInteger(spoken) && spoken >= year - 50 && spoken <= year + 30;
   return fits && !cursor.sees(CLOCK_FOLLOWS) && !cursor.sees(COUNTED) ? spoken : undefined;
 }
 
@@ -160,11 +161,11 @@ function readPlaceInMonth(cursor: Cursor): DayReading | undefined {
   const month = readMonth(cursor);
   return month && inYear(cursor, month.year, (year) => dayIn(year, month.month));
 }
-const THE_MONTH = phrase('the month');
 
 /** "2028-03-04", "3/4", "3/4/28", "4.3.2028". */
 function readFigures(cursor: Cursor): DayReading | undefined {
   if (cursor.token()?.kind !== 'number') return undefined;
+  const led = cursor.word(-1) === 'on';
   let figures = cursor.word().split('.');
   const mark = figures.length > 1 ? '.' : cursor.word(1);
   cursor.at++;
@@ -172,7 +173,11 @@ function readFigures(cursor: Cursor): DayReading | undefined {
     figures = [...figures, cursor.word(1)];
     cursor.at += 2;
   }
-  if (figures.length < (mark === '/' ? 2 : 3) || !figures.every((each) => /^\d{1,4}$/.test(each))) return undefined;
+  if (
+    figures.length < (mark === '/' || (mark === '-' && led) ? 2 : 3) ||
+    !figures.every((each) => /^\d{1,4}$/.test(each))
+  )
+    return undefined;
   const [first = 0, second = 0, third] = figures.map(Number);
   if (first >= 1970 && first < 3000) {
     return third && second >= 1 && second <= 12 ? dateIn(cursor, { month: second, year: first }, third) : undefined;

@@ -12,7 +12,7 @@ import {
 import { fixedDay, onOrAfter, onOrBefore, pluralWeekday, readCalendarName, WEEKDAYS } from './calendar';
 import { phrase, wordMap, type Cursor } from './cursor';
 import { monthDayReading, readDate, readHoliday, readStep } from './dates';
-import { readLength, stepDay } from './lengths';
+import { DIRECTIONS, FROM_NOW, readLength, stepDay, WITHIN } from './lengths';
 import { readOrdinal, readQuantity, readSmall } from './numbers';
 import type { DayReading } from './types';
 
@@ -26,17 +26,9 @@ const NEAR_PHRASES: [RegExp, number][] = [
   [phrase('[the] day after (tomorrow|tmrw|tmr|next)'), 2],
   [phrase('[the] day before (yesterday|last)'), -2],
   [phrase('the (next|following) day'), 1],
-  [phrase('[the] end of [the] [work|business] day|[the] (end|close) of (business|play)|eod|cob'), 0],
 ];
-const DIRECTIONS: [RegExp, number][] = [
-  [phrase('after|from|following'), 1],
-  [phrase('before|prior to|ahead of'), -1],
-];
-const FROM_NOW: [RegExp, number][] = [
-  [phrase('from [right] now|hence|later|time|out|in the future'), 1],
-  [phrase('ago|back|earlier'), -1],
-];
-const WITHIN = phrase('(in|within|after) [about|around|roughly|like|exactly|just|the next|another]');
+const WEEK_LATER = phrase('week');
+const GONE = phrase('[just] gone');
 const COMING = phrase('[this|the] (coming|upcoming)');
 const JUST_GONE = phrase('this (past|last)|[the] (last|previous|past)');
 const NEXT = phrase('[the] (next|following)');
@@ -47,8 +39,9 @@ const WEEK_EDGES: [RegExp, number][] = [
   [phrase('[the] middle of|mid'), 3],
 ];
 const WEEKEND = phrase('weekend|week end|wkend');
-const YEAR_END = phrase('[the] end of [the|this] year|year end|eoy');
+const YEAR_END = phrase('[the] (end|last day) of [the|this] year|year end|eoy');
 const MONTH_END = phrase('month end|eom');
+const TODAY_OR_TOMORROW = phrase('today|tomorrow');
 const THE_DAY = phrase('the (day|night)');
 const OF = phrase('[,] [of|in|on]');
 const COMMA = phrase('[,|-]');
@@ -119,8 +112,6 @@ function readWeekday(cursor: Cursor): DayReading | undefined {
   if (present) return { future: onOrAfter(today, weekday), past };
   return { future: ahead, past, weekday, doubt: past === today ? 'week' : undefined };
 }
-const WEEK_LATER = phrase('week');
-const GONE = phrase('[just] gone');
 
 /** "next week", "the end of the week", "this weekend": a stretch of days, read as the likeliest one of them. */
 function readPeriod(cursor: Cursor): DayReading | undefined {
@@ -184,9 +175,7 @@ function readCountedDays(cursor: Cursor): DayReading | undefined {
     if (fromNow) return undefined;
     const wholeWeeks = length.days > 0 && length.days % 7 === 0;
     const implied =
-      wholeWeeks &&
-      !within &&
-      (cursor.skip('on') || cursor.word() in { today: 1, tomorrow: 1 } || WEEKDAYS.has(cursor.word()));
+      wholeWeeks && !within && (cursor.skip('on') || cursor.sees(TODAY_OR_TOMORROW) || WEEKDAYS.has(cursor.word()));
     const direction = implied ? 1 : cursor.choose(DIRECTIONS);
     const base = direction ? readBase(cursor) : undefined;
     return base && shifted(base, (day) => stepDay(day, length, direction ?? 1));
@@ -206,11 +195,11 @@ function readCountedWeekdays(cursor: Cursor): DayReading | undefined {
   const weekday = plural ?? WEEKDAYS.get(cursor.word());
   if (weekday === undefined || count > 99 || !Number.isInteger(count)) return undefined;
   cursor.at++;
-  const count7 = (count - 1) * 7;
+  const extraDays = (count - 1) * 7;
   const move = (day: Day, direction: number): Day =>
     direction > 0
-      ? addDays(onOrAfter(addDays(day, 1), weekday), count7)
-      : addDays(onOrBefore(addDays(day, -1), weekday), -count7);
+      ? addDays(onOrAfter(addDays(day, 1), weekday), extraDays)
+      : addDays(onOrBefore(addDays(day, -1), weekday), -extraDays);
   if (plural !== undefined) {
     const direction = cursor.choose(FROM_NOW) ?? (within ? 1 : undefined);
     if (direction) return fixedDay(move(cursor.today, direction));

@@ -1,6 +1,6 @@
 import { addDays, dayFrom, type Day } from '../day';
 import { nthWeekday, onOrBefore } from './calendar';
-import { phrase, type Cursor } from './cursor';
+import { anyOf, phrase, type Cursor } from './cursor';
 
 export type Holiday = (year: number, region: string) => Day;
 
@@ -79,7 +79,7 @@ const HOLIDAYS = (
   ] satisfies [string, Holiday][]
 ).map(([pattern, holiday]): [RegExp, Holiday] => [phrase(pattern), holiday]);
 
-const ANY_HOLIDAY = new RegExp(HOLIDAYS.map(([pattern]) => pattern.source).join('|'), 'y');
+const ANY_HOLIDAY = anyOf(HOLIDAYS);
 
 export const readHolidayName = (cursor: Cursor): Holiday | undefined =>
   cursor.sees(ANY_HOLIDAY) ? cursor.choose(HOLIDAYS) : undefined;

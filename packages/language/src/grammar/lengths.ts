@@ -1,6 +1,6 @@
 import { addDays, addMonths, weekdayOf, type Day } from '../day';
 import { phrase, wordMap, type Cursor } from './cursor';
-import { readAndFraction, readPair, readQuantity } from './numbers';
+import { readAndFraction, readPair, readQuantity, readSmall } from './numbers';
 
 /** A length of time. Months and days are kept apart from minutes because they are stepped on the calendar. */
 export type Length = { months: number; days: number; workdays: number; minutes: number };
@@ -9,6 +9,14 @@ export const MINUTES_PER_DAY = 1440;
 const LONGEST_DAYS = 36_600;
 
 type Unit = [field: keyof Length, size: number];
+type Term = [count: number, unit: Unit];
+
+const MINUTES_IN: Length = {
+  months: 30 * MINUTES_PER_DAY,
+  days: MINUTES_PER_DAY,
+  workdays: MINUTES_PER_DAY,
+  minutes: 1,
+};
 const UNITS = wordMap<Unit>([
   ['second seconds sec secs', ['minutes', 1 / 60]],
   ['minute minutes min mins m', ['minutes', 1]],
@@ -24,6 +32,20 @@ const UNITS = wordMap<Unit>([
 const WORKDAYS = phrase('(business|working|work) days?');
 const MORE = phrase('more|full|whole|-');
 const JOINER = phrase('[,] [and]');
+const UP_TO = phrase('or|to|-');
+const OR_MORE = phrase('or (two|so)');
+
+export const WITHIN = phrase('(in|within|after) [about|around|roughly|like|exactly|just|the next|another]');
+/** What follows a length that counts from now, and which way. */
+export const FROM_NOW: [RegExp, number][] = [
+  [phrase('from [right] now|hence|later|time|in the future'), 1],
+  [phrase('ago|back|earlier'), -1],
+];
+/** What follows a length that counts from another day or time, and which way. */
+export const DIRECTIONS: [RegExp, number][] = [
+  [phrase('after|from|following'), 1],
+  [phrase('before|prior to|ahead of'), -1],
+];
 
 function readUnit(cursor: Cursor): Unit | undefined {
   cursor.take(MORE);
@@ -36,33 +58,35 @@ function readUnit(cursor: Cursor): Unit | undefined {
   return unit;
 }
 
-function readTerm(cursor: Cursor): [count: number, unit: Unit] | undefined {
+function readTerm(cursor: Cursor): Term | undefined {
   const count = readQuantity(cursor);
-  const unit = count === undefined ? undefined : readUnit(cursor);
-  if (count === undefined || !unit) return undefined;
-  return [count + (cursor.read(readAndFraction) ?? 0), unit];
+  if (count === undefined) return undefined;
+  // "In two or three days" is read as the sooner.
+  if (cursor.word(-2) === 'in') cursor.readAfter(UP_TO, readSmall);
+  const unit = readUnit(cursor);
+  return unit && [count + (cursor.read(readAndFraction) ?? 0), unit];
 }
 
 export const minutesIn = ({ months, days, workdays, minutes }: Length): number =>
-  (months * 30 + days + workdays) * MINUTES_PER_DAY + minutes;
+  months * MINUTES_IN.months + (days + workdays) * MINUTES_PER_DAY + minutes;
+
+const sizeOf = ([field, size]: Unit): number => MINUTES_IN[field] * size;
 
 /** "20 minutes", "an hour and a half", "1h30", "two weeks and three days". */
 export function readLength(cursor: Cursor): Length | undefined {
-  const length = { months: 0, days: 0, workdays: 0, minutes: 0 };
   let term = readTerm(cursor);
   if (!term) return undefined;
+  const length = { months: 0, days: 0, workdays: 0, minutes: 0 };
   while (term) {
-    const [count, [field, size]]: [number, Unit] = term;
-    length[field] += count * size;
-    const termMinutes = minutesIn({ months: 0, days: 0, workdays: 0, minutes: 0, [field]: size });
-    term = cursor.read(() => {
-      cursor.take(JOINER);
+    const [count, unit]: Term = term;
+    length[unit[0]] += count * unit[1];
+    term = cursor.readAfter(JOINER, () => {
       const next = readTerm(cursor);
-      const smaller = next && minutesIn({ months: 0, days: 0, workdays: 0, minutes: 0, [next[1][0]]: next[1][1] });
-      return smaller && smaller < termMinutes ? next : undefined;
+      return next && sizeOf(next[1]) < sizeOf(unit) ? next : undefined;
     });
-    if (!term && size === 60) length.minutes += cursor.read(readOddMinutes) ?? 0;
+    if (!term && sizeOf(unit) === 60) length.minutes += cursor.read(readOddMinutes) ?? 0;
   }
+  cursor.take(OR_MORE);
   if (minutesIn(length) > LONGEST_DAYS * MINUTES_PER_DAY || length.workdays > 366) return undefined;
   const days = length.days + Math.round((length.months % 1) * 30);
   // Half a day is hours, but a week and a half is still a number of days.

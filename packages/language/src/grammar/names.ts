@@ -3,6 +3,7 @@ import { phrase, type Cursor } from './cursor';
 import { closestName, indexOfNames, isSlight, stemOf } from './stems';
 import type { SpanValue, Speech, TokenRange } from './types';
 
+const ADD = phrase('add|put|pop|stick|chuck');
 const LIST_LEAD = phrase('(to|on|onto|on to|in|into|for|under) [my|the|our]');
 const LIST_WORD = phrase('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
 const LIST_NAMED = phrase('list [called|named|:]');
@@ -55,8 +56,7 @@ export function readList(cursor: Cursor): SpanValue | undefined {
   const named = led && cursor.take(LIST_NAMED);
   const from = cursor.at;
   const name = readName(cursor, names, (share) => {
-    if (cursor.take(LIST_WORD))
-      return led || opens || tagged || cursor.atBreak() || !cursor.sees(OWNER, from - cursor.at - 1);
+    if (cursor.take(LIST_WORD)) return led || opens || tagged || !cursor.sees(OWNER, from - cursor.at - 1);
     if (share < 1) return false;
     if (tagged || named) return true;
     if (!led) return opens && cursor.sees(HEADING);
@@ -70,7 +70,6 @@ export function readList(cursor: Cursor): SpanValue | undefined {
   });
   return name === undefined ? undefined : { kind: 'list', name };
 }
-const ADD = phrase('add|put|pop|stick|chuck');
 
 export function readGoal(cursor: Cursor): SpanValue | undefined {
   const names = cursor.setting.context?.goals;

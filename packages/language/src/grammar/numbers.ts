@@ -13,6 +13,8 @@ const ORDINALS = wordMap([
   ...counted('first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth', 1),
   ...counted('fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth', 14),
   ['thirtieth', 30],
+  ['twelveth', 12],
+  ['nineth', 9],
 ]);
 const SCALES = wordMap([
   ['dozen dozens', 12],
@@ -37,7 +39,7 @@ const ORDINAL_SUFFIX = phrase('st|nd|rd|th');
 const OF_A = phrase('[of] [an?]');
 const POINT = phrase('point|dot');
 
-export const startsNumber = (word: string): boolean => SMALL.has(word) || TENS.has(word);
+const startsNumber = (word: string): boolean => SMALL.has(word) || TENS.has(word);
 
 /** The value of digits as written anywhere: "1,234.50", "1.234,50", "1,20,000", "12,50". */
 export function valueOfDigits(text: string): number | undefined {
@@ -107,6 +109,7 @@ export const readAndFraction = (cursor: Cursor): number | undefined =>
 /** A number with no "hundred" or "thousand" in it. */
 function readUnscaled(cursor: Cursor): number | undefined {
   const token = cursor.token();
+  if (cursor.word() === 'point' && DIGITS.has(cursor.word(1))) return cursor.readAfter(POINT, readDecimals);
   let whole: number | undefined;
   if (token?.kind === 'number') {
     whole = valueOfDigits(token.word);
@@ -142,7 +145,7 @@ export function readNumber(cursor: Cursor): number | undefined {
     if (rest === undefined && scale > 100) break;
     group += rest ?? 0;
   }
-  return total + group;
+  return total + group + (cursor.readAfter(POINT, readDecimals) ?? 0);
 }
 
 /** What follows a scale in the same number. In "two hundred and three coffees" nothing can tell, so it is 203. */

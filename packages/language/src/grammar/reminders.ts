@@ -42,9 +42,18 @@ function readNotice(cursor: Cursor): number | undefined {
   return minutes;
 }
 
+/** The end of "remind me about the party two days before". */
+function readAfterthought(cursor: Cursor): number | undefined {
+  const from = cursor.at;
+  const minutes = readOffset(cursor);
+  const asked =
+    minutes !== undefined && cursor.take(BEFORE) && cursor.atStop() && cursor.saw(ASKING, cursor.at - from + 16);
+  return asked ? minutes : undefined;
+}
+
 export function readReminder(cursor: Cursor): SpanValue | undefined {
   cursor.take(OPENING);
-  const minutes = cursor.read(readAsked) ?? readNotice(cursor);
+  const minutes = cursor.read(readAsked) ?? cursor.read(readNotice) ?? readAfterthought(cursor);
   return minutes === undefined ? undefined : { kind: 'reminder', minutes };
 }
 

@@ -32,11 +32,13 @@ const DAY_SETS: [RegExp, number[]][] = [
   [phrase('weekdays?|workdays?|(week|work|working|business) days?|weeknights?'), WORKING_WEEK],
   [phrase('weekends?'), [0, 6]],
 ];
-const OPENING = phrase('[[and] (repeat|repeats|repeating|recurring) [it|that|this]] [on]');
+const ALTERNATE = phrase('alternate');
+const OPENING = phrase('[[and] (repeat|repeats|repeating|recurring) [it|that|this]] [on|for]');
 const EVERY = phrase('(every|each) [single]');
 const OTHER = phrase('other|alternate');
 const ONCE = phrase('once (an?|per|every|each)');
 const AND = phrase('[,] (and|&)|,|/');
+const AND_THE = phrase('(and|&) [the]');
 const THROUGH = phrase('to|through|thru|till?|until|-');
 const OF_EVERY_MONTH = phrase('[day] (of|in) (every|each) month|(every|each) month|monthly');
 const OF_THE_MONTH = phrase('[day] of (the|every|each) month');
@@ -87,8 +89,10 @@ function readPlaceInMonth(cursor: Cursor, interval: number, ending?: RegExp): Re
   cursor.skip('the');
   const nth = lastDay || cursor.skip('last') ? -1 : readOrdinal(cursor);
   const weekday = lastDay ? undefined : cursor.pick(WEEKDAYS);
+  const another = weekday === undefined ? cursor.readAfter(AND_THE, readOrdinal) : undefined;
   if (!nth || nth > (weekday === undefined ? 31 : 4) || (ending && !cursor.take(ending))) return undefined;
-  if (weekday === undefined) return repeating({ every: 'month', interval, monthDay: nth });
+  if (weekday === undefined)
+    return repeating({ every: 'month', interval, monthDay: nth }, { doubt: another ? 'pattern' : undefined });
   const { year, month } = partsOf(cursor.today);
   const day = nearest(cursor.today, (step) => nthWeekday(year, month + step, weekday, nth));
   return repeating({ every: 'month', interval }, { parts: { day }, doubt: 'pattern' });
@@ -148,7 +152,8 @@ function readPluralDays(cursor: Cursor, led: boolean): RepeatValue | undefined {
 export function readRepeat(cursor: Cursor): RepeatValue | undefined {
   const from = cursor.at;
   cursor.take(OPENING);
-  const led = cursor.at > from;
+  const led = cursor.at > from && cursor.word(-1) !== 'for';
+  if (cursor.at > from && !led && !cursor.sees(EVERY)) return undefined;
   if (cursor.take(ONCE) || cursor.take(EVERY) || cursor.sees(ALTERNATE)) return readAfterEvery(cursor);
   const describes = cursor.sees(DESCRIBING, -1);
   const opens = cursor.atOpening();
@@ -157,4 +162,3 @@ export function readRepeat(cursor: Cursor): RepeatValue | undefined {
   if (adverb) return led || cursor.atBreak() || (opens && !describes) ? withDays(cursor, adverb) : undefined;
   return cursor.read(() => readPlaceInMonth(cursor, 1, OF_EVERY_MONTH)) ?? readPluralDays(cursor, led);
 }
-const ALTERNATE = phrase('alternate');

@@ -16,7 +16,7 @@ export type Amount = Money & {
 export const PAYING = phrase(`
   spent|spend|paid|pay|cost|costs|charged|earned|made|received|refunded|dropped|blew|tipped|gave|sent|owe|won|saved`);
 const PRICING = phrase('was|were|is|for|to|of|me|about|around|like|total|got|another|:');
-const PRICED = phrase('on|for|at|in|to|from|total|back|today|yesterday');
+const PRICED = phrase('on|for|at|in|to|from|total|back|today|yesterday|each');
 const MEASURED = phrase(`
   %|percent|x|[-] (pack|kg|kilos?|lbs?|litres?|liters?|gallons?|miles?|km|months?|weeks?|days?|years?|hours?|minutes?|nights?|people)|of`);
 const LABELLED = phrase('number|no|#|route|bus|gate|room|size|iphone|table|terminal|flight');
@@ -33,7 +33,7 @@ function scoreOf(speech: Speech, span: Span, money: Money): number {
   cursor.at = span.to;
   if (cursor.sees(MEASURED) && span.kind !== 'amount') score -= 4;
   else if (cursor.atStop() || cursor.sees(PRICED)) score += 2;
-  else if (cursor.token()?.glued) score -= 3;
+  else if (cursor.token()?.glued && cursor.word() !== '/') score -= 3;
   // Of two bare numbers, the small one is usually a count.
   return score + Math.min(Math.log10(money.amountMinor), 6) / 4;
 }
@@ -54,7 +54,7 @@ function looseNumberIn(speech: Speech, span: Span): Span | undefined {
 
 /** The likeliest price in `range`. */
 export function resolveAmount(speech: Speech, range: TokenRange): Amount | undefined {
-  let candidates: Candidate[] = [];
+  const candidates: Candidate[] = [];
   let correctedAt = -1;
   for (const found of spansIn(speech, range)) {
     if (found.kind === 'correction') correctedAt = found.to;
@@ -73,10 +73,12 @@ export function resolveAmount(speech: Speech, range: TokenRange): Amount | undef
     const money = (again?.kind === 'number' && again.money) || span.money;
     candidates[candidates.length - 1] = { span, money, score: Math.max(score, earlier.score) };
   }
-  candidates = candidates.sort((one, other) => other.score - one.score);
-  const [best, rival] = candidates;
+  const [best, rival] = candidates.sort((one, other) => other.score - one.score);
   if (!best) return undefined;
   const unsure =
-    best.money.otherMinor !== undefined || best.score < 0 || (rival !== undefined && best.score - rival.score < 2);
+    best.money.otherMinor !== undefined ||
+    speech.tokens[best.span.to]?.word === 'each' ||
+    best.score < 0 ||
+    (rival !== undefined && best.score - rival.score < 2);
   return { ...best.money, explicit: best.score >= 8 || best.span.kind === 'amount', unsure, span: best.span };
 }

@@ -1,22 +1,12 @@
-import {
-  addDays,
-  addMinutes,
-  addMonths,
-  dayOf,
-  daysBetween,
-  endOfMonth,
-  timeFrom,
-  timeOf,
-  type Day,
-  type Time,
-} from '../day';
+import { addDays, addMinutes, addMonths, dayOf, daysBetween, endOfMonth, timeOf, type Day, type Time } from '../day';
 import type { Repeat } from '../record-rules';
 import { onOrAfter } from './calendar';
+import { clockAt } from './clocks';
 import { wordMap } from './cursor';
+import { gatherWhen } from './gather-when';
 import { MINUTES_PER_DAY } from './lengths';
 import { spansIn } from './spans';
 import type { Clock, Doubt, PartOfDay, Span, Speech, TokenRange, WhenParts } from './types';
-import { RANK } from './when';
 
 export type When = {
   date: Day;
@@ -33,8 +23,7 @@ export type When = {
   spans: Span[];
 };
 
-type Dating = Extract<Span, { kind: 'when' | 'repeat' }>;
-type Gathered = { parts: WhenParts; repeat?: Repeat; spans: Span[]; doubts: Doubt[] };
+type Preference = 'future' | 'past';
 
 const NOON = 720;
 /** Words that tell am from pm when nothing else does. */
@@ -42,68 +31,10 @@ const HINTS = wordMap<PartOfDay>([
   ['breakfast wake alarm sunrise morning brunch', 'morning'],
   [
     `dinner supper drinks party concert gig movie movies cinema film theatre theater pub bar karaoke trivia quiz bed
-     evening night tonight reservation show comedy poker`,
+     evening night tonight reservation show comedy poker restaurant table club`,
     'evening',
   ],
 ]);
-
-const clash = (one: WhenParts, other: WhenParts): boolean =>
-  Boolean((one.day && other.day) ?? (one.clock && other.clock));
-
-/** Joins the phrases of one record. A correction overrides; of rivals, the firmest wins, and then the later. */
-function gather(spans: Span[], useMentions: boolean): Gathered {
-  const groups: (Gathered & { rank: number })[] = [];
-  let correcting = false;
-  for (const span of spans) {
-    if (span.kind === 'correction') correcting = true;
-    if (span.kind !== 'when' && span.kind !== 'repeat') continue;
-    const { parts } = span satisfies Dating;
-    const repeat = span.kind === 'repeat' ? span.repeat : undefined;
-    const rank = span.kind === 'when' ? span.rank : RANK.asked;
-    const doubts = span.kind === 'repeat' && span.doubt ? [span.doubt] : [];
-    const corrected = correcting
-      ? (groups.findLast((group) => clash(group.parts, parts) || (repeat && group.repeat)) ?? groups.at(-1))
-      : undefined;
-    correcting = false;
-    if (!corrected) {
-      groups.push({ parts, repeat, rank, doubts, spans: [span] });
-      continue;
-    }
-    // "At 8 pm, no, 9" is still in the evening.
-    const old = corrected.parts.clock;
-    const half =
-      old?.settled && parts.clock && !parts.clock.settled
-        ? { partOfDay: old.hour >= 12 ? ('afternoon' as const) : ('morning' as const) }
-        : {};
-    const weekdays = corrected.repeat?.weekdays && parts.day?.weekday !== undefined ? [parts.day.weekday] : undefined;
-    corrected.parts = {
-      ...(old && Math.abs((old.hour % 12) - ((parts.clock?.hour ?? 0) % 12)) < 4 && half),
-      ...corrected.parts,
-      ...(parts.clock && { endClock: undefined }),
-      ...parts,
-    };
-    corrected.repeat = repeat ?? (weekdays && corrected.repeat ? { ...corrected.repeat, weekdays } : corrected.repeat);
-    corrected.rank = Math.max(corrected.rank, rank);
-    corrected.spans.push(span);
-  }
-  const result: Gathered = { parts: {}, spans: [], doubts: [] };
-  let firmest = 0;
-  for (const group of groups.reverse().sort((one, other) => other.rank - one.rank)) {
-    const lasts = Boolean(group.parts.minutes && result.parts.clock);
-    if (group.rank === RANK.mention && !lasts && (!useMentions || result.parts.day)) continue;
-    if (clash(result.parts, group.parts) || (group.repeat && result.repeat)) {
-      if (group.rank >= Math.min(firmest, RANK.bare)) result.doubts.push('rival');
-      continue;
-    }
-    firmest = Math.max(firmest, group.rank);
-    result.parts = { ...group.parts, ...result.parts };
-    result.repeat ??= group.repeat;
-    result.doubts.push(...group.doubts);
-    result.spans.push(...group.spans);
-  }
-  result.spans.sort((one, other) => one.from - other.from);
-  return result;
-}
 
 const minutesOf = ({ hour, minute, shift = 0 }: Clock, half?: number): number =>
   (half === undefined ? hour * 60 : (hour % 12) * 60 + half) + minute + shift;
@@ -147,69 +78,76 @@ function withSaidDay(repeat: Repeat, { day }: WhenParts): Repeat {
   return repeat.every === 'month' && !repeat.monthDay && day?.monthDay ? { ...repeat, monthDay: day.monthDay } : repeat;
 }
 
-export type WhenOptions = { skip?: TokenRange[]; useMentions?: boolean };
+/** What the words of `range` suggest of am and pm. The morning wins, as in "breakfast club". */
+function hintIn({ tokens }: Speech, { from, to }: TokenRange): PartOfDay | undefined {
+  const hints = tokens.slice(from, to).map(({ word }) => HINTS.get(word));
+  return hints.includes('morning') ? 'morning' : hints.find(Boolean);
+}
 
-/** When the record in `range` is, or was. */
+/** The start in minutes, if the words settle am or pm. */
+function settledStart({ day, clock, endClock, partOfDay }: WhenParts): number | undefined {
+  if (!clock) return undefined;
+  if (clock.settled) return minutesOf(clock) + (partOfDay === 'night' && day && clock.hour < 5 ? MINUTES_PER_DAY : 0);
+  if (partOfDay) return minutesInPart(clock, partOfDay);
+  if (!endClock?.settled) return undefined;
+  const [am, pm] = [minutesOf(clock, 0), minutesOf(clock, NOON)];
+  const end = minutesOf(endClock);
+  return pm < end || am >= end ? pm : am;
+}
+
+/** The first and last days. The last is left out unless it is later. */
+function daysOf(
+  { day, endDay, clock, minutes }: WhenParts,
+  date: Day,
+  prefer: Preference,
+): Pick<When, 'date' | 'endDate'> {
+  const lastingDays = !clock && minutes ? Math.floor(minutes / MINUTES_PER_DAY) : 0;
+  if (!endDay) return { date, endDate: lastingDays > 1 ? addDays(date, lastingDays - 1) : undefined };
+  const end = endDay.weekday === undefined ? endDay[prefer] : onOrAfter(date, endDay.weekday);
+  // "January 3 to 9", said on the 6th, has already begun.
+  const begun = day && end < date && day.past <= end && daysBetween(day.past, end) < 60;
+  const first = begun ? day.past : date;
+  return { date: first, endDate: end > first ? end : undefined };
+}
+
+function withTimes(when: When, { endClock, minutes }: WhenParts, start: number): When {
+  const begins = addMinutes(`${when.date}T00:00`, start);
+  const timed = { ...when, date: dayOf(begins), time: timeOf(begins) };
+  let end = minutes ? start + minutes : undefined;
+  if (endClock && !when.endDate) end = minutesAfter(endClock, start);
+  else if (endClock) end = endClock.settled ? minutesOf(endClock) : guessMinutes(endClock, undefined, -1);
+  const ends = end === undefined ? undefined : addMinutes(`${when.endDate ?? when.date}T00:00`, end);
+  const endDate = ends ? dayOf(ends) : when.endDate;
+  const endTime = ends && ends > begins ? timeOf(ends) : undefined;
+  return { ...timed, endDate: endDate && endDate > timed.date ? endDate : undefined, endTime };
+}
+
+/** When the record in `range` is, or was. Mentions, such as "Friday's party", count only with `useMentions`. */
 export function resolveWhen(
   speech: Speech,
   range: TokenRange,
-  prefer: 'future' | 'past',
-  { skip, useMentions = prefer === 'past' }: WhenOptions = {},
+  prefer: Preference,
+  { skip, useMentions = prefer === 'past' }: { skip?: TokenRange[]; useMentions?: boolean } = {},
 ): When | undefined {
-  const { parts, spans, doubts, repeat: said } = gather(spansIn(speech, range, skip), useMentions);
-  const { day, endDay, clock, endClock, partOfDay, allDay } = parts;
-  if (!spans.length || !(day ?? clock ?? partOfDay ?? said ?? allDay)) return undefined;
+  const { parts, spans, doubts, repeat: said } = gatherWhen(spansIn(speech, range, skip), useMentions);
+  const { day, clock, partOfDay, allDay } = parts;
+  if (!(day ?? clock ?? partOfDay ?? said ?? allDay)) return undefined;
   const { now } = speech.setting;
   const today = dayOf(now);
-  const nowMinutes = Number(now.slice(11, 13)) * 60 + Number(now.slice(14, 16));
-  const future = prefer === 'future';
+  const elapsed = prefer === 'future' ? minutesOf(clockAt(now)) : -1;
   const repeat = said && withSaidDay(said, parts);
 
-  let start: number | undefined;
-  if (clock?.settled) start = minutesOf(clock) + (partOfDay === 'night' && day && clock.hour < 5 ? MINUTES_PER_DAY : 0);
-  else if (clock && partOfDay) start = minutesInPart(clock, partOfDay);
-  else if (clock && endClock?.settled)
-    start = (minutesAfter(clock, minutesOf(endClock) - NOON - 1) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  else if (clock) {
-    const hint = speech.tokens
-      .slice(range.from, range.to)
-      .map(({ word }) => HINTS.get(word))
-      .findLast(Boolean);
-    const isToday = future && !repeat && (!day || day.future === today);
-    start = guessMinutes(clock, hint, isToday ? nowMinutes : -1);
+  let start = settledStart(parts);
+  if (clock && start === undefined) {
+    const isToday = !repeat && (day?.future ?? today) === today;
+    start = guessMinutes(clock, hintIn(speech, range), isToday ? elapsed : -1);
     doubts.push('meridiem');
   }
+  if (day?.doubt && (prefer === 'future' || day.doubt !== 'week')) doubts.push(day.doubt);
 
-  const passed = future && (start === undefined ? partOfDay === 'morning' && nowMinutes >= NOON : start < nowMinutes);
-  let date = day?.[prefer] ?? (passed ? addDays(today, 1) : today);
-  if (repeat) date = firstOccurrence(repeat, date);
-  if (day?.doubt && (future || day.doubt !== 'week')) doubts.push(day.doubt);
-  const when: When = { date, allDay, partOfDay, repeat, saidDay: Boolean(day), doubts, spans };
-
-  if (endDay) {
-    const end = endDay.weekday === undefined ? endDay[prefer] : onOrAfter(date, endDay.weekday);
-    // "January 3 to 9", said on the 6th, has already begun.
-    if (end < date && day && daysBetween(day.past, end) < 60 && day.past <= end) when.date = day.past;
-    if (end > when.date) when.endDate = end;
-  }
-  if (start === undefined) return when;
-  const wallAt = (on: Day, minutes: number): string => addMinutes(`${on}T${timeFrom(0, 0)}`, minutes);
-  const begins = wallAt(when.date, start);
-  const lasting = parts.minutes && start + parts.minutes;
-  const end = endClock
-    ? when.endDate
-      ? endClock.settled
-        ? minutesOf(endClock)
-        : guessMinutes(endClock, undefined, -1)
-      : minutesAfter(endClock, start)
-    : lasting;
-  const ends = end === undefined ? undefined : wallAt(when.endDate ?? when.date, end);
-  const endDate = ends ? dayOf(ends) : when.endDate;
-  return {
-    ...when,
-    date: dayOf(begins),
-    time: timeOf(begins),
-    endDate: endDate && endDate > dayOf(begins) ? endDate : undefined,
-    endTime: ends && timeOf(ends),
-  };
+  const passed = start === undefined ? partOfDay === 'morning' && elapsed >= NOON : start < elapsed;
+  const date = day?.[prefer] ?? (passed ? addDays(today, 1) : today);
+  const days = repeat ? { date: firstOccurrence(repeat, date) } : daysOf(parts, date, prefer);
+  const when = { ...days, allDay, partOfDay, repeat, saidDay: Boolean(day), doubts, spans };
+  return start === undefined ? when : withTimes(when, parts, start);
 }

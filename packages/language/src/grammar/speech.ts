@@ -1,5 +1,7 @@
+import { isCurrency } from '../currency';
 import { readAmount, readBareNumber } from './amounts';
-import { Cursor, phrase } from './cursor';
+import { fixedDay } from './calendar';
+import { Cursor, isKnownWord, phrase, wordSet } from './cursor';
 import { readGoal, readList } from './names';
 import { readCorrectedReminder, readReminder } from './reminders';
 import { readRepeat } from './repeats';
@@ -7,7 +9,8 @@ import { lineUp, offsetsOf, tokenize } from './tokens';
 import type { Setting, Span, SpanValue, Speech, Token, WhenParts } from './types';
 import { readWhen } from './when';
 
-const FILLER = phrase('um|umm|ummm|uh|uhh|uhm|er|erm|ah|ahh|hmm|hm|hmmm|mm|mmm');
+const FILLERS = wordSet('um umm ummm uh uhh uhm er erm ah ahh hmm hm hmmm mm mmm');
+const LEADING_WORDS = wordSet('a an and at by for from in me my of on the to with');
 const RETRACTION = phrase(`
   [(actually|no|wait|oh) [,]] [(no|wait) [,]]
   ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
@@ -22,6 +25,7 @@ const WEAK_CORRECTION = phrase(
   `[oh|or] (actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|(make|change) (that|it) [to]`,
 );
 const PAUSE = phrase('[,|.|-|:] [um|uh|er|hmm] [,]');
+const REPORTING = phrase('what|that|know');
 const APOLOGY = phrase('sorry|no');
 const QUOTE_REACH = 16;
 const CORRECTION_REACH = 10;
@@ -36,16 +40,31 @@ function readReplacement(cursor: Cursor, earlier: Span): SpanValue | undefined {
   return cursor.read(readAmount) ?? readBareNumber(cursor);
 }
 
-function readValue(cursor: Cursor, opening?: WhenParts): SpanValue | undefined {
+function readValue(cursor: Cursor, said?: WhenParts): SpanValue | undefined {
   return (
     cursor.read(readReminder) ??
     cursor.read(readRepeat) ??
-    cursor.read(readList) ??
-    cursor.read(readGoal) ??
     cursor.read(readAmount) ??
-    cursor.read(() => readWhen(cursor, undefined, opening)) ??
+    cursor.read(() => readWhen(cursor, undefined, said)) ??
     cursor.read(readBareNumber)
   );
+}
+
+/** Whether a value can start here. Most words belong to no pattern, or only lead up to a word that does not. */
+function mayStartValue(cursor: Cursor): boolean {
+  let ahead = 0;
+  while (ahead < 4 && LEADING_WORDS.has(cursor.word(ahead))) ahead++;
+  const token = cursor.token(ahead);
+  if (!token || token.kind === 'number' || ahead === 4) return Boolean(token);
+  const { word, text } = token;
+  return isKnownWord(word) || /day'?s$|^(?:tomorrow|tonight|night|morning)'?s$|^r$/.test(word) || isCurrency(text);
+}
+
+function isFiller(cursor: Cursor): boolean {
+  const token = cursor.token();
+  if (!token || !FILLERS.has(token.word) || token.glued) return false;
+  // Capitals are initials, as in "the ER", and "5 mm" is a length.
+  return !/^[A-Z]{2}/.test(token.text) && !(token.word === 'mm' && cursor.token(-1)?.kind === 'number');
 }
 
 const isValue = ({ kind }: Span): boolean => kind !== 'filler' && kind !== 'correction' && kind !== 'retraction';
@@ -70,7 +89,7 @@ export function readSpeech(text: string, setting: Setting): Speech {
   function readSecondThought(from: number): true | undefined {
     const retracts =
       cursor.take(RETRACTION) || Boolean(cursor.readAfter(WEAK_RETRACTION, () => cursor.atStop() || undefined));
-    const firm = retracts || cursor.take(CORRECTION);
+    const firm = retracts || (!cursor.sees(REPORTING, -1) && cursor.take(CORRECTION));
     const paused = cursor.word(-1) === ',' && cursor.word(1) === ',' && cursor.sees(APOLOGY);
     if (from === 0 || (!firm && !cursor.take(WEAK_CORRECTION))) return undefined;
     const to = cursor.at;
@@ -96,22 +115,18 @@ export function readSpeech(text: string, setting: Setting): Speech {
 
   while (cursor.at < tokens.length) {
     const from = cursor.at;
-    const token = tokens[from];
-    const previous = spans.at(-1);
-    // Capitals are initials, as in "the ER", and "5 mm" is a length.
-    if (
-      cursor.sees(FILLER) &&
-      !/^[A-Z]{2}/.test(token?.text ?? '') &&
-      !token?.glued &&
-      !(token?.word === 'mm' && previous?.to === from)
-    ) {
+    if (isFiller(cursor)) {
       add({ kind: 'filler' }, from, ++cursor.at);
-    } else if (!cursor.read(() => readSecondThought(from))) {
-      const afterRepeat = previous?.kind === 'repeat' && previous.to === from;
-      const value = readValue(cursor, afterRepeat ? { partOfDay: 'morning' } : undefined);
-      if (value) add(value, from);
-      else cursor.at = quotationEnd(tokens, from) ?? from + 1;
+      continue;
     }
+    const mayStart = mayStartValue(cursor);
+    if (mayStart && cursor.read(() => readSecondThought(from))) continue;
+    const previous = spans.at(-1);
+    // After a repeat, as after a day, a bare number is a time.
+    const said = previous?.kind === 'repeat' && previous.to === from ? { day: fixedDay(cursor.today) } : undefined;
+    const value = cursor.read(readList) ?? cursor.read(readGoal) ?? (mayStart ? readValue(cursor, said) : undefined);
+    if (value) add(value, from);
+    else cursor.at = quotationEnd(tokens, from) ?? from + 1;
   }
   return speech;
 }

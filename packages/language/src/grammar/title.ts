@@ -1,6 +1,7 @@
 import { capitalise } from '../text';
 import {
   BEFORE_A_DATE,
+  BEFORE_AN_EVENTS_DATE,
   CARRIERS,
   CLOSERS,
   DESTINATION,
@@ -10,10 +11,10 @@ import {
   PLACING,
   WEAK_OPENERS,
 } from './carriers';
-import { Cursor } from './cursor';
+import { Cursor, phrase } from './cursor';
 import { spansIn } from './spans';
 import { lineUp } from './tokens';
-import type { Span, Speech, Token, TokenRange } from './types';
+import type { Setting, Span, Speech, Token, TokenLine, TokenRange } from './types';
 
 export type TitleOptions = {
   /** Tokens that belong to other records. */
@@ -24,8 +25,12 @@ export type TitleOptions = {
 };
 
 const RESTART_REACH = 6;
-const EDGE_MARK = /^[,.;:!\n-]$/;
-const JOINING = /^(?:[,&]|and)$/;
+const EDGE_MARK = /^[,.;:!?\n-]$/;
+const LOOSE_MARK = phrase(',|.|;|:|!|-|&');
+const LINK_TO_TITLE = phrase('to|that|about|for|of');
+const ARTICLE = phrase('an?');
+const COUNTING_ARTICLE = phrase('a (few|couple|lot|dozen|hundred|half|quarter)');
+const LONGEST_CLOSER = 9;
 
 /** Takes back the words that those after a correction replace: "email Brian, I mean Ryan". */
 function takeBack(kept: Token[], replacement: Token | undefined): void {
@@ -51,7 +56,7 @@ function keptTokens(speech: Speech, range: TokenRange, { skip = [], lifted = [] 
     const token = tokens[at];
     if (!token || dropped[at - range.from]) continue;
     if (span?.kind !== 'filler' && span?.kind !== 'correction' && span?.kind !== 'retraction') {
-      kept.push(token);
+      if (kept.length || token.word !== '\n') kept.push(token);
       continue;
     }
     at = span.to - 1;
@@ -67,9 +72,10 @@ function keptTokens(speech: Speech, range: TokenRange, { skip = [], lifted = [] 
   return [kept, reworded];
 }
 
-/** Drops "to my calendar" and the like, and says whether there was one. */
-function withoutDestination(speech: Speech, tokens: Token[]): Token[] {
-  const cursor = new Cursor(lineUp(tokens), speech.setting);
+/** Drops "to my calendar" and the like. */
+function withoutDestination(line: TokenLine, setting: Setting): Token[] {
+  const { tokens } = line;
+  const cursor = new Cursor(line, setting);
   for (let from = 0; from < tokens.length; cursor.at = ++from) {
     if (cursor.take(DESTINATION) && (cursor.atBreak() || from <= 1))
       return [...tokens.slice(0, from), ...tokens.slice(cursor.at)];
@@ -77,32 +83,30 @@ function withoutDestination(speech: Speech, tokens: Token[]): Token[] {
   return tokens;
 }
 
-function withoutCarriers(speech: Speech, said: Token[], { lifted = [], event }: TitleOptions): Token[] {
-  const tokens = withoutDestination(speech, said);
+/** Moves past all that comes before the title. `placed` says that the words named a list or the calendar. */
+function skipOpening(cursor: Cursor, { lifted = [], event }: TitleOptions, placed: boolean): void {
   const listed = lifted.some(({ kind }) => kind === 'list');
-  let placed =
-    listed || tokens.length < said.length || (lifted.some(({ kind }) => kind === 'goal') && tokens[0]?.word === 'add');
-  const cursor = new Cursor(lineUp(tokens), speech.setting);
-  const skipMark = (): boolean =>
-    (EDGE_MARK.test(cursor.word()) || JOINING.test(cursor.word())) && cursor.skip(cursor.word());
-  const opens = (): boolean => cursor.take(CARRIERS) || cursor.take(OPENERS);
-  const afterLifted = (): boolean =>
-    lifted.some(({ end }) => end <= (cursor.token()?.start ?? 0) && end > (cursor.token(-1)?.end ?? -1));
+  const takeCarrier = (): true | undefined => cursor.take(CARRIERS) || cursor.take(OPENERS) || undefined;
+  // "Remind me tomorrow to call" has lost the words before its "to".
+  const followsGap = (): boolean => (cursor.token()?.start ?? 0) > (cursor.token(-1)?.end ?? 0) + 2;
+  let placing = placed || listed || (lifted.some(({ kind }) => kind === 'goal') && cursor.word() === 'add');
   for (;;) {
-    if (skipMark() || opens() || cursor.readAfter(WEAK_OPENERS, () => opens() || undefined)) continue;
-    if (
-      /^(?:to|that|about)$/.test(cursor.word()) &&
-      (afterLifted() || tokens.length < said.length) &&
-      cursor.skip(cursor.word())
-    )
-      continue;
-    if (placed && (cursor.take(PLACING) || (listed && cursor.take(NEEDING)))) placed = false;
+    if (cursor.take(LOOSE_MARK) || takeCarrier() || cursor.readAfter(WEAK_OPENERS, takeCarrier)) continue;
+    if (followsGap() && cursor.take(LINK_TO_TITLE)) continue;
+    if (placing && (cursor.take(PLACING) || (listed && cursor.take(NEEDING)))) placing = false;
     else if (!event || !cursor.take(EVENT_CARRIERS)) break;
   }
+  if (cursor.at > 0 && !listed && !cursor.sees(COUNTING_ARTICLE) && cursor.token(1)) cursor.take(ARTICLE);
+}
+
+/** Where the title that starts at the cursor ends. */
+function endOfTitle(cursor: Cursor, { lifted = [], event }: TitleOptions): number {
+  const { tokens } = cursor.source;
   const from = cursor.at;
   let to = tokens.length;
-  const endsWith = (pattern: RegExp): boolean => {
-    for (let start = Math.max(from + 1, to - 7); start < to; start++) {
+  const dateStarts = new Set(lifted.filter(({ kind }) => kind !== 'list').map(({ start }) => start));
+  const dropLast = (pattern: RegExp): boolean => {
+    for (let start = Math.max(from + 1, to - LONGEST_CLOSER); start < to; start++) {
       cursor.at = start;
       if (cursor.take(pattern) && cursor.at === to) {
         to = start;
@@ -111,17 +115,26 @@ function withoutCarriers(speech: Speech, said: Token[], { lifted = [], event }: 
     }
     return false;
   };
-  const beforeDate = (): boolean =>
-    lifted.some(
-      ({ kind, start }) =>
-        kind !== 'list' && start > (tokens[to - 1]?.start ?? 0) && start <= (tokens[to - 1]?.end ?? 0) + 2,
-    );
+  const dropBeforeDate = (): boolean =>
+    dateStarts.has((tokens[to - 1]?.end ?? 0) + 1) &&
+    (dropLast(BEFORE_A_DATE) || (event === true && dropLast(BEFORE_AN_EVENTS_DATE)));
   while (to > from) {
-    if (EDGE_MARK.test(tokens[to - 1]?.word ?? '') || tokens[to - 1]?.word === '?') to--;
-    else if (!endsWith(CLOSERS) && !(beforeDate() && endsWith(BEFORE_A_DATE))) break;
+    if (EDGE_MARK.test(tokens[to - 1]?.word ?? '')) to--;
+    else if (!dropLast(CLOSERS) && !dropBeforeDate()) break;
   }
-  const quoted = tokens[from]?.word === '"' && tokens.findIndex(({ word }, at) => at > from && word === '"') === to - 1;
-  return quoted ? tokens.slice(from + 1, to - 1) : tokens.slice(from, to);
+  return to;
+}
+
+function withoutCarriers({ setting }: Speech, said: Token[], options: TitleOptions): Token[] {
+  const line = lineUp(said);
+  const tokens = withoutDestination(line, setting);
+  const placed = tokens.length < said.length;
+  const cursor = new Cursor(placed ? lineUp(tokens) : line, setting);
+  skipOpening(cursor, options, placed);
+  const title = tokens.slice(cursor.at, endOfTitle(cursor, options));
+  const quoted =
+    title[0]?.word === '"' && title.findIndex(({ word }, at) => at > 0 && word === '"') === title.length - 1;
+  return quoted ? title.slice(1, -1) : title;
 }
 
 /** Joins tokens with the spacing that they had, closing up the gaps that lifted words left. */

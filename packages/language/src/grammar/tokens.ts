@@ -3,7 +3,7 @@ import type { Speech, Token, TokenLine, TokenRange } from './types';
 
 const TOKEN = new RegExp(
   [
-    String.raw`([ap]\. ?m\b\.?)`,
+    String.raw`([ap](?:\. ?m\b\.?| \. m\b(?: \.)?))`,
     String.raw`(\d+(?:[.,:]\d+)*)`,
     // A web address is one word, so that "monday.com" is no date.
     String.raw`([\p{L}\p{M}]+(?:['’]\p{L}+|\.(?:com|org|net|io|co|uk|app|gov|edu)\b)*)`,

@@ -1,0 +1,48 @@
+import { Cursor, phrase, wordSet } from './cursor';
+import { readHoliday } from './dates';
+import { DETERMINER, MOVING, NAMING } from './place';
+import type { WhenParts } from './types';
+
+/** How firmly a phrase dates its record, from "the Friday meeting" up to "remind me on Friday". */
+export const RANK = { mention: 0, purpose: 1, bare: 2, led: 3, asked: 4 };
+
+const ASKING = phrase('(remind|ping|alert|nudge|tell) (me|us)|reminder');
+const TOPIC = phrase('about|of|re|regarding|since|plan');
+const NEAR = phrase('today|tomorrow|tonight|yesterday|this|next|in');
+const THE_WEEKEND = phrase('the weekend');
+const DATING_LEADS = wordSet('on by before until due at over');
+const PURPOSE_LEADS = wordSet('for after until to');
+
+/** Whether the phrase from `start` to `end` is part of a name, as in "watch Saturday Night Live" or "USA Today". */
+function isInName(start: Cursor, end: Cursor): boolean {
+  const capitalised = /^(?:To|Yes|The)/.test(start.token()?.text ?? '');
+  if (start.sees(NAMING, -1)) return capitalised || (!start.sees(NEAR) && !end.atBreak());
+  return capitalised && /^[A-Z]{2,}$/.test(start.token(-1)?.text ?? '');
+}
+
+function rankOfHoliday(start: Cursor, end: Cursor, lead: string): number {
+  if (!end.atBreak()) return RANK.mention;
+  if (DATING_LEADS.has(lead) || start.sees(NEAR)) return RANK.led;
+  const namesDay = end.word(-1) === 'day' || end.word(-1) === 'eve' || start.word(-1) === 'is';
+  return namesDay && !lead && !start.sees(DETERMINER, -1) ? RANK.bare : RANK.mention;
+}
+
+/** Ranks the phrase that starts at `from`, with the preposition `lead`, and ends at the cursor. */
+export function rankOf(end: Cursor, from: number, lead: string, { day, endDay, clock }: WhenParts): number {
+  const start = new Cursor(end.source, end.setting, from);
+  if (start.sees(ASKING, -2) || start.sees(ASKING, -1)) return RANK.asked;
+  if (lead === 'to' && start.saw(MOVING, 12)) return RANK.asked;
+  const described = !lead && start.sees(DETERMINER, -1) && !(end.atBreak() && /^(?:her|that)$/.test(start.word(-1)));
+  if (clock) return described && !start.sees(NEAR) ? RANK.mention : lead === 'for' ? RANK.purpose : RANK.led;
+  if (!lead && (start.sees(TOPIC, -1) || start.sees(THE_WEEKEND) || isInName(start, end))) return RANK.mention;
+
+  if (lead && lead !== 'in') start.at++;
+  if (start.peek(readHoliday)) return rankOfHoliday(start, end, lead);
+  const near = start.sees(NEAR);
+  const looksAhead = endDay ?? (near && day && day.future > end.today);
+  if (lead === 'about' || (lead === 'from' && !looksAhead)) return RANK.mention;
+  if (!end.atBreak() && (start.sees(THE_WEEKEND) || lead === 'to')) return RANK.mention;
+  if (lead) return PURPOSE_LEADS.has(lead) ? RANK.purpose : RANK.led;
+  if (near) return RANK.led;
+  return described ? RANK.mention : RANK.bare;
+}
