@@ -1,49 +1,58 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { daysBetween } from '@voice-planner/language';
+import { useEffect, type ReactNode } from 'react';
 
 import { SignedOutBanner } from '@/components/account/signed-out-banner';
+import { DayEvents } from '@/components/calendar/day-events';
+import { DayHabits } from '@/components/habits/day-habits';
 import { ToReview } from '@/components/review/to-review';
-import { TaskRow } from '@/components/tasks/task-row';
 import { IconButton } from '@/components/ui/button';
-import { Card, RowCard, Section } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
-import { formatCalendar } from '@/lib/common/format';
-import { openScreen } from '@/lib/common/navigation';
+import { startCapture } from '@/lib/capture/listening';
+import { formatCalendar, formatDay } from '@/lib/common/format';
+import type { TabRoutes } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
-import { tasksDueBy } from '@/lib/tasks/tasks';
+import { useChosenDay } from '@/lib/today/chosen-day';
+import { hasNoTasks, overviewOf } from '@/lib/today/overview';
+
+import { DayStrip } from './day-strip';
+import { EmptyDay } from './empty-day';
+import { Glance } from './glance';
+import { PlanSection } from './plan-section';
+import { SectionTiles } from './section-tiles';
+import { TaskPreview } from './task-preview';
 
 export function TodayPage(): ReactNode {
   const today = useToday();
-  const due = useQuery(tasksDueBy, today);
-  const actions = (
-    <>
-      <IconButton label="Type a capture" icon="keyboard" onPress={() => openScreen('Capture')} />
-      <IconButton label="Settings" icon="settings" onPress={() => openScreen('Settings')} />
-    </>
-  );
+  const [day, choose] = useChosenDay();
+  const overview = useQuery(overviewOf, day, today);
+  const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
+  useEffect(() => tabs.addListener('tabPress', () => choose(today)));
+
+  const near = Math.abs(daysBetween(today, day)) <= 1;
   return (
     <Page
-      title="Today"
-      subtitle={formatCalendar(today, { weekday: 'long', month: 'long', day: 'numeric' })}
-      actions={actions}
+      title={near ? formatDay(day, today) : formatCalendar(day, { weekday: 'long' })}
+      subtitle={formatCalendar(day, { weekday: near ? 'long' : undefined, month: 'long', day: 'numeric' })}
+      actions={<IconButton label="Type a capture" icon="keyboard" onPress={() => startCapture({ origin: 'typed' })} />}
     >
+      <DayStrip day={day} onChoose={choose} />
       <SignedOutBanner />
       <ToReview />
-      {due?.length === 0 && (
-        <Card>
-          <EmptyState icon="graphic-eq" title="Nothing yet — tap the mic and say what's on your mind." />
-        </Card>
+      {overview && (
+        <>
+          {overview.day === today && hasNoTasks(overview) && <EmptyDay day={today} withExamples={!overview.anyOpen} />}
+          <PlanSection overview={overview} />
+          <TaskPreview key={overview.day} list="Due" day={day} preview={overview.due} />
+          <TaskPreview list="Overdue" day={day} preview={overview.overdue} />
+        </>
       )}
-      {!!due?.length && (
-        <Section title="Due">
-          <RowCard>
-            {due.map((task) => (
-              <TaskRow key={task.id} task={task} />
-            ))}
-          </RowCard>
-        </Section>
-      )}
+      <DayEvents day={day} />
+      {day <= today && <DayHabits day={day} />}
+      {overview && day <= today && <Glance day={day} always={overview.anyOpen || overview.tally.planned > 0} />}
+      {overview && <SectionTiles />}
     </Page>
   );
 }

@@ -1,0 +1,47 @@
+import type { Day } from '@voice-planner/language';
+import type { ReactNode } from 'react';
+
+import { Card, Divider } from '@/components/ui/card';
+import { Icon, IconBadge, type IconName } from '@/components/ui/icon';
+import { Column, Inline } from '@/components/ui/stack';
+import { Txt } from '@/components/ui/txt';
+import { useQuery } from '@/lib/db';
+import { useAgenda } from '@/lib/device-sync/agenda';
+import { hasOtherRecords } from '@/lib/today/records';
+
+const EXAMPLES: [IconName, string][] = [
+  ['task-alt', 'Buy milk tomorrow at 9'],
+  ['payments', 'Spent 12.50 on lunch'],
+  ['flag', 'New goal: run a marathon by October'],
+];
+
+/** For a day with no tasks: the prompt, unless it holds something else. */
+export function EmptyDay({ day, withExamples }: { day: Day; withExamples: boolean }): ReactNode {
+  const { events, zone } = useAgenda(day, day);
+  const hasRecords = useQuery(hasOtherRecords, day, zone);
+  if (hasRecords !== false || events?.length !== 0) return null;
+  return (
+    <Card>
+      <Inline gap="md">
+        <IconBadge name="graphic-eq" size={48} />
+        <Txt kind="strong">{"Nothing yet — tap the mic and say what's on your mind."}</Txt>
+      </Inline>
+      {withExamples && (
+        <>
+          <Divider />
+          <Column gap="sm">
+            <Txt kind="label" color="textSoft">
+              Try saying
+            </Txt>
+            {EXAMPLES.map(([icon, words]) => (
+              <Inline key={words} gap="md">
+                <Icon name={icon} size={18} color="accentText" />
+                <Txt>{`“${words}”`}</Txt>
+              </Inline>
+            ))}
+          </Column>
+        </>
+      )}
+    </Card>
+  );
+}

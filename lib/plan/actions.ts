@@ -1,0 +1,29 @@
+import { addDays, type Day } from '@voice-planner/language';
+
+import { commit } from '@/lib/common/commit';
+import { countOf, formatDay } from '@/lib/common/format';
+import { today } from '@/lib/device/clock';
+import { nameOf } from '@/lib/tasks/actions';
+import { createTask } from '@/lib/tasks/tasks';
+
+import { carryOver, placeInPlan, planTask } from './entries';
+
+export function commitRestToNextDay(day: Day): Promise<boolean> {
+  const next = addDays(day, 1);
+  return commit(
+    (tx) => carryOver(tx, day, next),
+    (moved) => `Moved ${countOf(moved, 'task')} to ${formatDay(next, today())}`,
+  );
+}
+
+export const commitPlaceInPlan = (day: Day, id: string, afterId: string | null): Promise<boolean> =>
+  commit((tx) => placeInPlan(tx, day, id, afterId));
+
+/** The new tasks go to Inbox. */
+export const commitNewPlanned = (titles: string[], day: Day): Promise<boolean> =>
+  commit(
+    async (tx) => {
+      for (const title of titles) await planTask(tx, await createTask(tx, { title }), day);
+    },
+    `Planned ${nameOf(titles.map((title) => ({ title })))} for ${formatDay(day, today())}`,
+  );

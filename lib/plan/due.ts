@@ -1,0 +1,24 @@
+import { addDays, type Day } from '@voice-planner/language';
+import { and, desc, gte, lt, not, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from '@/lib/db';
+import { tasks } from '@/lib/db/schema';
+import { firstRows } from '@/lib/tasks/queries';
+import { isOpen, type Task } from '@/lib/tasks/rows';
+
+import { isPlanned } from './day-plan';
+
+// A task that is in the day's plan is shown there, and so not here.
+
+export const dueBetween = (first: Day, last: Day): SQL | undefined =>
+  and(isOpen, gte(tasks.dueAt, first), lt(tasks.dueAt, addDays(last, 1)));
+
+export const dueBefore = (day: Day): SQL | undefined => and(isOpen, lt(tasks.dueAt, day));
+
+/** Those with a time come first, in order. */
+export const dueTasks = (db: Db, limit: number, day: Day): Promise<Task[]> =>
+  firstRows(db, limit, and(dueBetween(day, day), not(isPlanned(day))), sql`${tasks.dueAt} = ${day}`, sql`${tasks.dueAt}`);
+
+/** The latest first, since what slipped yesterday matters more than what slipped last year. */
+export const overdueTasks = (db: Db, limit: number, today: Day): Promise<Task[]> =>
+  firstRows(db, limit, and(dueBefore(today), not(isPlanned(today))), desc(tasks.dueAt));
