@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { SectionLink } from '@/components/plan/section-link';
 import { TaskFinder } from '@/components/plan/task-finder';
+import { AbsentRecord } from '@/components/records/editor-page';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, RowCard, Section } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -20,7 +21,6 @@ import { useLingering } from '@/lib/tasks/ticks';
 import { useTaskPages } from '@/lib/tasks/use-task-pages';
 
 import { GoalStatus } from './goal-status';
-import { MissingGoal } from './missing-goal';
 import { StepRow } from './step-row';
 
 function Steps({ query, goalId, total }: { query: typeof openSteps; goalId: string; total: number }): ReactNode {
@@ -65,7 +65,7 @@ function Summary({ goal }: { goal: GoalProgress }): ReactNode {
 export function GoalPage({ id }: { id: string }): ReactNode {
   const goal = useQuery(goalProgress, id);
   const [showDone, setShowDone] = useState(false);
-  if (!goal) return <MissingGoal loading={goal === undefined} />;
+  if (!goal) return <AbsentRecord noun="goal" gone={goal === null} />;
   const achieved = !!goal.achievedAt;
   const finished = goal.steps > 0 && !goal.next;
   const remove = async (): Promise<unknown> => (await commitDeleteGoal(goal)) && goBack();
@@ -98,7 +98,9 @@ export function GoalPage({ id }: { id: string }): ReactNode {
       {goal.stepsDone > 0 && (
         <Section
           title="Done"
-          action={<SectionLink label={showDone ? 'Hide' : `Show ${goal.stepsDone}`} onPress={() => setShowDone(!showDone)} />}
+          action={
+            <SectionLink label={showDone ? 'Hide' : `Show ${goal.stepsDone}`} onPress={() => setShowDone(!showDone)} />
+          }
         >
           {showDone && <Steps query={doneSteps} goalId={id} total={goal.stepsDone} />}
         </Section>

@@ -38,14 +38,24 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
       footer={
         <Inline>
           {day === today && !!tasks?.length && (
-            <Button look="neutral" label="Move rest to tomorrow" style={styles.wide} onPress={() => commitRestToNextDay(day)} />
+            <Button
+              look="neutral"
+              label="Move rest to tomorrow"
+              style={styles.wide}
+              onPress={() => commitRestToNextDay(day)}
+            />
           )}
           <Button label="Done" style={styles.wide} onPress={goBack} />
         </Inline>
       }
       actions={
         <>
-          <IconButton label="Day before" icon="chevron-left" disabled={day === today} onPress={() => choose(addDays(day, -1))} />
+          <IconButton
+            label="Day before"
+            icon="chevron-left"
+            disabled={day === today}
+            onPress={() => choose(addDays(day, -1))}
+          />
           <IconButton label="Day after" icon="chevron-right" onPress={() => choose(addDays(day, 1))} />
         </>
       }
@@ -71,13 +81,13 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
           }
           ListFooterComponent={
             <Column gap="page" style={styles.below}>
-                <TaskFinder
-                  label="Add or find a task"
-                  verb="Plan"
-                  has={(task) => tasks.some(({ id }) => id === task.id)}
-                  onChoose={(task) => commitPlan([task], day)}
-                  onCreate={(titles) => commitNewPlanned(titles, day)}
-                />
+              <TaskFinder
+                label="Add or find a task"
+                verb="Plan"
+                has={(task) => tasks.some(({ id }) => id === task.id)}
+                onChoose={(task) => commitPlan([task], day)}
+                onCreate={(titles) => commitNewPlanned(titles, day)}
+              />
               <Suggestions day={day} />
             </Column>
           }

@@ -39,7 +39,12 @@ export function PlannedTaskSheet({ task, plan, day, onClose }: Props): ReactNode
         />
         <Row icon="event" title="Move to another day" onPress={() => setChoosingDay(true)} />
         <Row icon="edit" title="Edit task" onPress={closeAnd(() => openScreen('TaskEdit', { id: task.id }))} />
-        <Row icon="remove-circle-outline" title="Take off the plan" end={null} onPress={closeAnd(() => commitPlan([task], null))} />
+        <Row
+          icon="remove-circle-outline"
+          title="Take off the plan"
+          end={null}
+          onPress={closeAnd(() => commitPlan([task], null))}
+        />
       </RowCard>
     </Sheet>
   );

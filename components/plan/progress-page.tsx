@@ -34,7 +34,12 @@ export function ProgressPage(): ReactNode {
       actions={
         <>
           <IconButton label="Week before" icon="chevron-left" onPress={() => setWeeksBack(weeksBack + 1)} />
-          <IconButton label="Week after" icon="chevron-right" disabled={!weeksBack} onPress={() => setWeeksBack(weeksBack - 1)} />
+          <IconButton
+            label="Week after"
+            icon="chevron-right"
+            disabled={!weeksBack}
+            onPress={() => setWeeksBack(weeksBack - 1)}
+          />
         </>
       }
     >
@@ -55,7 +60,10 @@ export function ProgressPage(): ReactNode {
               </Column>
               <BarChart
                 label="Plan completion by day"
-                bars={week.days.map(({ day, percent }) => ({ label: formatCalendar(day, { weekday: 'short' }), value: percent }))}
+                bars={week.days.map(({ day, percent }) => ({
+                  label: formatCalendar(day, { weekday: 'short' }),
+                  value: percent,
+                }))}
                 max={100}
                 formatValue={asPercent}
               />
@@ -74,7 +82,8 @@ export function ProgressPage(): ReactNode {
             />
           </Card>
           <Txt kind="detail">
-            A task counts when you finish it by the day it was planned for. Putting it off leaves that day’s figure as it was.
+            A task counts when you finish it by the day it was planned for. Putting it off leaves that day’s figure as
+            it was.
           </Txt>
         </Section>
       )}

@@ -34,7 +34,12 @@ export function Suggestions({ day }: { day: Day }): ReactNode {
         suggestions.length > 1 && (
           <SectionLink
             label={`Plan ${more ? 'these' : 'all'} ${suggestions.length}`}
-            onPress={() => commitPlan(suggestions.map(({ task }) => task), day)}
+            onPress={() =>
+              commitPlan(
+                suggestions.map(({ task }) => task),
+                day,
+              )
+            }
           />
         )
       }
@@ -43,7 +48,12 @@ export function Suggestions({ day }: { day: Day }): ReactNode {
         {suggestions.map(({ task, goalName }) => (
           <Inline key={task.id} gap="none">
             {reason === 'unfinished' && (
-              <IconButton label={`Take ${task.title} off the plan`} icon="close" style={styles.dismiss} onPress={() => commitPlan([task], null)} />
+              <IconButton
+                label={`Take ${task.title} off the plan`}
+                icon="close"
+                style={styles.dismiss}
+                onPress={() => commitPlan([task], null)}
+              />
             )}
             <TaskChoice task={task} verb="Plan" note={goalName} onChoose={() => commitPlan([task], day)} />
           </Inline>

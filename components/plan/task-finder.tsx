@@ -56,7 +56,13 @@ export function TaskFinder({ label, verb, has, onChoose, onCreate }: Props): Rea
           </Field>
         </Column>
         {titles.length > 0 && (
-          <IconButton label="Add as new" icon="arrow-circle-up" color="accentText" disabled={!!error} onPress={create} />
+          <IconButton
+            label="Add as new"
+            icon="arrow-circle-up"
+            color="accentText"
+            disabled={!!error}
+            onPress={create}
+          />
         )}
       </Inline>
       {matches.map((task) => (

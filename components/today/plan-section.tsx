@@ -68,7 +68,9 @@ export function PlanSection({ overview }: { overview: Overview }): ReactNode {
         {past.map((entry) => (
           <PastRow key={entry.id} entry={entry} />
         ))}
-        {plan.more && <Row title="See the rest of the plan" onPress={() => openScreen('DayList', { list: 'Plan', day })} />}
+        {plan.more && (
+          <Row title="See the rest of the plan" onPress={() => openScreen('DayList', { list: 'Plan', day })} />
+        )}
         {leftOver && <Row icon="history" title="Unfinished from earlier days" onPress={openPlan} />}
       </RowCard>
     </Section>

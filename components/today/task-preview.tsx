@@ -20,7 +20,15 @@ export function TaskPreview({ list, day, preview }: { list: DayListName; day: Da
   return (
     <Section
       title={list}
-      action={preview.more && <SectionLink label="See all" aria-label={`See all ${list.toLowerCase()}`} onPress={() => openScreen('DayList', { list, day })} />}
+      action={
+        preview.more && (
+          <SectionLink
+            label="See all"
+            aria-label={`See all ${list.toLowerCase()}`}
+            onPress={() => openScreen('DayList', { list, day })}
+          />
+        )
+      }
     >
       <RowCard>
         {tasks.map((task) => (

@@ -17,7 +17,7 @@ import { useToday } from '@/lib/device/clock';
 import { useChosenDay } from '@/lib/today/chosen-day';
 import { hasNoTasks, overviewOf } from '@/lib/today/overview';
 
-import { DayStrip } from './day-strip';
+import { DaySwitcher } from './day-switcher';
 import { EmptyDay } from './empty-day';
 import { Glance } from './glance';
 import { PlanSection } from './plan-section';
@@ -38,7 +38,7 @@ export function TodayPage(): ReactNode {
       subtitle={formatCalendar(day, { weekday: near ? 'long' : undefined, month: 'long', day: 'numeric' })}
       actions={<IconButton label="Type a capture" icon="keyboard" onPress={() => startCapture({ origin: 'typed' })} />}
     >
-      <DayStrip day={day} onChoose={choose} />
+      <DaySwitcher day={day} onChoose={choose} />
       <SignedOutBanner />
       <ToReview />
       {overview && (

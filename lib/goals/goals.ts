@@ -10,7 +10,10 @@ import { newId } from '@/lib/device/ids';
 
 export type Goal = typeof goals.$inferSelect;
 
-export const goalSchema = fieldSchemas.goal.extend({ name: requiredText('a name', MAX_TITLE_LENGTH), why: z.string().trim().optional() });
+export const goalSchema = fieldSchemas.goal.extend({
+  name: requiredText('a name', MAX_TITLE_LENGTH),
+  why: z.string().trim().optional(),
+});
 export type GoalFields = z.input<typeof goalSchema>;
 
 export const openGoals = (db: Db): Promise<Goal[]> =>

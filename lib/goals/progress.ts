@@ -45,8 +45,16 @@ async function progressWhere(db: Db, filter: SQL): Promise<GoalProgress[]> {
       plannedDay: sql<Day | null>`(select max(day) from plan_entries where task_id = tasks.id and outcome is null)`,
     })
     .from(tasks)
-    .where(inArray(tasks.id, rows.flatMap(({ nextId }) => nextId ?? [])));
-  return rows.map(({ nextId, ...goal }) => ({ ...goal, next: nextSteps.find(({ task }) => task.id === nextId) ?? null }));
+    .where(
+      inArray(
+        tasks.id,
+        rows.flatMap(({ nextId }) => nextId ?? []),
+      ),
+    );
+  return rows.map(({ nextId, ...goal }) => ({
+    ...goal,
+    next: nextSteps.find(({ task }) => task.id === nextId) ?? null,
+  }));
 }
 
 /** The nearest target first. */

@@ -17,7 +17,13 @@ export const dueBefore = (day: Day): SQL | undefined => and(isOpen, lt(tasks.due
 
 /** Those with a time come first, in order. */
 export const dueTasks = (db: Db, limit: number, day: Day): Promise<Task[]> =>
-  firstRows(db, limit, and(dueBetween(day, day), not(isPlanned(day))), sql`${tasks.dueAt} = ${day}`, sql`${tasks.dueAt}`);
+  firstRows(
+    db,
+    limit,
+    and(dueBetween(day, day), not(isPlanned(day))),
+    sql`${tasks.dueAt} = ${day}`,
+    sql`${tasks.dueAt}`,
+  );
 
 /** The latest first, since what slipped yesterday matters more than what slipped last year. */
 export const overdueTasks = (db: Db, limit: number, today: Day): Promise<Task[]> =>

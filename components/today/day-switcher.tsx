@@ -15,7 +15,7 @@ import { dayTallies } from '@/lib/plan/completion';
 const DAYS = 7;
 
 /** Yesterday and the days ahead, so that tomorrow is one tap away on a Sunday too. A dot marks a plan. */
-export function DayStrip({ day: chosen, onChoose }: { day: Day; onChoose: (day: Day) => void }): ReactNode {
+export function DaySwitcher({ day: chosen, onChoose }: { day: Day; onChoose: (day: Day) => void }): ReactNode {
   const today = useToday();
   const first = addDays(today, -1);
   const tallies = useQuery(dayTallies, first, DAYS);
