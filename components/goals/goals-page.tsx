@@ -32,7 +32,7 @@ function GoalCard({ goal }: { goal: GoalProgress }): ReactNode {
   return (
     <RowCard>
       <Column style={styles.summary} gap="none">
-        <Tap onPress={open}>
+        <Tap style={styles.name} onPress={open}>
           <Inline spread>
             <Txt kind="strong" numberOfLines={3}>
               {goal.name}
@@ -105,5 +105,6 @@ export function GoalsPage(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   summary: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.sm, paddingBottom: theme.space.md },
+  name: { paddingTop: theme.space.sm, paddingBottom: theme.space.md },
   caption: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.md, marginBottom: -theme.space.xs },
 }));

@@ -14,7 +14,7 @@ import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
 import { weeklyCompletion } from '@/lib/plan/completion';
 
-const WEEKS = 6;
+const WEEKS = 5;
 
 const asPercent = (value: number): string => `${value}%`;
 const shortDate = (day: Day): string => formatCalendar(day, { month: 'short', day: 'numeric' });

@@ -12,7 +12,7 @@ import { hasOtherRecords } from '@/lib/today/records';
 const EXAMPLES: [IconName, string][] = [
   ['task-alt', 'Buy milk tomorrow at 9'],
   ['payments', 'Spent 12.50 on lunch'],
-  ['flag', 'New goal: run a marathon by October'],
+  ['flag', 'New goal: learn Spanish'],
 ];
 
 /** For a day with no tasks: the prompt, unless it holds something else. */

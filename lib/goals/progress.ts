@@ -3,7 +3,6 @@ import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from '
 
 import type { Db } from '@/lib/db';
 import { goals, tasks } from '@/lib/db/schema';
-import { firstRows } from '@/lib/tasks/queries';
 import { isOpen, notDeleted, type Task } from '@/lib/tasks/rows';
 
 import type { Goal } from './goals';
@@ -19,11 +18,24 @@ export type GoalProgress = Goal & {
 /** The step that is due soonest comes first, and then the steps in the order in which they were made. */
 const STEP_ORDER = sql`tasks.due_at is null, tasks.due_at, tasks.created_at, tasks.rowid`;
 
+/** The plus keeps SQLite on the goal's index, and off the one that holds every completed task in this order. */
+const DONE_AT = sql`+tasks.done_at`;
+
 export const openSteps = (db: Db, limit: number, goalId: string): Promise<Task[]> =>
-  firstRows(db, limit, and(eq(tasks.goalId, goalId), isOpen), STEP_ORDER);
+  db
+    .select()
+    .from(tasks)
+    .where(and(eq(tasks.goalId, goalId), isOpen))
+    .orderBy(STEP_ORDER)
+    .limit(limit);
 
 export const doneSteps = (db: Db, limit: number, goalId: string): Promise<Task[]> =>
-  firstRows(db, limit, and(eq(tasks.goalId, goalId), notDeleted, eq(tasks.done, true)), desc(tasks.doneAt));
+  db
+    .select()
+    .from(tasks)
+    .where(and(eq(tasks.goalId, goalId), notDeleted, eq(tasks.done, true)))
+    .orderBy(desc(DONE_AT))
+    .limit(limit);
 
 const ITS_STEPS = sql`from ${tasks} where tasks.goal_id = goals.id and tasks.deleted_at is null`;
 
@@ -33,7 +45,7 @@ async function progressWhere(db: Db, filter: SQL): Promise<GoalProgress[]> {
       ...getTableColumns(goals),
       steps: sql<number>`(select count(*) ${ITS_STEPS})`,
       stepsDone: sql<number>`(select count(*) ${ITS_STEPS} and done = 1)`,
-      lastDoneAt: sql<Instant | null>`(select max(done_at) ${ITS_STEPS} and done = 1)`,
+      lastDoneAt: sql<Instant | null>`(select max(${DONE_AT}) ${ITS_STEPS} and done = 1)`,
       nextId: sql<string | null>`(select tasks.id ${ITS_STEPS} and done = 0 order by ${STEP_ORDER} limit 1)`,
     })
     .from(goals)

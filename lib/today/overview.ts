@@ -1,11 +1,11 @@
 import type { Day } from '@voice-planner/language';
 
 import type { Db } from '@/lib/db';
+import { tasks } from '@/lib/db/schema';
 import { dayTallies, type DayTally } from '@/lib/plan/completion';
 import { pastPlan, plannedTasks, type PastEntry } from '@/lib/plan/day-plan';
 import { dueTasks, overdueTasks } from '@/lib/plan/due';
 import { unfinishedTasks } from '@/lib/plan/suggestions';
-import { firstRows } from '@/lib/tasks/queries';
 import { isOpen, type Task } from '@/lib/tasks/rows';
 
 /** The most rows that each list draws, so that Today costs the same however many tasks there are. */
@@ -31,8 +31,8 @@ const NOTHING: Preview = { tasks: [], more: false };
 /** The tasks of one day, read together so that the screen never shows half of a change. */
 export async function overviewOf(db: Db, day: Day, today: Day): Promise<Overview> {
   async function preview(query: typeof dueTasks, limit: number): Promise<Preview> {
-    const tasks = await query(db, limit + 1, day);
-    return { tasks: tasks.slice(0, limit), more: tasks.length > limit };
+    const rows = await query(db, limit + 1, day);
+    return { tasks: rows.slice(0, limit), more: rows.length > limit };
   }
   const [tally] = (await dayTallies(db, day, 1)) as [DayTally];
   const plan = day >= today && tally.planned ? await preview(plannedTasks, SHOWN.plan) : NOTHING;
@@ -44,7 +44,9 @@ export async function overviewOf(db: Db, day: Day, today: Day): Promise<Overview
     due: await preview(dueTasks, SHOWN.due),
     overdue: day === today ? await preview(overdueTasks, SHOWN.overdue) : NOTHING,
     leftOver: day === today && (await unfinishedTasks(db, 1, day, today)).length > 0,
-    anyOpen: plan.tasks.some(({ done }) => !done) || (await firstRows(db, 1, isOpen)).length > 0,
+    anyOpen:
+      plan.tasks.some(({ done }) => !done) ||
+      (await db.select({ id: tasks.id }).from(tasks).where(isOpen).limit(1)).length > 0,
   };
 }
 
