@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import brand from './constants/brand.json';
+import links from './constants/links.json';
 import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.voiceplanner';
@@ -8,17 +9,30 @@ const FONTS = ['400Regular', '600SemiBold', '700Bold'].map(
   (face) => `./node_modules/@expo-google-fonts/inter/${face}/Inter_${face}.ttf`,
 );
 
+const API_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+/** iOS offers passkeys only for a domain that the app claims, and only over HTTPS. */
+const associatedDomains = /^https:/i.test(API_URL) ? [`webcredentials:${new URL(API_URL).hostname}`] : undefined;
+
+/** The template and libraries ask for these, and the app uses none. A debug build keeps its own overlay permission. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+];
+
 const config: ExpoConfig = {
   name: 'Voice Planner',
   slug: 'voice-planner',
   version,
-  scheme: 'voiceplanner',
+  scheme: links.scheme,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: APP_ID, associatedDomains, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -46,7 +60,13 @@ const config: ExpoConfig = {
       },
     ],
     // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+    [
+      './plugins/shortcut',
+      { appIntent: true, androidShortcut: true, androidAssistant: true, androidLaunchFilter: true },
+    ],
+    './plugins/backup-rules',
+    './plugins/device-stores',
   ],
 };
 

@@ -19,9 +19,9 @@ export const newDraft = (origin: Draft['origin'], preset: Draft['preset'] = null
   preset,
 });
 
-/** Puts the words on disk. Only a `pending` capture is ever sent. */
+/** Puts the words on disk. Only a `pending` capture is ever sent. An earlier proposal stays, for its edits. */
 export async function keepDraft(tx: Tx, draft: Draft, status: 'draft' | 'pending' = 'draft'): Promise<void> {
-  const row = { ...draft, status, error: null, attempts: 0, retryAt: null, proposal: null };
+  const row = { ...draft, status, error: null, attempts: 0, retryAt: null };
   await tx.insert(pendingCaptures).values(row).onConflictDoUpdate({ target: pendingCaptures.id, set: row });
 }
 
