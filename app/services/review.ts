@@ -1,1 +1,5 @@
-export function startReviewServices(): void {}
+import { startRetries } from '@/lib/capture/retries';
+
+export function startReviewServices(): void {
+  startRetries();
+}

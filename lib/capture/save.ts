@@ -1,63 +1,105 @@
-import { foldText, joinDayAndTime, type ParsedItem } from '@voice-planner/language';
+import { dayOf, fieldSchemas, joinDayAndTime, wallTimeIn } from '@voice-planner/language';
 
 import { RuleError } from '@/lib/common/errors';
-import type { Tx } from '@/lib/db';
+import type { Db, Tx } from '@/lib/db';
 import { createEvent } from '@/lib/events/events';
-import { createGoal } from '@/lib/goals/goals';
+import { createGoal, openGoals } from '@/lib/goals/goals';
 import { activeHabits, addToHabit, createHabit } from '@/lib/habits/habits';
 import { createEntry } from '@/lib/journal/entries';
 import { createMoneyGoal } from '@/lib/money/money-goals';
 import { createTransaction } from '@/lib/money/transactions';
 import { createMood } from '@/lib/mood/moods';
-import { allLists } from '@/lib/tasks/lists';
+import { allLists, createList } from '@/lib/tasks/lists';
 import { createTask } from '@/lib/tasks/tasks';
 
 import { removeCapture, type Capture } from './drafts';
+import { isSameName, keptItems, reminderOf, type CardItem, type NameField } from './items';
+import { recordFields } from './problems';
+import { EVERY_DAY } from './retype';
+import { applyChange } from './task-change';
 
-const idNamed = (rows: { id: string; name: string }[], name = ''): string | undefined =>
-  rows.find((row) => foldText(row.name) === foldText(name))?.id;
+type Named = {
+  all: (db: Db) => Promise<{ id: string; name: string }[]>;
+  make: (tx: Tx, name: string, count: number) => Promise<string>;
+};
 
-async function saveItem(tx: Tx, { type, fields }: ParsedItem, capture: Capture): Promise<unknown> {
-  switch (type) {
-    case 'task': {
-      const { title, notes, date, time, list, subtasks, repeat, reminderMinutesBefore } = fields;
-      const listId = idNamed(await allLists(tx), list);
-      return createTask(tx, {
-        title,
-        notes,
-        subtasks,
-        repeat,
-        reminderMinutesBefore,
-        listId,
-        dueAt: date && joinDayAndTime(date, time),
-      });
-    }
+const NAMED: Record<NameField, Named> = {
+  list: { all: allLists, make: (tx, name) => createList(tx, name) },
+  goal: { all: openGoals, make: (tx, name) => createGoal(tx, { name }) },
+  habit: {
+    all: activeHabits,
+    make: (tx, name, target) => createHabit(tx, { name, type: target > 1 ? 'count' : 'check', target, weekdays: EVERY_DAY }),
+  },
+};
+
+/** The list, goal or habit that the item names, made now if the user agreed to that. */
+async function idNamed(tx: Tx, { fields, create }: CardItem, field: NameField): Promise<string | undefined> {
+  const name = fields[field];
+  if (!name?.trim()) return undefined;
+  const { all, make } = NAMED[field];
+  const existing = (await all(tx)).find((row) => isSameName(row.name, name));
+  return existing?.id ?? (create?.includes(field) ? make(tx, name, fields.value ?? 1) : undefined);
+}
+
+async function saveTask(tx: Tx, item: CardItem, { createdAt, timezone }: Capture): Promise<string> {
+  const { title, notes, date, time, subtasks, repeat } = fieldSchemas.task.parse(recordFields(item));
+  const day = date ?? (time || repeat ? dayOf(wallTimeIn(createdAt, timezone)) : undefined);
+  return createTask(tx, {
+    title,
+    notes,
+    subtasks,
+    repeat,
+    dueAt: day && joinDayAndTime(day, time),
+    reminderMinutesBefore: day ? reminderOf(item) : null,
+    listId: await idNamed(tx, item, 'list'),
+    goalId: await idNamed(tx, item, 'goal'),
+  });
+}
+
+async function saveItem(tx: Tx, item: CardItem, capture: Capture): Promise<unknown> {
+  const fields = recordFields(item);
+  switch (item.type) {
+    case 'task':
+      return saveTask(tx, item, capture);
+    case 'task_change':
+      return applyChange(tx, fields);
     case 'habit_log': {
-      const habitId = idNamed(await activeHabits(tx), fields.habit);
-      if (!habitId) throw new RuleError(`There is no habit called “${fields.habit}”.`);
-      return addToHabit(tx, habitId, fields.date, fields.value);
+      const { habit, date, value } = fieldSchemas.habit_log.parse(fields);
+      const habitId = await idNamed(tx, item, 'habit');
+      if (!habitId) throw new RuleError(`There is no habit called “${habit}”.`);
+      return addToHabit(tx, habitId, date, value);
     }
     case 'event':
-      return createEvent(tx, fields);
+      return createEvent(tx, fieldSchemas.event.parse(fields));
     case 'journal':
-      return createEntry(tx, fields, capture.createdAt, capture.id);
+      return createEntry(tx, fieldSchemas.journal.parse(fields), capture.createdAt, capture.id);
     case 'transaction':
-      return createTransaction(tx, fields);
+      return createTransaction(tx, fieldSchemas.transaction.parse(fields));
     case 'mood':
-      return createMood(tx, fields, capture.createdAt);
+      return createMood(tx, fieldSchemas.mood.parse(fields), capture.createdAt);
     case 'goal':
-      return createGoal(tx, fields);
+      return createGoal(tx, fieldSchemas.goal.parse(fields));
     case 'habit':
-      return createHabit(tx, fields);
+      return createHabit(tx, fieldSchemas.habit.parse(fields));
     case 'money_goal':
-      return createMoneyGoal(tx, fields);
-    case 'task_change':
-      throw new RuleError('Choose the task to change.');
+      return createMoneyGoal(tx, fieldSchemas.money_goal.parse(fields));
   }
 }
 
-/** Removing the capture in the same transaction is what makes a second Save do nothing. */
-export async function saveCapture(tx: Tx, id: string, items: ParsedItem[]): Promise<void> {
+/** Changes must match the tasks that the card showed, not new ones; other items may name a new goal or habit. */
+const goesFirst = ({ type }: CardItem): number => Number(type === 'task_change' || type === 'goal' || type === 'habit');
+
+/**
+ * Removing the capture in the same transaction is what makes a second Save do nothing.
+ * Answers the id of the last mood saved, which is owed a supportive message.
+ */
+export async function saveCapture(tx: Tx, id: string, items: CardItem[]): Promise<string | undefined> {
   const capture = await removeCapture(tx, id);
-  if (capture) for (const item of items) await saveItem(tx, item, capture);
+  if (!capture) return undefined;
+  let moodId: string | undefined;
+  for (const item of keptItems(items).sort((a, b) => goesFirst(b) - goesFirst(a))) {
+    const saved = await saveItem(tx, item, capture);
+    if (item.type === 'mood') moodId = String(saved);
+  }
+  return moodId;
 }

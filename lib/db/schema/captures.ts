@@ -1,10 +1,42 @@
-import type { ParsedItem } from '@voice-planner/language';
+import type { FieldsOf, ItemType, ParsedItem } from '@voice-planner/language';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** What a shortcut link asked for: the list that tasks go to, or the kind of record to make. */
 export type CapturePreset = {
   list?: string;
   type?: 'task' | 'event' | 'journal' | 'habit_log' | 'transaction' | 'mood';
+};
+
+type EveryField = FieldsOf<'task'> &
+  FieldsOf<'event'> &
+  FieldsOf<'journal'> &
+  FieldsOf<'habit_log'> &
+  FieldsOf<'transaction'> &
+  FieldsOf<'mood'> &
+  FieldsOf<'goal'> &
+  FieldsOf<'task_change'> &
+  FieldsOf<'habit'> &
+  FieldsOf<'money_goal'>;
+
+/** An item keeps the fields of every type that it has been, so changing back loses nothing. */
+export type CardFields = Partial<Omit<EveryField, 'reminderMinutesBefore'>> & {
+  /** `null` once the user has turned the reminder off. */
+  reminderMinutesBefore?: number | null;
+  /** The task that the user chose for a change. */
+  taskId?: string;
+};
+
+/** A proposed record on the Review card. It may be incomplete until it is saved. */
+export type CardItem = Pick<ParsedItem, 'confidence' | 'unsure' | 'heard'> & {
+  key: string;
+  type: ItemType;
+  fields: CardFields;
+  /** The unknown names that the user agreed to create. */
+  create?: ('list' | 'goal' | 'habit')[];
+  /** Set on a task that was heard as a change to one that does not exist. */
+  unmatched?: string;
+  edited?: boolean;
+  dropped?: boolean;
 };
 
 /** Words that have not become records yet. Saving or discarding a capture deletes its row. */
@@ -22,5 +54,6 @@ export const pendingCaptures = sqliteTable('pending_captures', {
   error: text(),
   attempts: integer().notNull().default(0),
   retryAt: text(),
-  proposal: text({ mode: 'json' }).$type<ParsedItem[]>(),
+  /** The card, with the user's edits. It is current only while the status is `parsed`. */
+  proposal: text({ mode: 'json' }).$type<CardItem[]>(),
 });

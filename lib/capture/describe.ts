@@ -1,0 +1,40 @@
+import { joinDayAndTime, type Day } from '@voice-planner/language';
+
+import { countOf, formatMoney, formatWhen } from '@/lib/common/format';
+import { MOOD_NAMES } from '@/lib/mood/moods';
+
+import type { Capture } from './drafts';
+import { keptItems, TYPE_NAMES, wordsOf, type CardItem } from './items';
+
+const MOST_CHARACTERS = 40;
+
+function nameOf(item: CardItem): string {
+  const { amountMinor = 0, currency = '', category, level = 1 } = item.fields;
+  if (item.type === 'transaction') return `${formatMoney(amountMinor, currency)}, ${category}`;
+  if (item.type === 'mood') return MOOD_NAMES[level - 1];
+  const characters = [...wordsOf(item)];
+  return `“${characters.slice(0, MOST_CHARACTERS).join('')}${characters.length > MOST_CHARACTERS ? '…' : ''}”`;
+}
+
+const kindOf = ({ type, fields }: CardItem): string =>
+  (type === 'transaction' && fields.direction) || (type === 'journal' ? 'journal entry' : TYPE_NAMES[type].toLowerCase());
+
+/** Says what was saved, fully enough to catch a mistake when no card was seen. */
+export function savedMessage(items: CardItem[], today: Day): string {
+  const kept = keptItems(items);
+  if (kept.length > 1) return `Saved ${countOf(kept.length, 'item')}: ${kept.map(nameOf).join(' · ')}`;
+  const [item] = kept;
+  const { date, time } = item.fields;
+  const when = date && (item.type === 'task' || item.type === 'event') && formatWhen(joinDayAndTime(date, time), today);
+  return `Saved ${kindOf(item)}: ${nameOf(item)}${when ? ` · ${when}` : ''}`;
+}
+
+export type Stage = 'unfinished' | 'signed-out' | 'offline' | 'reading' | 'retrying' | 'failed' | 'ready';
+
+/** Where a capture has got to, and what it is waiting for. */
+export function stageOf({ status, retryAt }: Capture, signedOut: boolean, online: boolean): Stage {
+  if (status !== 'pending') return ({ draft: 'unfinished', parsed: 'ready', failed: 'failed' } as const)[status];
+  if (signedOut) return 'signed-out';
+  if (!online) return 'offline';
+  return retryAt ? 'retrying' : 'reading';
+}

@@ -1,0 +1,55 @@
+import { fieldSchemas, nameSchema, titleSchema, type ParseContext } from '@voice-planner/language';
+
+import { fieldErrors } from '@/lib/common/errors';
+import { eventSchema } from '@/lib/events/span';
+
+import { isSameName, keptItems, reminderOf, type CardFields, type CardItem, type NameField } from './items';
+
+export type Names = Record<NameField, string[]>;
+
+/** The names that an item may use: the user's own, and those that this card is about to make. */
+export function usableNames({ lists, goals, habits }: ParseContext, items: CardItem[]): Names {
+  const made = (type: 'goal' | 'habit'): string[] =>
+    keptItems(items).flatMap((item) => (item.type === type && item.fields.name ? [item.fields.name] : []));
+  return {
+    list: lists,
+    goal: [...goals, ...made('goal')],
+    habit: [...habits.map(({ name }) => name), ...made('habit')],
+  };
+}
+
+const NAME_FIELDS: Partial<Record<CardItem['type'], NameField[]>> = { task: ['list', 'goal'], habit_log: ['habit'] };
+
+/** The item's fields that name a list, goal or habit which does not exist. */
+export const unknownNames = ({ type, fields }: CardItem, names: Names): NameField[] =>
+  (NAME_FIELDS[type] ?? []).filter(
+    (field) => fields[field]?.trim() && !names[field].some((name) => isSameName(name, fields[field])),
+  );
+
+/** The fields in the shape that the type's schema takes. */
+export function recordFields(item: CardItem): CardFields {
+  const { fields } = item;
+  return {
+    ...fields,
+    allDay: !fields.time,
+    reminderMinutesBefore: reminderOf(item) ?? undefined,
+    note: fields.note?.trim() || undefined,
+    notes: fields.notes?.trim() || undefined,
+    ...(fields.type === 'check' ? { target: 1, unit: undefined } : { unit: fields.unit?.trim() || undefined }),
+  };
+}
+
+/** What keeps the item from being saved, by field. Empty when all is well. */
+export function problemsOf(item: CardItem, names: Names): Record<string, string | undefined> {
+  const { type, fields, create = [] } = item;
+  const problems = fieldErrors(type === 'event' ? eventSchema : fieldSchemas[type], recordFields(item));
+  for (const field of unknownNames(item, names)) {
+    const tooLong = fieldErrors(field === 'goal' ? titleSchema : nameSchema, fields[field])[''];
+    if (create.includes(field) && tooLong) problems[field] = tooLong;
+    // A task can do without its list or goal, but a log cannot do without its habit.
+    if (!create.includes(field) && field === 'habit') problems.habit = 'Choose a habit, or create this one.';
+  }
+  if (type === 'task_change' && fields.action === 'reschedule' && !fields.date && !fields.time)
+    problems.date = 'Choose the day to move it to.';
+  return problems;
+}

@@ -1,0 +1,89 @@
+import {
+  REVIEW_BELOW,
+  wallTimeIn,
+  type ItemType,
+  type ParseContext,
+  type ParsedItem,
+  type Setting,
+} from '@voice-planner/language';
+
+import type { Db } from '@/lib/db';
+import { newId } from '@/lib/device/ids';
+import { findOpenTasks } from '@/lib/tasks/match';
+
+import type { Capture } from './drafts';
+import type { CardItem } from './items';
+import { noteOf, retype } from './retype';
+import { asNewTask } from './task-change';
+
+/** Low enough to be flagged, so that the card asks what the item is. */
+const DOUBTFUL = REVIEW_BELOW / 2;
+
+/** Words are always read as of when and where they were spoken. */
+export const settingOf = ({ createdAt, timezone, currency }: Capture, context: ParseContext): Setting => ({
+  now: wallTimeIn(createdAt, timezone),
+  currency,
+  context,
+});
+
+const presetType = ({ preset }: Capture): ItemType | undefined => preset?.type ?? (preset?.list ? 'task' : undefined);
+
+/** A list that was spoken wins over the link's. */
+const inPresetList = (item: CardItem, { preset }: Capture): CardItem => ({
+  ...item,
+  fields: { ...item.fields, list: item.fields.list ?? preset?.list },
+  edited: false,
+});
+
+/** A button that means one type settles any doubt about the type, unless the words plainly meant another. */
+function asPresetType(item: CardItem, type: ItemType | undefined, setting: Setting): CardItem {
+  if (!type || item.type === 'task_change') return item;
+  const converted = retype(item, type, setting);
+  if (item.type !== type && item.type !== 'journal') return { ...converted, confidence: DOUBTFUL };
+  return converted.unsure?.length ? { ...converted, confidence: item.confidence } : converted;
+}
+
+/** A card from the phone's grammar alone. It cannot tell the type, so the user picks that. */
+export function draftProposal(capture: Capture, setting: Setting): CardItem[] {
+  const type = presetType(capture);
+  const item = retype(noteOf(capture.transcript), type ?? 'task', setting);
+  return [inPresetList({ ...item, confidence: type ? REVIEW_BELOW : DOUBTFUL }, capture)];
+}
+
+/** "Move the sofa on Friday" is a new task when there is no task about a sofa. */
+async function orNewTask(db: Db, item: CardItem, setting: Setting): Promise<CardItem> {
+  const { action, match = '' } = item.fields;
+  if (item.type !== 'task_change' || action === 'complete' || (await findOpenTasks(db, match)).length) return item;
+  return { ...asNewTask(item, setting), unmatched: match };
+}
+
+/** After more speech or a corrected transcript, an item heard in the same words keeps the user's edits. */
+function withEarlierEdits(items: CardItem[], earlier: CardItem[]): CardItem[] {
+  const edits = earlier.filter(({ edited }) => edited);
+  const merged = items.map((item) => {
+    const index = edits.findIndex(({ heard }) => heard && heard.text === item.heard?.text);
+    return index < 0 ? item : edits.splice(index, 1)[0];
+  });
+  return [...merged, ...edits.filter(({ heard }) => !heard)];
+}
+
+/** Turns the parser's answer into the card. */
+export async function proposalFrom(
+  db: Db,
+  parsed: ParsedItem[],
+  capture: Capture,
+  setting: Setting,
+): Promise<CardItem[]> {
+  if (!parsed.length) return draftProposal(capture, setting);
+  const type = presetType(capture);
+  let heardItems = parsed.map((item): CardItem => ({ heard: { text: capture.transcript }, ...item, key: newId() }));
+  // A journal entry is the whole of what was said, however many things it mentions.
+  if (type === 'journal') {
+    const kind = heardItems.find(({ fields }) => fields.kind)?.fields.kind ?? 'note';
+    heardItems = [{ ...noteOf(capture.transcript), fields: { kind, text: capture.transcript } }];
+  }
+  const items: CardItem[] = [];
+  for (const item of heardItems)
+    items.push(inPresetList(await orNewTask(db, asPresetType(item, type, setting), setting), capture));
+  return withEarlierEdits(items, capture.proposal ?? []);
+}

@@ -1,0 +1,90 @@
+import {
+  capitalise,
+  dayOf,
+  draftTask,
+  findAmount,
+  findWhen,
+  foldText,
+  OTHER_CATEGORY,
+  type ItemType,
+  type Setting,
+} from '@voice-planner/language';
+
+import { newId } from '@/lib/device/ids';
+
+import { WORDS_FIELD, wordsOf, type CardFields, type CardItem } from './items';
+
+export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+
+/** Types that keep whole sentences, where the others keep a short title with the dates taken out. */
+const PROSE: ItemType[] = ['journal', 'mood'];
+/** Types that record what has happened, so that "Monday" is the last one. */
+const PAST: ItemType[] = ['transaction', 'habit_log'];
+
+/** All that was said for the item, unless the user has since written something else. */
+function sentenceOf(item: CardItem): string {
+  const [words, spoken] = [wordsOf(item), item.heard?.text ?? ''];
+  const heard = foldText(spoken);
+  const unchanged = foldText(words)
+    .split(' ')
+    .every((word) => heard.includes(word));
+  return unchanged ? capitalise(spoken) : words;
+}
+
+/** What a type needs that the item may not have yet. */
+function startingFields(type: ItemType, { fields }: CardItem, sentence: string, setting: Setting): CardFields {
+  const date = dayOf(setting.now);
+  const spoken = findAmount(sentence, setting);
+  const amount = fields.amountMinor ?? fields.targetMinor ?? spoken?.amountMinor;
+  const currency = spoken?.currency ?? setting.currency;
+  const known = setting.context?.habits.find(({ name }) => foldText(sentence).includes(foldText(name)));
+  const byType: Partial<Record<ItemType, CardFields>> = {
+    event: { date },
+    journal: { kind: 'note' },
+    habit_log: { date, value: 1, habit: known?.name },
+    transaction: { date, amountMinor: amount, currency, direction: 'expense', category: OTHER_CATEGORY },
+    mood: { tags: [] },
+    task_change: { action: fields.date ? 'reschedule' : 'complete' },
+    habit: { type: 'check', target: 1, weekdays: fields.repeat?.weekdays ?? EVERY_DAY },
+    money_goal: { targetMinor: amount, currency, deadline: fields.date },
+  };
+  return byType[type] ?? {};
+}
+
+const given = (fields: CardFields): CardFields =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+/** The item as another type, which the user has chosen. The words and every shared field carry over. */
+export function retype(item: CardItem, type: ItemType, setting: Setting): CardItem {
+  const chosen = { ...item, type, confidence: 1, unmatched: undefined, edited: true };
+  if (type === item.type) return chosen;
+  const sentence = sentenceOf(item);
+  const titled = !PROSE.includes(type);
+  const wasTitled = !PROSE.includes(item.type) && item.type !== 'task_change' && !!wordsOf(item);
+  const draft = titled && !wasTitled && sentence ? draftTask(sentence, setting) : undefined;
+  const words = titled ? (draft?.fields.title ?? capitalise(wordsOf(item))) : sentence;
+
+  const fields = { ...given(draft?.fields ?? {}), ...given({ date: item.fields.deadline, ...given(item.fields) }) };
+  const heard = item.heard && { ...item.heard, fields: { ...draft?.heard?.fields, ...item.heard.fields } };
+  if (PAST.includes(type) && heard?.fields.date) fields.date = findWhen(sentence, setting, false)?.date ?? fields.date;
+  const starting = startingFields(type, { ...item, fields }, sentence, setting);
+  return {
+    ...chosen,
+    heard,
+    unsure: [...(item.unsure ?? []), ...(draft?.unsure ?? [])],
+    fields: { ...starting, ...given(fields), [WORDS_FIELD[type]]: (type === 'habit_log' && starting.habit) || words },
+  };
+}
+
+/** The words as they are, as a plain note. */
+export const noteOf = (text: string): CardItem => ({
+  key: newId(),
+  type: 'journal',
+  fields: { kind: 'note', text },
+  confidence: 1,
+  heard: { text },
+});
+
+/** An item that the user adds by hand. */
+export const blankItem = (type: ItemType, setting: Setting): CardItem =>
+  retype({ ...noteOf(''), heard: undefined }, type, setting);
