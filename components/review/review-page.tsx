@@ -1,69 +1,84 @@
-import { capitalise, joinDayAndTime, type Day, type ParsedItem } from '@voice-planner/language';
-import type { ReactNode } from 'react';
+import type { ParseContext } from '@voice-planner/language';
+import { useState, type ReactNode } from 'react';
 
-import { SignedOutBanner } from '@/components/account/signed-out-banner';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
-import { RowCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import { removeCapture } from '@/lib/capture/drafts';
-import { saveCapture } from '@/lib/capture/save';
-import { captureById } from '@/lib/capture/submit';
+import type { Capture } from '@/lib/capture/drafts';
+import { keptItems, type CardItem } from '@/lib/capture/items';
+import { knownNames } from '@/lib/capture/known-names';
+import { firstProblem } from '@/lib/capture/problems';
+import { noteOf } from '@/lib/capture/retype';
+import { discardCard, saveCard } from '@/lib/capture/settle';
+import { captureById, keepEdits } from '@/lib/capture/submit';
 import { commit } from '@/lib/common/commit';
-import { formatMoney, formatWhen } from '@/lib/common/format';
-import { goBack } from '@/lib/common/navigation';
+import { showToast } from '@/lib/common/toast';
 import { useQuery } from '@/lib/db';
-import { useToday } from '@/lib/device/clock';
 
-function summary({ type, fields, heard }: ParsedItem, today: Day): { title: string; detail: string } {
-  if (type === 'transaction')
-    return { title: formatMoney(fields.amountMinor, fields.currency), detail: fields.category };
-  if (type === 'task' || type === 'event') {
-    return {
-      title: fields.title,
-      detail: fields.date ? formatWhen(joinDayAndTime(fields.date, fields.time), today) : capitalise(type),
-    };
+import { ItemList } from './item-list';
+import { ReviewFrame } from './review-frame';
+import { STAGES, useStage } from './stages';
+import { useIsSlow, Waiting } from './waiting';
+
+/** `items` is the card as the user sees it. The database follows a moment behind, so that closing loses nothing. */
+function useCardItems({ id, status, proposal }: Capture): [CardItem[], (items: CardItem[]) => void] {
+  const [edited, setEdited] = useState<CardItem[]>();
+  if (edited && status !== 'parsed') setEdited(undefined);
+  function change(items: CardItem[]): void {
+    setEdited(items);
+    void commit((tx) => keepEdits(tx, id, items));
   }
-  return { title: heard?.text ?? '', detail: capitalise(type.replace('_', ' ')) };
+  return [status === 'parsed' ? (edited ?? proposal ?? []) : [], change];
+}
+
+function Review({ capture, context }: { capture: Capture; context: ParseContext }): ReactNode {
+  const [items, setItems] = useCardItems(capture);
+  const stage = useStage(capture);
+  const slow = useIsSlow();
+  const ready = stage === 'ready';
+  const justAsked = stage === 'reading' && !slow;
+
+  function save(): void {
+    const problem = firstProblem(items, context);
+    if (problem) showToast({ message: problem, tone: 'error' });
+    else void saveCard(capture.id, items);
+  }
+
+  const footer = !justAsked && (
+    <Inline>
+      <Button look="neutral" label="Discard" onPress={() => discardCard(capture.id)} />
+      {ready ? (
+        <Button key="card" grow label="Save" disabled={!keptItems(items).length} onPress={save} />
+      ) : (
+        <Button
+          key="note"
+          grow
+          label="Save as note"
+          onPress={() => saveCard(capture.id, [noteOf(capture.transcript)])}
+        />
+      )}
+    </Inline>
+  );
+  return (
+    <ReviewFrame capture={capture} items={items} footer={footer}>
+      {ready && <ItemList capture={capture} context={context} items={items} onChange={setItems} />}
+      {justAsked && <Txt kind="detail">{STAGES.reading.title}</Txt>}
+      {!ready && !justAsked && <Waiting capture={capture} stage={stage} />}
+    </ReviewFrame>
+  );
 }
 
 export function ReviewPage({ captureId }: { captureId: string }): ReactNode {
   const capture = useQuery(captureById, captureId);
-  const today = useToday();
-  if (!capture) return null;
-  const items = capture.proposal ?? [
-    { type: 'journal', fields: { kind: 'note', text: capture.transcript }, confidence: 1 },
-  ];
-  const footer = (
-    <Inline>
-      <Button
-        grow
-        label="Discard"
-        look="neutral"
-        onPress={async () => (await commit((tx) => removeCapture(tx, captureId), 'Discarded')) && goBack()}
-      />
-      <Button
-        grow
-        label={capture.proposal ? 'Save' : 'Save as note'}
-        onPress={async () => (await commit((tx) => saveCapture(tx, captureId, items), 'Saved')) && goBack()}
-      />
-    </Inline>
-  );
+  const context = useQuery(knownNames);
+  if (capture && context) return <Review capture={capture} context={context} />;
   return (
-    <Page title="Review" leave="close" footer={footer}>
-      <SignedOutBanner />
-      <Txt color="textSoft">“{capture.transcript}”</Txt>
-      {capture.proposal ? (
-        <RowCard>
-          {items.map((item, index) => (
-            <Row key={index} {...summary(item, today)} />
-          ))}
-        </RowCard>
-      ) : (
-        <Txt kind="detail">{capture.error ?? 'Reading…'}</Txt>
-      )}
-    </Page>
+    capture === null && (
+      <Page title="Review" leave="close">
+        <EmptyState icon="done" title="Nothing to review" text="This capture has been saved or discarded." />
+      </Page>
+    )
   );
 }

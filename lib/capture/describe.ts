@@ -17,7 +17,8 @@ function nameOf(item: CardItem): string {
 }
 
 const kindOf = ({ type, fields }: CardItem): string =>
-  (type === 'transaction' && fields.direction) || (type === 'journal' ? 'journal entry' : TYPE_NAMES[type].toLowerCase());
+  (type === 'transaction' && fields.direction) ||
+  (type === 'journal' ? 'journal entry' : TYPE_NAMES[type].toLowerCase());
 
 /** Says what was saved, fully enough to catch a mistake when no card was seen. */
 export function savedMessage(items: CardItem[], today: Day): string {

@@ -53,3 +53,9 @@ export function problemsOf(item: CardItem, names: Names): Record<string, string 
     problems.date = 'Choose the day to move it to.';
   return problems;
 }
+
+/** The first thing that keeps the card from being saved. */
+export function firstProblem(items: CardItem[], context: ParseContext): string | undefined {
+  const names = usableNames(context, items);
+  return keptItems(items).flatMap((item) => Object.values(problemsOf(item, names)))[0];
+}

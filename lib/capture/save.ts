@@ -28,7 +28,8 @@ const NAMED: Record<NameField, Named> = {
   goal: { all: openGoals, make: (tx, name) => createGoal(tx, { name }) },
   habit: {
     all: activeHabits,
-    make: (tx, name, target) => createHabit(tx, { name, type: target > 1 ? 'count' : 'check', target, weekdays: EVERY_DAY }),
+    make: (tx, name, target) =>
+      createHabit(tx, { name, type: target > 1 ? 'count' : 'check', target, weekdays: EVERY_DAY }),
   },
 };
 
@@ -43,14 +44,14 @@ async function idNamed(tx: Tx, { fields, create }: CardItem, field: NameField): 
 
 async function saveTask(tx: Tx, item: CardItem, { createdAt, timezone }: Capture): Promise<string> {
   const { title, notes, date, time, subtasks, repeat } = fieldSchemas.task.parse(recordFields(item));
-  const day = date ?? (time || repeat ? dayOf(wallTimeIn(createdAt, timezone)) : undefined);
+  const day = date ?? (time ? dayOf(wallTimeIn(createdAt, timezone)) : undefined);
   return createTask(tx, {
     title,
     notes,
     subtasks,
     repeat,
     dueAt: day && joinDayAndTime(day, time),
-    reminderMinutesBefore: day ? reminderOf(item) : null,
+    reminderMinutesBefore: reminderOf(item),
     listId: await idNamed(tx, item, 'list'),
     goalId: await idNamed(tx, item, 'goal'),
   });

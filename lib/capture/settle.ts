@@ -30,7 +30,11 @@ async function settle(id: string, work: (tx: Tx) => Promise<unknown>, message: s
 
 export async function saveCard(id: string, items: CardItem[]): Promise<boolean> {
   let moodId: string | undefined;
-  const saved = await settle(id, async (tx) => (moodId = await saveCapture(tx, id, items)), savedMessage(items, today()));
+  const saved = await settle(
+    id,
+    async (tx) => (moodId = await saveCapture(tx, id, items)),
+    savedMessage(items, today()),
+  );
   if (saved) feel('saved');
   if (saved && moodId) void offerSupport(moodId);
   return saved;

@@ -1,5 +1,5 @@
 import type { ParseContext } from '@voice-planner/language';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import { ApiError } from '@/lib/api/api-error';
 import { parserClient } from '@/lib/api/parser-client';
@@ -21,7 +21,7 @@ export const captureById = async (db: Db, id: string): Promise<Capture | null> =
   (await db.select().from(pendingCaptures).where(eq(pendingCaptures.id, id)).get()) ?? null;
 
 export const waitingCaptures = (db: Db): Promise<Capture[]> =>
-  db.select().from(pendingCaptures).orderBy(pendingCaptures.createdAt);
+  db.select().from(pendingCaptures).orderBy(desc(pendingCaptures.createdAt));
 
 async function update(tx: Tx, id: string, change: Partial<Capture>): Promise<void> {
   await tx.update(pendingCaptures).set(change).where(eq(pendingCaptures.id, id));
@@ -37,12 +37,19 @@ function afterFailure({ attempts }: Capture, cause: unknown, wentOffline: boolea
   if (wentOffline || failure === 'signed-out' || failure === 'rate-limited')
     return { error, retryAt: secondsFromNow(retryAfterSeconds) };
   const wait = BACKOFF_MINUTES.at(attempts);
-  return { error, attempts: attempts + 1, ...(wait ? { retryAt: secondsFromNow(wait * 60) } : { status: 'failed', retryAt: null }) };
+  return {
+    error,
+    attempts: attempts + 1,
+    ...(wait ? { retryAt: secondsFromNow(wait * 60) } : { status: 'failed', retryAt: null }),
+  };
 }
 
 export const canSend = async (): Promise<boolean> => !!(await currentSession()) && useNetwork.getState().online;
 
-async function askParser({ id, transcript, timezone, createdAt, currency }: Draft, context: ParseContext): Promise<void> {
+async function askParser(
+  { id, transcript, timezone, createdAt, currency }: Draft,
+  context: ParseContext,
+): Promise<void> {
   let wentOffline = false;
   const stopWatching = useNetwork.subscribe(({ online }) => (wentOffline ||= !online));
   const answer = await parserClient.parse({ transcript, timezone, now: createdAt, currency, context }).then(
@@ -75,7 +82,15 @@ export function sendCapture(capture: Draft, context: () => Promise<ParseContext>
 }
 
 /** Stores the finished words, then asks the parser. Whatever the backend does, they stay on the phone. */
-export async function submitCapture({ id, transcript, createdAt, timezone, currency, origin, preset }: Draft): Promise<void> {
+export async function submitCapture({
+  id,
+  transcript,
+  createdAt,
+  timezone,
+  currency,
+  origin,
+  preset,
+}: Draft): Promise<void> {
   const draft = { id, transcript, createdAt, timezone, currency, origin, preset };
   const stored = write(async (tx) => {
     await keepDraft(tx, draft, 'pending');

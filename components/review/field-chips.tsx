@@ -1,0 +1,68 @@
+import { Fragment, useState, type ReactNode } from 'react';
+
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { otherHalfOfDay, type FieldName } from '@/lib/capture/items';
+import { formatTime } from '@/lib/common/format';
+
+import { FIELDS, layoutOf } from './fields/layout';
+import type { ItemView } from './fields/spec';
+
+type Props = {
+  item: ItemView;
+  problems: Record<string, string | undefined>;
+  /** Fields that were guessed, or that name something unknown. */
+  doubts: string[];
+  onOpen: (name: FieldName) => void;
+  onFlip: () => void;
+};
+
+/** The name under which a screen reader, like the eye, learns that a value was guessed. */
+export function fieldLabel(name: FieldName, text: string | undefined, guessed: boolean): string {
+  const { label } = FIELDS[name];
+  return text ? `${label}: ${text}${guessed ? ', guessed' : ''}` : `Add ${label.toLowerCase()}`;
+}
+
+const SAYS_HALF_OF_DAY = /\b(noon|midnight|morning|afternoon|evening|tonight)\b|[\d ][ap]\.?m\b/i;
+
+/** An item's fields below its headline. Each opens its own editor. */
+export function FieldChips({ item, problems, doubts, onOpen, onFlip }: Props): ReactNode {
+  const [expanded, setExpanded] = useState(false);
+  const { always, extra = [] } = layoutOf(item);
+  const empty = extra.filter((name) => !FIELDS[name].text(item));
+  const shown = [...always, ...extra.filter((name) => !empty.includes(name)), ...(expanded ? empty : [])];
+  const { time } = item.fields;
+  const flippable = time && (doubts.includes('time') || (item.heard && !SAYS_HALF_OF_DAY.test(item.heard.text)));
+  return (
+    <ChipRow>
+      {shown.map((name) => {
+        const { label, icon } = FIELDS[name];
+        const text = FIELDS[name].text(item);
+        const guessed = !!text && doubts.includes(name);
+        const filledLook = guessed ? 'warning' : 'tinted';
+        return (
+          <Fragment key={name}>
+            <Chip
+              label={text || label}
+              aria-label={fieldLabel(name, text, guessed)}
+              icon={text ? icon : 'add'}
+              endIcon={guessed ? 'help-outline' : undefined}
+              look={problems[name] ? 'danger' : text ? filledLook : 'neutral'}
+              onPress={() => onOpen(name)}
+            />
+            {name === 'time' && !!flippable && (
+              <Chip
+                icon="swap-horiz"
+                label={time < '12:00' ? 'PM' : 'AM'}
+                aria-label={`Change to ${formatTime(otherHalfOfDay(time))}`}
+                onPress={onFlip}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      {!expanded && empty.length > 0 && (
+        <Chip icon="add" label="More" aria-label="More fields" onPress={() => setExpanded(true)} />
+      )}
+    </ChipRow>
+  );
+}
