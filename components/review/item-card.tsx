@@ -19,7 +19,7 @@ import {
   type CardItem,
   type FieldName,
 } from '@/lib/capture/items';
-import { problemsOf, unknownNames } from '@/lib/capture/problems';
+import { agreedNames, problemsOf, unknownNames } from '@/lib/capture/problems';
 import { retype } from '@/lib/capture/retype';
 import { asNewTask } from '@/lib/capture/task-change';
 
@@ -48,7 +48,7 @@ export function ItemCard({ item, surroundings, setting, showHeard, justAdded, on
   const view = { ...item, ...surroundings };
   const problems = problemsOf(item, surroundings.names);
   const unknown = unknownNames(item, surroundings.names);
-  const doubts = [...(item.unsure ?? []), ...unknown.filter((name) => !item.create?.includes(name))];
+  const doubts = [...(item.unsure ?? []), ...unknown];
   const flagged = item.confidence < REVIEW_BELOW;
   const typeName = TYPE_NAMES[item.type];
 
@@ -138,7 +138,7 @@ export function ItemCard({ item, surroundings, setting, showHeard, justAdded, on
           {problem}
         </Txt>
       ))}
-      {unknown.map((field) => (
+      {[...unknown, ...agreedNames(item)].map((field) => (
         <UnknownName key={field} item={view} field={field} onCreate={() => onChange(agreeToCreate(item, field))} />
       ))}
       {item.unmatched !== undefined && (

@@ -11,7 +11,7 @@ const MOST_CHARACTERS = 40;
 function nameOf(item: CardItem): string {
   const { amountMinor = 0, currency = '', category, level = 1 } = item.fields;
   if (item.type === 'transaction') return `${formatMoney(amountMinor, currency)}, ${category}`;
-  if (item.type === 'mood') return MOOD_NAMES[level - 1];
+  if (item.type === 'mood') return MOOD_NAMES[level - 1] ?? '';
   const characters = [...wordsOf(item)];
   return `“${characters.slice(0, MOST_CHARACTERS).join('')}${characters.length > MOST_CHARACTERS ? '…' : ''}”`;
 }
@@ -23,8 +23,8 @@ const kindOf = ({ type, fields }: CardItem): string =>
 /** Says what was saved, fully enough to catch a mistake when no card was seen. */
 export function savedMessage(items: CardItem[], today: Day): string {
   const kept = keptItems(items);
-  if (kept.length > 1) return `Saved ${countOf(kept.length, 'item')}: ${kept.map(nameOf).join(' · ')}`;
   const [item] = kept;
+  if (!item || kept.length > 1) return `Saved ${countOf(kept.length, 'item')}: ${kept.map(nameOf).join(' · ')}`;
   const { date, time } = item.fields;
   const when = date && (item.type === 'task' || item.type === 'event') && formatWhen(joinDayAndTime(date, time), today);
   return `Saved ${kindOf(item)}: ${nameOf(item)}${when ? ` · ${when}` : ''}`;

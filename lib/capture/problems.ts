@@ -1,24 +1,32 @@
 import { fieldSchemas, nameSchema, titleSchema, type ParseContext } from '@voice-planner/language';
 
 import { fieldErrors } from '@/lib/common/errors';
+import { today } from '@/lib/device/clock';
 import { eventSchema } from '@/lib/events/span';
 
 import { isSameName, keptItems, reminderOf, type CardFields, type CardItem, type NameField } from './items';
 
 export type Names = Record<NameField, string[]>;
 
+const NAME_FIELDS: Partial<Record<CardItem['type'], NameField[]>> = { task: ['list', 'goal'], habit_log: ['habit'] };
+
+/** The item's fields whose unknown names the user agreed to create. */
+export const agreedNames = ({ type, create = [] }: CardItem): NameField[] =>
+  create.filter((field) => NAME_FIELDS[type]?.includes(field));
+
 /** The names that an item may use: the user's own, and those that this card is about to make. */
 export function usableNames({ lists, goals, habits }: ParseContext, items: CardItem[]): Names {
-  const made = (type: 'goal' | 'habit'): string[] =>
-    keptItems(items).flatMap((item) => (item.type === type && item.fields.name ? [item.fields.name] : []));
+  const made = (field: NameField): string[] =>
+    keptItems(items).flatMap((item) => {
+      if (item.type === field) return item.fields.name || [];
+      return (agreedNames(item).includes(field) && item.fields[field]) || [];
+    });
   return {
-    list: lists,
+    list: [...lists, ...made('list')],
     goal: [...goals, ...made('goal')],
     habit: [...habits.map(({ name }) => name), ...made('habit')],
   };
 }
-
-const NAME_FIELDS: Partial<Record<CardItem['type'], NameField[]>> = { task: ['list', 'goal'], habit_log: ['habit'] };
 
 /** The item's fields that name a list, goal or habit which does not exist. */
 export const unknownNames = ({ type, fields }: CardItem, names: Names): NameField[] =>
@@ -41,16 +49,21 @@ export function recordFields(item: CardItem): CardFields {
 
 /** What keeps the item from being saved, by field. Empty when all is well. */
 export function problemsOf(item: CardItem, names: Names): Record<string, string | undefined> {
-  const { type, fields, create = [] } = item;
+  const { type, fields } = item;
   const problems = fieldErrors(type === 'event' ? eventSchema : fieldSchemas[type], recordFields(item));
-  for (const field of unknownNames(item, names)) {
+  for (const field of agreedNames(item)) {
     const tooLong = fieldErrors(field === 'goal' ? titleSchema : nameSchema, fields[field])[''];
-    if (create.includes(field) && tooLong) problems[field] = tooLong;
-    // A task can do without its list or goal, but a log cannot do without its habit.
-    if (!create.includes(field) && field === 'habit') problems.habit = 'Choose a habit, or create this one.';
+    if (tooLong) problems[field] = tooLong;
   }
+  // A task can do without its list or goal, but a log cannot do without its habit.
+  if (unknownNames(item, names).includes('habit')) problems.habit ??= 'Choose a habit, or create this one.';
+  if (type === 'task_change' && !fields.match?.trim()) problems.match = 'Enter the task to change.';
   if (type === 'task_change' && fields.action === 'reschedule' && !fields.date && !fields.time)
     problems.date = 'Choose the day to move it to.';
+  if (type === 'task_change' && fields.action === 'plan' && fields.date && fields.date < today())
+    problems.date = 'That day is over. Choose another.';
+  if (type === 'habit' && names.habit.filter((name) => isSameName(name, fields.name)).length > 1)
+    problems.name = 'You already have a habit with this name.';
   return problems;
 }
 

@@ -60,9 +60,9 @@ async function orNewTask(db: Db, item: CardItem, setting: Setting): Promise<Card
 /** After more speech or a corrected transcript, an item heard in the same words keeps the user's edits. */
 function withEarlierEdits(items: CardItem[], earlier: CardItem[]): CardItem[] {
   const edits = earlier.filter(({ edited }) => edited);
-  const merged = items.map((item) => {
+  const merged = items.flatMap((item) => {
     const index = edits.findIndex(({ heard }) => heard && heard.text === item.heard?.text);
-    return index < 0 ? item : edits.splice(index, 1)[0];
+    return index < 0 ? item : edits.splice(index, 1);
   });
   return [...merged, ...edits.filter(({ heard }) => !heard)];
 }

@@ -14,7 +14,7 @@ import { createTask } from '@/lib/tasks/tasks';
 
 import { removeCapture, type Capture } from './drafts';
 import { isSameName, keptItems, reminderOf, type CardItem, type NameField } from './items';
-import { recordFields } from './problems';
+import { agreedNames, recordFields } from './problems';
 import { EVERY_DAY } from './retype';
 import { applyChange } from './task-change';
 
@@ -33,13 +33,19 @@ const NAMED: Record<NameField, Named> = {
   },
 };
 
-/** The list, goal or habit that the item names, made now if the user agreed to that. */
-async function idNamed(tx: Tx, { fields, create }: CardItem, field: NameField): Promise<string | undefined> {
-  const name = fields[field];
-  if (!name?.trim()) return undefined;
-  const { all, make } = NAMED[field];
-  const existing = (await all(tx)).find((row) => isSameName(row.name, name));
-  return existing?.id ?? (create?.includes(field) ? make(tx, name, fields.value ?? 1) : undefined);
+async function idNamed(tx: Tx, { fields }: CardItem, field: NameField): Promise<string | undefined> {
+  if (!fields[field]) return undefined;
+  return (await NAMED[field].all(tx)).find(({ name }) => isSameName(name, fields[field]))?.id;
+}
+
+/** Makes the lists, goals and habits that the user agreed to create, each once. */
+async function createAgreedNames(tx: Tx, items: CardItem[]): Promise<void> {
+  for (const item of items) {
+    for (const field of agreedNames(item)) {
+      const { [field]: name = '', value = 1 } = item.fields;
+      if (!(await idNamed(tx, item, field))) await NAMED[field].make(tx, name, value);
+    }
+  }
 }
 
 async function saveTask(tx: Tx, item: CardItem, { createdAt, timezone }: Capture): Promise<string> {
@@ -97,8 +103,10 @@ const goesFirst = ({ type }: CardItem): number => Number(type === 'task_change' 
 export async function saveCapture(tx: Tx, id: string, items: CardItem[]): Promise<string | undefined> {
   const capture = await removeCapture(tx, id);
   if (!capture) return undefined;
+  const kept = keptItems(items);
+  await createAgreedNames(tx, kept);
   let moodId: string | undefined;
-  for (const item of keptItems(items).sort((a, b) => goesFirst(b) - goesFirst(a))) {
+  for (const item of kept.sort((a, b) => goesFirst(b) - goesFirst(a))) {
     const saved = await saveItem(tx, item, capture);
     if (item.type === 'mood') moodId = String(saved);
   }

@@ -89,6 +89,6 @@ export const NUMBER_FIELDS = {
   level: {
     label: 'Mood',
     Editor: ({ item, choose }) => <MoodPicker value={item.fields.level} onChange={(level) => choose({ level })} />,
-    text: ({ fields: { level } }) => (level ? `Feeling ${MOOD_NAMES[level - 1].toLowerCase()}` : undefined),
+    text: ({ fields: { level } }) => (level ? `Feeling ${MOOD_NAMES[level - 1]?.toLowerCase()}` : undefined),
   },
 } satisfies Record<string, FieldSpec>;

@@ -1,0 +1,199 @@
+import { useToast } from '@/lib/common/toast';
+import { undo, write } from '@/lib/db';
+import * as tables from '@/lib/db/schema';
+import { createTask } from '@/lib/tasks/tasks';
+import { connectedPlanner, stored, submitted } from '@/test/captures';
+import { fakeParser } from '@/test/fake-backend';
+import { rowsIn, setClock } from '@/test/planner';
+
+import { agreeToCreate, editItem } from './items';
+import { discardCard, saveCard } from './settle';
+import { keepEdits, submitCapture } from './submit';
+
+const DAY = '2027-01-06';
+const parsed = (type, fields, text = undefined) => ({
+  type,
+  fields,
+  confidence: 0.9,
+  ...(text && { heard: { text } }),
+});
+const toast = () => useToast.getState().toast.message;
+const addTask = (title, dueAt) => write((tx) => createTask(tx, { title, dueAt }));
+
+function cardOf(items, preset = null) {
+  fakeParser({ words: items });
+  return submitted('words', 'link', preset);
+}
+
+beforeEach(connectedPlanner);
+
+test('one Save writes all ten types, and one Undo takes them back', async () => {
+  await addTask('Call the bank');
+  const capture = await cardOf([
+    parsed('task', { title: 'Buy shoes', date: DAY, time: '18:00', goal: 'run a marathon', subtasks: ['Try them on'] }),
+    parsed('habit_log', { habit: 'Read', value: 5, date: DAY }),
+    parsed('event', { title: 'Holiday', date: DAY, allDay: true }),
+    parsed('journal', { kind: 'diary', text: 'A good day' }),
+    parsed('transaction', {
+      amountMinor: 500000,
+      currency: 'KRW',
+      direction: 'expense',
+      category: 'Yachts',
+      date: DAY,
+    }),
+    parsed('mood', { level: 4, tags: ['calm'] }),
+    parsed('goal', { name: 'Run a marathon', date: '2027-10-31' }),
+    parsed('task_change', { action: 'complete', match: 'call the bank' }),
+    parsed('habit', { name: 'Read', type: 'count', target: 20, unit: 'pages', weekdays: [1, 2, 3, 4, 5] }),
+    parsed('money_goal', { name: 'Bike', targetMinor: 200000, currency: 'USD' }),
+  ]);
+  setClock('2027-01-06T22:00');
+  expect(await saveCard(capture.id, capture.proposal)).toBe(true);
+
+  const [goal] = await rowsIn(tables.goals);
+  const expected = {
+    tasks: [
+      { title: 'Call the bank', done: true },
+      { title: 'Buy shoes', dueAt: `${DAY}T18:00`, reminderMinutesBefore: 0, goalId: goal.id },
+      { title: 'Try them on' },
+    ],
+    goals: [{ name: 'Run a marathon', targetDay: '2027-10-31' }],
+    habits: [{ name: 'Read', target: 20, unit: 'pages' }],
+    habitLogs: [{ date: DAY, value: 5 }],
+    events: [{ title: 'Holiday', allDay: true }],
+    journalEntries: [{ kind: 'diary', createdAt: capture.createdAt }],
+    transactions: [{ amountMinor: 500000, currency: 'KRW', category: 'Other' }],
+    moodLogs: [{ level: 4, loggedAt: capture.createdAt }],
+    moneyGoals: [{ name: 'Bike', targetMinor: 200000 }],
+  };
+  for (const [table, rows] of Object.entries(expected)) expect(await rowsIn(tables[table])).toMatchObject(rows);
+  expect(await stored(capture)).toBeNull();
+
+  await undo();
+  for (const table of Object.keys(expected))
+    expect(await rowsIn(tables[table])).toMatchObject(table === 'tasks' ? [{ done: false }] : []);
+  expect(await stored(capture)).toEqual(capture);
+});
+
+test('Save writes once however often it is pressed', async () => {
+  const { id, proposal } = await cardOf([parsed('task', { title: 'Buy milk' })]);
+  await Promise.all([saveCard(id, proposal), saveCard(id, proposal), discardCard(id)]);
+  await saveCard(id, proposal);
+  expect(await rowsIn(tables.tasks)).toHaveLength(1);
+  expect(toast()).toBe('Saved task: “Buy milk”');
+  await undo();
+  expect(await rowsIn(tables.tasks)).toEqual([]);
+});
+
+test('an item that cannot be saved keeps all the others, and the capture, as they were', async () => {
+  const capture = await cardOf([
+    parsed('task', { title: 'Stretch' }),
+    parsed('habit_log', { habit: 'Yoga', value: 1, date: DAY }),
+  ]);
+  expect(await saveCard(capture.id, capture.proposal)).toBe(false);
+  expect(toast()).toBe('There is no habit called “Yoga”.');
+  expect(await rowsIn(tables.tasks)).toEqual([]);
+  expect(await stored(capture)).toEqual(capture);
+});
+
+test('an unknown name is created only when the user agrees, and only once', async () => {
+  const { id, proposal } = await cardOf([
+    parsed('task', { title: 'Tent', list: 'Camping' }),
+    parsed('task', { title: 'Stove', list: 'camping' }),
+    parsed('task', { title: 'Paint', list: 'Shed', goal: 'Tidy up', date: DAY, time: '12:00' }),
+    parsed('habit_log', { habit: 'Yoga', value: 1, date: DAY }),
+  ]);
+  const [tent, stove, paint, yoga] = proposal;
+  await saveCard(id, [
+    stove,
+    agreeToCreate(tent, 'list'),
+    editItem(paint, { reminderMinutesBefore: null }),
+    agreeToCreate(yoga, 'habit'),
+  ]);
+  const lists = await rowsIn(tables.taskLists);
+  expect(lists.map(({ name }) => name)).toEqual(['Inbox', 'Camping']);
+  expect(await rowsIn(tables.tasks)).toMatchObject([
+    { listId: lists[1].id },
+    { listId: lists[1].id },
+    { listId: tables.INBOX_ID, goalId: null, reminderMinutesBefore: null },
+  ]);
+  expect(await rowsIn(tables.habits)).toMatchObject([{ name: 'Yoga', type: 'check' }]);
+});
+
+test('edits outlive more speech, for the items that are heard the same', async () => {
+  const [milk, eggs, tea] = ['milk', 'eggs', 'tea'].map((title) => parsed('task', { title }, title));
+  fakeParser({ 'milk eggs': [milk, eggs], 'milk eggs tea': [milk, eggs, tea] });
+  const capture = await submitted('milk eggs');
+  const [first, second] = capture.proposal;
+  await write((tx) =>
+    keepEdits(tx, capture.id, [editItem(first, { title: 'Oat milk' }), { ...second, dropped: true, edited: true }]),
+  );
+  await submitCapture({ ...capture, transcript: 'milk eggs tea' });
+  await saveCard(capture.id, (await stored(capture)).proposal);
+  expect(await rowsIn(tables.tasks)).toMatchObject([{ title: 'Oat milk' }, { title: 'tea' }]);
+});
+
+describe('a change to a task', () => {
+  const change = async (fields, text) => cardOf([parsed('task_change', fields, text)]);
+
+  test.each([
+    [{ date: '2027-01-08' }, '2027-01-08T15:00'],
+    [{ time: '17:00' }, '2027-01-07T17:00'],
+  ])('moving it by %j keeps the rest', async (to, dueAt) => {
+    await addTask('Write the report', '2027-01-07T15:00');
+    const { id, proposal } = await change({ action: 'reschedule', match: 'the report', ...to });
+    await saveCard(id, proposal);
+    expect(await rowsIn(tables.tasks)).toMatchObject([{ dueAt }]);
+  });
+
+  test('several matches need a choice, and planning leaves the deadline', async () => {
+    await addTask('Sales slides');
+    const taskId = await addTask('Board slides', '2027-01-20');
+    const { id, proposal } = await change({ action: 'plan', match: 'slides', date: DAY });
+    expect(await saveCard(id, proposal)).toBe(false);
+    expect(toast()).toBe('Choose the task to change.');
+    await saveCard(id, [editItem(proposal[0], { taskId })]);
+    expect(await rowsIn(tables.planEntries)).toMatchObject([{ taskId, day: DAY }]);
+    expect((await rowsIn(tables.tasks))[1].dueAt).toBe('2027-01-20');
+  });
+
+  test('no match offers a new task', async () => {
+    const { proposal } = await change(
+      { action: 'reschedule', match: 'the sofa', date: '2027-01-08' },
+      'move the sofa on Friday',
+    );
+    expect(proposal).toMatchObject([
+      { type: 'task', unmatched: 'the sofa', fields: { title: 'Move the sofa', date: '2027-01-08' } },
+    ]);
+  });
+});
+
+describe('a link’s preset', () => {
+  test('a list makes tasks of plain words, and gives way to a list that is spoken', async () => {
+    const { proposal } = await cardOf(
+      [parsed('journal', { kind: 'note', text: 'milk' }, 'milk'), parsed('task', { title: 'Nails', list: 'DIY' })],
+      { list: 'Groceries' },
+    );
+    expect(proposal).toMatchObject([
+      { type: 'task', fields: { title: 'Milk', list: 'Groceries' } },
+      { type: 'task', fields: { list: 'DIY' } },
+    ]);
+  });
+
+  test('a journal keeps everything said as one entry', async () => {
+    const { proposal } = await cardOf([parsed('task', { title: 'A' }), parsed('mood', { level: 2, tags: [] })], {
+      type: 'journal',
+    });
+    expect(proposal).toMatchObject([{ type: 'journal', fields: { kind: 'note', text: 'words' }, confidence: 1 }]);
+  });
+
+  test('words that meant another type are flagged', async () => {
+    const { proposal } = await cardOf([parsed('task', { title: 'Pay $9' }, 'pay $9')], { type: 'transaction' });
+    expect(proposal).toMatchObject([{ type: 'transaction', fields: { amountMinor: 900 } }]);
+    expect(proposal[0].confidence).toBeLessThan(0.6);
+  });
+});
+
+test('an empty answer still gives a card', async () => {
+  expect((await cardOf([])).proposal).toMatchObject([{ type: 'task', fields: { title: 'Words' } }]);
+});
