@@ -8,7 +8,6 @@ import { RepeatField } from '@/components/tasks/repeat-field';
 import { ChoiceChips } from '@/components/ui/chip';
 import { reminderOf } from '@/lib/capture/items';
 import { formatDay, formatReminder, formatTime } from '@/lib/common/format';
-import { describeSchedule } from '@/lib/habits/describe';
 import { describeRepeat } from '@/lib/tasks/repeat';
 
 import type { EditorProps, FieldSpec } from './spec';
@@ -113,6 +112,6 @@ export const WHEN_FIELDS = {
     Editor: ({ item, field, change }) => (
       <WeekdaysField {...field} value={item.fields.weekdays ?? []} onChange={(weekdays) => change({ weekdays })} />
     ),
-    text: ({ fields: { weekdays } }) => (weekdays?.length ? describeSchedule({ weekdays }) : undefined),
+    text: ({ fields: { weekdays } }) => (weekdays?.length ? describeRepeat({ every: 'week', interval: 1, weekdays }) : undefined),
   },
 } satisfies Record<string, FieldSpec>;
