@@ -55,6 +55,7 @@ test('a backend that is slow, down or refusing loses no words', async ({ page, u
   await expect(user.field('Email')).toBeVisible();
   await page.unroute('**/parse');
   await user.signInByCode(email);
+  await user.button(/^buy milk.*Ready to review/).click();
   await expect(user.button('Title: Buy milk')).toBeVisible();
 });
 

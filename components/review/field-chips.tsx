@@ -1,6 +1,8 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { Inline } from '@/components/ui/stack';
 import { otherHalfOfDay, type FieldName } from '@/lib/capture/items';
 import { formatTime } from '@/lib/common/format';
 
@@ -38,14 +40,13 @@ export function FieldChips({ item, problems, doubts, onOpen, onFlip }: Props): R
         const { label, icon } = FIELDS[name];
         const text = FIELDS[name].text(item);
         const guessed = !!text && doubts.includes(name);
-        const filledLook = guessed ? 'warning' : 'tinted';
+        const [filledLook, filledIcon] = guessed ? (['warning', 'help-outline'] as const) : (['tinted', icon] as const);
         return (
-          <Fragment key={name}>
+          <Inline key={name} gap="xs" style={styles.field}>
             <Chip
               label={text || label}
               aria-label={fieldLabel(name, text, guessed)}
-              icon={text ? icon : 'add'}
-              endIcon={guessed ? 'help-outline' : undefined}
+              icon={text ? filledIcon : 'add'}
               look={problems[name] ? 'danger' : text ? filledLook : 'neutral'}
               onPress={() => onOpen(name)}
             />
@@ -57,7 +58,7 @@ export function FieldChips({ item, problems, doubts, onOpen, onFlip }: Props): R
                 onPress={onFlip}
               />
             )}
-          </Fragment>
+          </Inline>
         );
       })}
       {!expanded && empty.length > 0 && (
@@ -66,3 +67,5 @@ export function FieldChips({ item, problems, doubts, onOpen, onFlip }: Props): R
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({ field: { maxWidth: '100%' } });

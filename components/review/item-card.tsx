@@ -67,7 +67,7 @@ export function ItemCard({ item, surroundings, setting, showHeard, justAdded, on
     const guessed = !!text && doubts.includes(headline);
     const label = fieldLabel(headline, text, guessed);
     return (
-      <Tap aria-label={label} onPress={() => setOpen(headline)}>
+      <Tap aria-label={label} style={styles.headline} onPress={() => setOpen(headline)}>
         <Inline>
           <Txt kind={headline === 'text' ? 'body' : 'section'} role="none" color={text ? 'text' : 'textSoft'}>
             {text || label}
@@ -133,11 +133,13 @@ export function ItemCard({ item, surroundings, setting, showHeard, justAdded, on
           onFlip={() => onChange(flipTime(item))}
         />
       </Column>
-      {Object.entries(problems).map(([name, problem]) => (
-        <Txt key={name} kind="detail" color="danger">
-          {problem}
-        </Txt>
-      ))}
+      {Object.entries(problems)
+        .filter(([name]) => !unknown.some((field) => field === name))
+        .map(([name, problem]) => (
+          <Txt key={name} kind="detail" color="danger">
+            {problem}
+          </Txt>
+        ))}
       {[...unknown, ...agreedNames(item)].map((field) => (
         <UnknownName key={field} item={view} field={field} onCreate={() => onChange(agreeToCreate(item, field))} />
       ))}
@@ -176,6 +178,7 @@ const styles = StyleSheet.create((theme) => ({
   card: { paddingTop: theme.space.xs, paddingBottom: theme.space.md, gap: theme.space.sm },
   flagged: { borderColor: theme.colors.warning },
   top: { marginRight: -theme.space.md },
+  headline: { paddingBottom: theme.space.sm },
   change: { marginBottom: theme.space.xs },
   subtask: { marginBottom: theme.space.sm },
 }));

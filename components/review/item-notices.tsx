@@ -8,8 +8,6 @@ import { useQuery } from '@/lib/db';
 
 import type { ItemView } from './fields/spec';
 
-const OTHERWISE: Record<NameField, string> = { list: ' It goes to Inbox otherwise.', goal: '', habit: '' };
-
 export function UnknownName({
   item,
   field,
@@ -25,7 +23,7 @@ export function UnknownName({
   ) : (
     <Banner
       tone="warning"
-      text={`You have no ${field} called “${name}”.${OTHERWISE[field]}`}
+      text={`No ${field} is called “${name}”${field === 'list' ? ', so it goes to Inbox' : ''}.`}
       action={{ label: `Create ${field}`, onPress: onCreate }}
     />
   );

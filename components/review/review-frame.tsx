@@ -11,7 +11,7 @@ import { Column, Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import type { Capture } from '@/lib/capture/drafts';
-import { wordsOf, type CardItem } from '@/lib/capture/items';
+import { keptItems, wordsOf, type CardItem } from '@/lib/capture/items';
 import { continueCapture } from '@/lib/capture/listening';
 import { submitCapture } from '@/lib/capture/submit';
 import { showError } from '@/lib/common/errors';
@@ -64,9 +64,16 @@ type Props = { capture: Capture; items: CardItem[]; footer: ReactNode; children:
 
 /** What the Review screen shows at every stage. */
 export function ReviewFrame({ capture, items, footer, children }: Props): ReactNode {
+  const count = keptItems(items).length;
   const keepTalking = <Button look="plain" icon="mic" label="Keep talking" onPress={() => continueCapture(capture)} />;
   return (
-    <Page title="Review" leave="close" actions={keepTalking} footer={footer}>
+    <Page
+      title="Review"
+      subtitle={count > 1 ? `${count} items` : undefined}
+      leave="close"
+      actions={keepTalking}
+      footer={footer}
+    >
       <Column>
         {[capture.transcript, ...items.map(wordsOf)].some((text) => mentionsSelfHarm(text)) && <CrisisNotice />}
         <Transcript capture={capture} />

@@ -1,10 +1,11 @@
+import { dayOf } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
 import { RowCard, Section } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import type { Capture } from '@/lib/capture/drafts';
 import { waitingCaptures } from '@/lib/capture/submit';
-import { formatWhen } from '@/lib/common/format';
+import { formatDay } from '@/lib/common/format';
 import { openScreen } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { toWallTime, useToday } from '@/lib/device/clock';
@@ -17,12 +18,12 @@ const MORE_SHOWN = 20;
 
 function CaptureRow({ capture }: { capture: Capture }): ReactNode {
   const { title, icon } = STAGES[useStage(capture)];
-  const spokenAt = formatWhen(toWallTime(capture.createdAt), useToday());
+  const spokenOn = formatDay(dayOf(toWallTime(capture.createdAt)), useToday());
   return (
     <Row
       icon={icon}
       title={capture.transcript}
-      detail={`${title} · ${spokenAt}`}
+      detail={`${title} · ${spokenOn}`}
       lines={2}
       onPress={() => openScreen('Review', { captureId: capture.id })}
     />

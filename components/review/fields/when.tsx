@@ -7,6 +7,7 @@ import { NotificationsOffNotice } from '@/components/reminders/notifications-off
 import { RepeatField } from '@/components/tasks/repeat-field';
 import { ChoiceChips } from '@/components/ui/chip';
 import { reminderOf } from '@/lib/capture/items';
+import { EVERY_DAY } from '@/lib/capture/retype';
 import { formatDay, formatReminder, formatTime } from '@/lib/common/format';
 import { describeRepeat } from '@/lib/tasks/repeat';
 
@@ -112,6 +113,9 @@ export const WHEN_FIELDS = {
     Editor: ({ item, field, change }) => (
       <WeekdaysField {...field} value={item.fields.weekdays ?? []} onChange={(weekdays) => change({ weekdays })} />
     ),
-    text: ({ fields: { weekdays } }) => (weekdays?.length ? describeRepeat({ every: 'week', interval: 1, weekdays }) : undefined),
+    text({ fields: { weekdays = [] } }) {
+      if (!weekdays.length) return undefined;
+      return describeRepeat({ every: weekdays.length < EVERY_DAY.length ? 'week' : 'day', interval: 1, weekdays });
+    },
   },
 } satisfies Record<string, FieldSpec>;
