@@ -18,7 +18,7 @@ import { openGoals } from '@/lib/goals/goals';
 import { nameOf } from '@/lib/tasks/actions';
 import { linesError, linesOf } from '@/lib/tasks/lines';
 import type { TaskList } from '@/lib/tasks/lists';
-import { addAtTop, readingsOf, readLine, type Known, type Reading } from '@/lib/tasks/quick-add';
+import { addAtTop, readingsOf, readLines, type Known, type Reading } from '@/lib/tasks/quick-add';
 import { describeRepeat } from '@/lib/tasks/repeat';
 import type { NewTask } from '@/lib/tasks/tasks';
 
@@ -68,7 +68,7 @@ export function QuickAdd({ listId, lists }: { listId: string; lists: TaskList[] 
   const [refused, setRefused] = useState<Reading[]>([]);
   const known: Known = { setting: { now: at, currency, context }, lists, goals };
   const lines = linesOf(text);
-  const tasks = lines.map((line) => readLine(line, known, lines.length > 1 ? [] : refused));
+  const tasks = readLines(lines, known, refused);
   const error = linesError(tasks.map(({ title }) => title));
 
   function type(next: string): void {

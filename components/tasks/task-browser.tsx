@@ -11,6 +11,7 @@ import { Column } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { commit } from '@/lib/common/commit';
 import { formatDay } from '@/lib/common/format';
+import { hideToast } from '@/lib/common/toast';
 import { useToday } from '@/lib/device/clock';
 import type { Task } from '@/lib/tasks/tasks';
 import { useLingering } from '@/lib/tasks/ticks';
@@ -23,8 +24,6 @@ import type { Extra } from './task-facts';
 import { SelectableTask, SwipeableTask } from './task-item';
 
 const NO_TASKS: Task[] = [];
-const IN_A_LIST: Extra[] = ['plan'];
-const ACROSS_LISTS: Extra[] = ['plan', 'list'];
 
 const place = (id: string, afterId: string | null): Promise<boolean> => commit((tx) => placeTask(tx, id, afterId));
 
@@ -35,6 +34,7 @@ type Props = {
   listId?: string;
   /** Puts the tasks under a heading for each day. */
   dayOf?: (task: Task) => Day;
+  extras: Extra[];
   actions?: ReactNode;
   /** Stays above the tasks. */
   top?: ReactNode;
@@ -43,14 +43,17 @@ type Props = {
 };
 
 /** A page of tasks to tick, open, swipe away, or select several of. */
-export function TaskBrowser({ title, pages, listId, dayOf, actions, top, empty, end }: Props): ReactNode {
+export function TaskBrowser({ title, pages, listId, dayOf, extras, actions, top, empty, end }: Props): ReactNode {
   const today = useToday();
   const tasks = useLingering(pages.tasks ?? NO_TASKS);
   const [selection, setSelection] = useState<string[]>();
   const chosen = tasks.filter(({ id }) => selection?.includes(id));
   const stopSelecting = (): void => setSelection(undefined);
-  const toggle = (id: string): void =>
+  function toggle(id: string): void {
+    // A toast would cover the actions.
+    hideToast();
     setSelection((ids = []) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  }
 
   useFocusEffect(() => {
     if (!selection || Platform.OS !== 'android') return undefined;
@@ -64,7 +67,7 @@ export function TaskBrowser({ title, pages, listId, dayOf, actions, top, empty, 
     const day = dayOf?.(task);
     const differs = (neighbour?: Task): boolean => !!neighbour && dayOf?.(neighbour) !== day;
     const first = edges.first || differs(tasks[index - 1]);
-    const item = { task, extras: listId ? IN_A_LIST : ACROSS_LISTS, draggable: !!listId, onToggle: toggle };
+    const item = { task, extras, draggable: !!listId, onToggle: toggle };
     return (
       <View>
         {first && !!day && (
@@ -115,7 +118,7 @@ export function TaskBrowser({ title, pages, listId, dayOf, actions, top, empty, 
       )}
       {pages.tasks && (
         <DragList
-          key={listId}
+          key={listId && pages.key}
           items={tasks}
           renderRow={renderRow}
           onPlace={place}

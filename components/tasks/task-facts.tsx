@@ -1,4 +1,4 @@
-import { dayOf } from '@voice-planner/language';
+import { dayOf, timeOf } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -6,13 +6,13 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import type { ColorName } from '@/constants/theme';
-import { formatDay, formatWhen } from '@/lib/common/format';
+import { formatDay, formatTime, formatWhen } from '@/lib/common/format';
 import { useToday } from '@/lib/device/clock';
 import type { RowDetails } from '@/lib/tasks/row-details';
 import type { Task } from '@/lib/tasks/tasks';
 
-/** Facts that a row leaves out unless asked, because most screens already make them plain. */
-export type Extra = 'list' | 'plan';
+/** A row names its list and its planned day only if asked. `timeOnly` is for a row under its due day. */
+export type Extra = 'list' | 'plan' | 'timeOnly';
 
 type FactProps = { icon?: IconName; text?: string; label?: string; color?: ColorName };
 
@@ -38,9 +38,11 @@ export function TaskFacts({ task, details, extras, nested }: Props): ReactNode {
   const planned = extras.includes('plan') && !done ? details?.plannedDay : null;
   const overdue = !done && !!dueAt && dayOf(dueAt) < today;
   const dueColor = overdue ? 'danger' : !done && dueAt?.startsWith(today) ? 'accentText' : undefined;
+  const time = timeOf(dueAt ?? '');
+  const due = extras.includes('timeOnly') ? time && formatTime(time) : dueAt && formatWhen(dueAt, today);
   const candidates: (FactProps | false)[] = [
     !nested && !!details?.parentTitle && { icon: 'subdirectory-arrow-right', text: details.parentTitle },
-    !!dueAt && { icon: overdue ? 'error-outline' : undefined, text: formatWhen(dueAt, today), color: dueColor },
+    !!due && { icon: overdue ? 'error-outline' : undefined, text: due, color: dueColor },
     !!task.repeat && { icon: 'repeat', label: 'Repeats' },
     !done && task.reminderMinutesBefore !== null && { icon: 'notifications-none', label: 'Has a reminder' },
     !!task.notes && { icon: 'notes', label: 'Has notes' },

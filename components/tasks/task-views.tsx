@@ -16,6 +16,7 @@ export function UpcomingPage(): ReactNode {
   return (
     <TaskBrowser
       title="Upcoming"
+      extras={['timeOnly', 'plan', 'list']}
       pages={useTaskPages(upcomingTasks, today)}
       dayOf={({ dueAt }) => dayOf(dueAt ?? today)}
       empty={
@@ -33,6 +34,7 @@ export function CompletedPage(): ReactNode {
   return (
     <TaskBrowser
       title="Completed"
+      extras={['list']}
       pages={useTaskPages(completedTasks)}
       dayOf={({ doneAt, updatedAt }) => dayOf(toWallTime(doneAt ?? updatedAt))}
       empty={<EmptyState icon="task-alt" title="Nothing completed yet" text="Tasks that you tick off are kept here." />}
@@ -45,6 +47,7 @@ export function SearchPage(): ReactNode {
   return (
     <TaskBrowser
       title="Search"
+      extras={['plan', 'list']}
       pages={useTaskPages(searchTasks, text)}
       top={
         <TextField

@@ -28,6 +28,7 @@ export function TasksPage(): ReactNode {
       title="Tasks"
       listId={listId}
       pages={pages}
+      extras={['plan']}
       actions={
         <>
           <IconButton label="Search tasks" icon="search" onPress={() => openScreen('TaskSearch')} />

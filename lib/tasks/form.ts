@@ -76,7 +76,9 @@ export const withDue = (form: TaskForm, dueAt: string | null): Partial<TaskForm>
 
 /** A repeat needs a day to start from. One that it chose itself follows the rule as that is edited. */
 export function withRepeat(form: TaskForm, repeat: Repeat | null, today: Day): Partial<TaskForm> {
-  const automatic = !form.dueAt || (!!form.repeat && form.dueAt === firstOccurrence(form.repeat, today));
+  const automatic =
+    !form.dueAt ||
+    (!!form.repeat && form.repeat.every === repeat?.every && form.dueAt === firstOccurrence(form.repeat, today));
   return { repeat, dueAt: repeat && automatic ? firstOccurrence(repeat, today) : form.dueAt };
 }
 

@@ -1,6 +1,6 @@
 import { titleError } from './form';
 
-const MAX_LINES = 500;
+export const MAX_LINES = 500;
 /** A bullet, a number or an empty box, as other apps put before each item. */
 const ITEM_MARK = /^(?:[-*+–]\s+|[•◦▪☐]\s*|\d{1,3}[.)]\s+)?(?:\[ ?\]\s*)?/;
 

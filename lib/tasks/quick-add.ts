@@ -11,6 +11,7 @@ import {
 
 import type { Tx } from '@/lib/db';
 
+import { MAX_LINES } from './lines';
 import { createTask, type NewTask } from './tasks';
 
 /** Something that typed words can say besides the title. */
@@ -26,6 +27,7 @@ const idNamed = (rows: Named[], name: string | undefined): string | undefined =>
 const standIn = (index: number): string => `Zqx${'q'.repeat(index)}xqz`;
 const STAND_IN = /zqx(q*)xqz/gi;
 const MAX_HIDDEN = 8;
+const LONGEST_READ = 1000;
 
 /** Drafts the task with the refused words hidden from the grammar, so that they stay in the title, in their place. */
 function draftWithout(text: string, refused: Reading[], setting: Setting): FieldsOf<'task'> {
@@ -78,6 +80,14 @@ export function readLine(text: string, { setting, lists, goals }: Known, refused
   // Words that were lifted out and then found no use would otherwise be lost.
   const lost = (list && !task.listId) || (goal && !task.goalId) || (!day && reminderMinutesBefore !== undefined);
   return lost || readingsOf(task).some((reading) => refused.includes(reading)) ? { title: capitalise(text) } : task;
+}
+
+/** A task for each line. Text that is far too long to be added is not worth reading at each keystroke. */
+export function readLines(lines: string[], known: Known, refused: Reading[]): NewTask[] {
+  const readable = (line: string): boolean => lines.length <= MAX_LINES && line.length <= LONGEST_READ;
+  return lines.map((line) =>
+    readable(line) ? readLine(line, known, lines.length > 1 ? [] : refused) : { title: line },
+  );
 }
 
 /** They go to the top of their lists, in the order given. */

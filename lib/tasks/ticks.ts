@@ -22,7 +22,7 @@ async function tickAndTell(tx: Tx, { id, title }: Task, done: boolean): Promise<
   return `Completed “${title}”${next ? `. Next: ${formatWhen(next, today())}` : ''}`;
 }
 
-export const commitTick = (task: Task, done: boolean): Promise<boolean> =>
+const commitTick = (task: Task, done: boolean): Promise<boolean> =>
   commit(
     (tx) => tickAndTell(tx, task, done),
     (message) => message,

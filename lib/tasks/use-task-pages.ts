@@ -1,33 +1,48 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useQuery, type Db } from '@/lib/db';
+import { watch, type Db } from '@/lib/db';
 
 import type { Task } from './rows';
 
 const PAGE_SIZE = 30;
 
-export type TaskPages = { tasks: Task[] | undefined; loadMore: () => void };
+export type TaskPages = {
+  /** Those of the previous arguments, until the next are ready. */
+  tasks: Task[] | undefined;
+  /** Tells which arguments `tasks` answer. */
+  key: string | undefined;
+  loadMore: () => void;
+};
 
-/** A live query that reads only as far as the user has scrolled. */
+/** A task that did not change keeps its identity, so that one tick draws one row. */
+function reusing(before: Task[] = [], fresh: Task[]): Task[] {
+  const known = new Map(before.map((task) => [JSON.stringify(task), task]));
+  return fresh.map((task) => known.get(JSON.stringify(task)) ?? task);
+}
+
+/** A live query that reads only as far as the user has scrolled. A failed read goes to the error boundary. */
 export function useTaskPages<Args extends string[]>(
   query: (db: Db, limit: number, ...args: Args) => Promise<Task[]>,
   ...args: Args
 ): TaskPages {
   const key = JSON.stringify(args);
   const [reach, setReach] = useState({ key, limit: PAGE_SIZE });
-  const limit = reach.key === key ? reach.limit : PAGE_SIZE;
-  const fresh = useQuery<[number, ...Args], Task[]>(query, limit, ...args);
-
-  // A task that did not change keeps its identity, so that one tick draws one row.
-  const [known, setKnown] = useState<{ fresh?: Task[]; tasks?: Task[] }>({});
-  if (fresh !== known.fresh) {
-    const before = new Map(known.tasks?.map((task) => [JSON.stringify(task), task]));
-    setKnown({ fresh, tasks: fresh?.map((task) => before.get(JSON.stringify(task)) ?? task) });
+  if (reach.key !== key) setReach({ key, limit: PAGE_SIZE });
+  const { limit } = reach;
+  const [loaded, setLoaded] = useState<{ key?: string; tasks?: Task[]; error?: unknown }>({});
+  useEffect(
+    () =>
+      watch(
+        (db) => query(db, limit, ...(JSON.parse(key) as Args)),
+        (fresh) => setLoaded(({ tasks }) => ({ key, tasks: reusing(tasks, fresh) })),
+        (error) => setLoaded({ error }),
+      ),
+    [query, key, limit],
+  );
+  if (loaded.error) throw loaded.error;
+  function loadMore(): void {
+    if (loaded.key === key && loaded.tasks?.length === limit)
+      setReach({ key, limit: limit + Math.max(PAGE_SIZE, Math.round(limit / 2)) });
   }
-  return {
-    tasks: known.tasks,
-    loadMore: () => {
-      if (fresh?.length === limit) setReach({ key, limit: limit + Math.max(PAGE_SIZE, Math.round(limit / 2)) });
-    },
-  };
+  return { tasks: loaded.tasks, key: loaded.key, loadMore };
 }

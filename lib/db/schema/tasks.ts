@@ -51,7 +51,7 @@ export const tasks = sqliteTable(
       .on(table.parentId, table.deletedAt, table.done)
       .where(sql`parent_id is not null`),
     index('tasks_by_goal')
-      .on(table.goalId, table.deletedAt, table.done)
+      .on(table.goalId, table.deletedAt, table.done, table.doneAt)
       .where(sql`goal_id is not null`),
     index('tasks_by_snooze')
       .on(table.snoozedUntil)
