@@ -1,10 +1,12 @@
 import { dayOf } from '@voice-planner/language';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { TextField } from '@/components/fields/text-field';
 import { EmptyState } from '@/components/ui/notice';
+import { showError } from '@/lib/common/errors';
+import { read } from '@/lib/db';
 import { toWallTime, useToday } from '@/lib/device/clock';
-import { completedTasks, searchTasks, upcomingTasks } from '@/lib/tasks/queries';
+import { completedTasks, prepareSearch, searchTasks, upcomingTasks } from '@/lib/tasks/queries';
 import { useTaskPages } from '@/lib/tasks/use-task-pages';
 
 import { TaskBrowser } from './task-browser';
@@ -44,6 +46,7 @@ export function CompletedPage(): ReactNode {
 
 export function SearchPage(): ReactNode {
   const [text, setText] = useState('');
+  useEffect(() => void read(prepareSearch).catch(showError), []);
   return (
     <TaskBrowser
       title="Search"

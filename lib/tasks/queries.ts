@@ -10,7 +10,7 @@ import { isOpen, notDeleted, siblingsAt, type Task } from './rows';
 
 const MAX_SEARCH_WORDS = 12;
 
-const firstRows = (db: Db, limit: number, filter: SQL | undefined, ...order: SQL[]): Promise<Task[]> =>
+export const firstRows = (db: Db, limit: number, filter: SQL | undefined, ...order: SQL[]): Promise<Task[]> =>
   db
     .select()
     .from(tasks)
@@ -44,6 +44,13 @@ export async function searchTasks(db: Db, limit: number, text: string): Promise<
   if (!words) return [];
   const open = await firstRows(db, limit, and(isOpen, words), byText);
   return [...open, ...(await firstRows(db, limit - open.length, and(isCompleted, words), latestFirst))];
+}
+
+/** Reads the search index into memory while the keyboard opens. Ten years of it outgrow SQLite's usual 2 MB. */
+export async function prepareSearch(db: Db): Promise<void> {
+  await db.run(sql`PRAGMA cache_size = -16000`);
+  // No text holds a line break once it is folded, so this walks the whole index.
+  for (const state of [isOpen, isCompleted]) await firstRows(db, 1, and(state, mentions('\n')), latestFirst);
 }
 
 /** What `id` could become a subtask of: the tasks of its own list, or any that `text` finds. */
