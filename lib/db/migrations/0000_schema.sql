@@ -176,6 +176,6 @@ CREATE INDEX `tasks_by_list` ON `tasks` (`list_id`,`done`,`deleted_at`,`parent_i
 CREATE INDEX `tasks_by_due` ON `tasks` (`done`,`deleted_at`,`due_at`,`reminder_minutes_before`);--> statement-breakpoint
 CREATE INDEX `tasks_by_done` ON `tasks` (`done`,`deleted_at`,`done_at`,`search_text`);--> statement-breakpoint
 CREATE INDEX `tasks_by_parent` ON `tasks` (`parent_id`,`deleted_at`,`done`) WHERE parent_id is not null;--> statement-breakpoint
-CREATE INDEX `tasks_by_goal` ON `tasks` (`goal_id`,`deleted_at`,`done`) WHERE goal_id is not null;--> statement-breakpoint
+CREATE INDEX `tasks_by_goal` ON `tasks` (`goal_id`,`deleted_at`,`done`,`done_at`) WHERE goal_id is not null;--> statement-breakpoint
 CREATE INDEX `tasks_by_snooze` ON `tasks` (`snoozed_until`) WHERE snoozed_until is not null;--> statement-breakpoint
 CREATE INDEX `tasks_in_trash` ON `tasks` (`deleted_at`) WHERE deleted_at is not null;
