@@ -24,6 +24,7 @@ import type { Extra } from './task-facts';
 import { SelectableTask, SwipeableTask } from './task-item';
 
 const NO_TASKS: Task[] = [];
+const ACROSS_LISTS: Extra[] = ['plan', 'list'];
 
 const place = (id: string, afterId: string | null): Promise<boolean> => commit((tx) => placeTask(tx, id, afterId));
 
@@ -34,7 +35,7 @@ type Props = {
   listId?: string;
   /** Puts the tasks under a heading for each day. */
   dayOf?: (task: Task) => Day;
-  extras: Extra[];
+  extras?: Extra[];
   actions?: ReactNode;
   /** Stays above the tasks. */
   top?: ReactNode;
@@ -43,7 +44,17 @@ type Props = {
 };
 
 /** A page of tasks to tick, open, swipe away, or select several of. */
-export function TaskBrowser({ title, pages, listId, dayOf, extras, actions, top, empty, end }: Props): ReactNode {
+export function TaskBrowser({
+  title,
+  pages,
+  listId,
+  dayOf,
+  extras = ACROSS_LISTS,
+  actions,
+  top,
+  empty,
+  end,
+}: Props): ReactNode {
   const today = useToday();
   const tasks = useLingering(pages.tasks ?? NO_TASKS);
   const [selection, setSelection] = useState<string[]>();

@@ -36,7 +36,6 @@ export function CompletedPage(): ReactNode {
   return (
     <TaskBrowser
       title="Completed"
-      extras={['list']}
       pages={useTaskPages(completedTasks)}
       dayOf={({ doneAt, updatedAt }) => dayOf(toWallTime(doneAt ?? updatedAt))}
       empty={<EmptyState icon="task-alt" title="Nothing completed yet" text="Tasks that you tick off are kept here." />}
@@ -50,7 +49,6 @@ export function SearchPage(): ReactNode {
   return (
     <TaskBrowser
       title="Search"
-      extras={['plan', 'list']}
       pages={useTaskPages(searchTasks, text)}
       top={
         <TextField
