@@ -1,4 +1,4 @@
-import { CRISIS_MESSAGE } from '@/packages/language/src/mood-contract';
+import { CRISIS_MESSAGE } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
 import { CRISIS_TITLE } from '@/lib/mood/crisis';

@@ -1,4 +1,4 @@
-import { moodMentionsSelfHarm } from '@/packages/language/src/mood-contract';
+import { moodMentionsSelfHarm } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
 import { Field } from '@/components/fields/field';

@@ -1,4 +1,4 @@
-import { supportAnswerSchema, type SupportAnswer, type SupportRequest } from '@/packages/language/src/mood-contract';
+import { supportAnswerSchema, type SupportAnswer, type SupportRequest } from '@voice-planner/language';
 
 import { callBackend } from './call-backend';
 

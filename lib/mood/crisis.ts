@@ -1,3 +1,3 @@
-export { mentionsSelfHarm } from '@/packages/language/src/mood-contract';
+export { mentionsSelfHarm } from '@voice-planner/language';
 
 export const CRISIS_TITLE = 'You don’t have to face this alone';

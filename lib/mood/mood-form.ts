@@ -1,5 +1,4 @@
-import type { FieldsOf } from '@voice-planner/language';
-import { supportRequestSchema } from '@/packages/language/src/mood-contract';
+import { supportRequestSchema, type FieldsOf } from '@voice-planner/language';
 
 import { fieldErrors } from '@/lib/common/errors';
 

@@ -1,4 +1,4 @@
-import { CRISIS_MESSAGE, moodMentionsSelfHarm } from '@/packages/language/src/mood-contract';
+import { CRISIS_MESSAGE, moodMentionsSelfHarm } from '@voice-planner/language';
 import { eq } from 'drizzle-orm';
 
 import { moodClient } from '@/lib/api/mood-client';

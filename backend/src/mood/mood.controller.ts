@@ -1,5 +1,5 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { supportRequestSchema, type SupportAnswer, type SupportRequest } from '../../../packages/language/src/mood-contract';
+import { supportRequestSchema, type SupportAnswer, type SupportRequest } from '@voice-planner/language';
 
 import { MoodService } from './mood.service';
 

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { CRISIS_MESSAGE, moodMentionsSelfHarm, type SupportRequest } from '../../../packages/language/src/mood-contract';
+import { CRISIS_MESSAGE, moodMentionsSelfHarm, type SupportRequest } from '@voice-planner/language';
 
 import { writtenSupport } from './written-support';
 

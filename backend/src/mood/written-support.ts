@@ -1,5 +1,4 @@
-import { foldText } from '@voice-planner/language';
-import type { SupportRequest } from '../../../packages/language/src/mood-contract';
+import { foldText, type SupportRequest } from '@voice-planner/language';
 
 /** For levels 1 to 5: a first sentence, and a second for when the words suggest no other. */
 const BY_LEVEL = [
