@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Txt } from '@/components/ui/txt';
+import { useNetwork } from '@/lib/device/network';
 
 import type { Drawing } from './marks';
 
@@ -21,7 +22,8 @@ const loadMarks = (): Promise<MarksModule | null> =>
 export function Plot({ height, ...drawing }: Drawing & { height: number }): ReactNode {
   const [module, setModule] = useState<MarksModule | null | undefined>(loaded);
   const [width, setWidth] = useState(0);
-  useEffect(() => void loadMarks().then(setModule), []);
+  const online = useNetwork((network) => network.online);
+  useEffect(() => void loadMarks().then(setModule), [online]);
   return (
     <View aria-hidden style={styles.area(height)} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {module && width > 0 && <module.Marks {...drawing} width={width} height={height} />}
