@@ -40,7 +40,7 @@ export function HabitsPage(): ReactNode {
             <HabitRow
               habit={habit}
               day={today}
-              detail={`This week ${describePercent(weekPercent(habit, today, today))}`}
+              detail={`This\u00a0week\u00a0${describePercent(weekPercent(habit, today, today))}`}
             />
             <DayStrip
               habit={habit}

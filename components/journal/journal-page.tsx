@@ -1,5 +1,6 @@
 import { capitalise, type JournalKind } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { TextField } from '@/components/fields/text-field';
 import { RecordList, usePaging } from '@/components/records/record-list';
@@ -44,12 +45,14 @@ export function JournalPage(): ReactNode {
               value={search}
               onChangeText={setSearch}
             />
-            <ChoiceChips
-              label="Kind"
-              options={[{ value: null, label: 'All' }, ...KIND_OPTIONS]}
-              value={kind}
-              onChange={setKind}
-            />
+            <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+              <ChoiceChips
+                label="Kind"
+                options={[{ value: null, label: 'All' }, ...KIND_OPTIONS]}
+                value={kind}
+                onChange={setKind}
+              />
+            </ScrollView>
           </Column>
         }
         row={(entry) => (

@@ -46,7 +46,7 @@ function GoalRow({ goal, onSave }: { goal: MoneyGoal; onSave: () => void }): Rea
   const today = useToday();
   const left = targetMinor - savedMinor;
   const late = !!deadline && deadline < today;
-  const when = deadline && `${late ? 'Was due' : 'Due'} ${formatDay(deadline, today)}`;
+  const when = deadline && `${late ? 'Deadline passed' : 'Deadline'}: ${formatDay(deadline, today)}`;
   return (
     <Column gap="sm" style={styles.goal}>
       <Inline gap="none" style={styles.heading}>

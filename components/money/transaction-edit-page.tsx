@@ -1,4 +1,4 @@
-import { fieldSchemas, OTHER_CATEGORY, type Day, type FieldsOf } from '@voice-planner/language';
+import { daySchema, fieldSchemas, OTHER_CATEGORY, type Day, type FieldsOf } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
 import { ChoiceField } from '@/components/fields/choice-fields';
@@ -94,6 +94,6 @@ function TransactionEditor({ transaction, day }: { transaction?: Transaction; da
 
 export const TransactionEditPage = ({ id, day }: { id?: string; day?: Day }): ReactNode => (
   <WithRecord noun="transaction" id={id} find={findTransaction}>
-    {(transaction) => <TransactionEditor transaction={transaction} day={day} />}
+    {(transaction) => <TransactionEditor transaction={transaction} day={daySchema.safeParse(day).data} />}
   </WithRecord>
 );

@@ -1,5 +1,6 @@
 import { moodMentionsSelfHarm } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Field } from '@/components/fields/field';
 import { TextField } from '@/components/fields/text-field';
@@ -51,6 +52,7 @@ export function MoodFields({ draft: { form, change, errors } }: { draft: Draft<M
         label="Note"
         hint={`${signedIn ? 'Your' : 'When you are signed in, your'} mood, tags and note are sent to the server for a supportive reply, and are not kept there.`}
         multiline
+        style={styles.note}
         value={form.note}
         error={errors.note}
         onChangeText={(note) => change({ note })}
@@ -59,3 +61,7 @@ export function MoodFields({ draft: { form, change, errors } }: { draft: Draft<M
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { minHeight: 72 },
+});

@@ -4,10 +4,10 @@ import { RecordList, usePaging } from '@/components/records/record-list';
 import { useDraft } from '@/components/records/use-editor';
 import { useMomentFormat } from '@/components/records/use-moment';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
+import { Column } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { openScreen } from '@/lib/common/navigation';
@@ -47,10 +47,10 @@ function CheckIn(): ReactNode {
     );
   }
   return (
-    <Card>
+    <Column>
       <MoodFields draft={draft} />
       <Button label="Save" onPress={submit} />
-    </Card>
+    </Column>
   );
 }
 

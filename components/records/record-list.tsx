@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CardSlice } from '@/components/ui/card';
@@ -24,11 +24,14 @@ type Props<T> = {
   onEnd?: (shown: number) => void;
 };
 
-/** A page's content above a card of rows, of which only those in view are drawn. */
+/**
+ * A page's content above a card of rows, of which only those near the view are drawn. Not a FlashList,
+ * whose recycled rows reach the keyboard and screen readers out of order once a new one is added on top.
+ */
 export function RecordList<T extends { id: string }>({ records, row, header, empty, onEnd }: Props<T>): ReactNode {
   const count = records?.length ?? 0;
   return (
-    <FlashList
+    <FlatList
       data={records}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
@@ -44,8 +47,7 @@ export function RecordList<T extends { id: string }>({ records, row, header, emp
       ListEmptyComponent={records && empty}
       onEndReached={() => onEnd?.(count)}
       onEndReachedThreshold={1}
-      // Otherwise a new first row would be added out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useListPadding()}
     />
@@ -53,5 +55,5 @@ export function RecordList<T extends { id: string }>({ records, row, header, emp
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { paddingBottom: theme.space.sm },
+  header: { paddingBottom: theme.space.md },
 }));

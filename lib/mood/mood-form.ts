@@ -4,7 +4,7 @@ import { fieldErrors } from '@/lib/common/errors';
 
 import { tidyTags, type Mood } from './moods';
 
-export const SUGGESTED_TAGS = ['calm', 'grateful', 'tired', 'stressed', 'anxious', 'lonely', 'work', 'family'];
+export const SUGGESTED_TAGS = ['calm', 'grateful', 'tired', 'stressed', 'anxious', 'work', 'family'];
 
 /** `ownTags` is the text as typed, with commas between tags. */
 export type MoodForm = { level?: number; tags: string[]; ownTags: string; note: string };

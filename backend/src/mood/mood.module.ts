@@ -1,7 +1,8 @@
 import { Module } from '@nestjs/common';
 
+import { LlmModule } from '../llm/llm.module';
 import { MoodController } from './mood.controller';
 import { MoodService } from './mood.service';
 
-@Module({ controllers: [MoodController], providers: [MoodService] })
+@Module({ imports: [LlmModule], controllers: [MoodController], providers: [MoodService] })
 export class MoodModule {}
