@@ -97,7 +97,8 @@ const pendingReminders = () =>
   [...phone.pending].map(([id, { trigger }]) => `${id} ${new Date(trigger.date).toISOString()}`).sort();
 
 async function play(steps, applied) {
-  await act((tx) => createTask(tx, { title: 'First', subtasks: ['A', 'B'] }));
+  const listId = await act((tx) => createList(tx, 'Work'));
+  await act((tx) => createTask(tx, { title: 'First', listId, subtasks: ['A', 'B'] }));
   for (const [edit, a, b, n, after] of steps) {
     const before = await state();
     // In the order made, since ids are random and the run must not be.

@@ -9,10 +9,9 @@ import {
   titleSchema,
   type Instant,
 } from '@voice-planner/language';
-import { and, lt } from 'drizzle-orm';
 
 import { RuleError } from '@/lib/common/errors';
-import type { Db, Tx } from '@/lib/db';
+import type { Tx } from '@/lib/db';
 import { INBOX_ID, tasks } from '@/lib/db/schema';
 import { now, today } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
@@ -20,7 +19,7 @@ import { recordCompletion } from '@/lib/plan/entries';
 
 import { makeSuccessor, withdrawSuccessor } from './occurrences';
 import { firstOccurrence } from './repeat';
-import { changeTasks, findTask, idsOf, isOpen, orderAt, requireTask, subtasksOf, type Task } from './rows';
+import { changeTasks, findTask, idsOf, orderAt, requireTask, subtasksOf, type Task } from './rows';
 
 export { findTask, type Task } from './rows';
 
@@ -32,13 +31,6 @@ export type NewTask = TaskChange &
   Partial<Pick<Task, 'listId' | 'parentId'>> & { subtasks?: string[] };
 
 const BLANK: Content = { title: '', notes: null, dueAt: null, reminderMinutesBefore: null, repeat: null };
-
-export const tasksDueBy = (db: Db, day: string): Promise<Task[]> =>
-  db
-    .select()
-    .from(tasks)
-    .where(and(isOpen, lt(tasks.dueAt, `${day}U`)))
-    .orderBy(tasks.dueAt);
 
 /** The reminder once the due date has changed: a first time brings one, and no date can have none. */
 export function reminderAfterMove(reminder: number | null, from: string | null, to: string | null): number | null {

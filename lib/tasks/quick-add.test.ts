@@ -1,0 +1,38 @@
+import { linesError, linesOf } from './lines';
+import { readLine } from './quick-add';
+
+const context = { lists: ['Inbox', 'Work'], goals: [], habits: [], categories: { expense: [], income: [] } };
+const known = {
+  setting: { now: '2027-01-06T10:00', currency: 'USD', context },
+  lists: [{ id: 'work', name: 'Work' }],
+  goals: [],
+};
+
+test.each([
+  ['dentist fri 3pm', [], { title: 'Dentist', dueAt: '2027-01-08T15:00' }],
+  ['dentist fri 3pm', ['when'], { title: 'Dentist fri 3pm' }],
+  ['watch Friday night lights again', ['when'], { title: 'Watch Friday night lights again' }],
+  ['read The 5th Wave', [], { title: 'Read The 5th Wave' }],
+  ['add slides to my work list tomorrow', [], { title: 'Slides', listId: 'work', dueAt: '2027-01-07' }],
+  ['add tomorrow slides to my work list', ['when'], { title: 'Tomorrow slides', listId: 'work' }],
+  [
+    'bins every monday',
+    [],
+    { title: 'Bins', dueAt: '2027-01-11', repeat: { every: 'week', interval: 1, weekdays: [1] } },
+  ],
+  ['bins every monday', ['when'], { title: 'Bins every monday' }],
+  ['bins every monday', ['repeat'], { title: 'Bins every monday' }],
+  ['牛乳を買う 🥛', [], { title: '牛乳を買う 🥛' }],
+])('"%s", refusing %j', (text, refused, task) => expect(readLine(text, known, refused)).toEqual(task));
+
+test('a pasted list loses its marks and blank lines, and one line is left as typed', () => {
+  expect(linesOf('- [ ] Milk\r\n\r\n 2. Eggs\n•Tea\n-5 degrees\n1.5 kg flour')).toEqual([
+    'Milk',
+    'Eggs',
+    'Tea',
+    '-5 degrees',
+    '1.5 kg flour',
+  ]);
+  expect(linesOf('1. FC Köln tickets\n')).toEqual(['1. FC Köln tickets']);
+  expect(linesError(['Milk', 'x'.repeat(201)])).toBe('Line 2: Use at most 200 characters.');
+});
