@@ -87,8 +87,17 @@ test.describe('from Monday morning', () => {
       await tick('Write the report');
       await look('Fri, Jan 8');
       await user.button(/^Plan Friday/).click();
-      await add('Send invoices', 'Clean the bike');
+      await add('Clean the bike', 'Send invoices');
+      const handles = user.screen('Plan').getByTestId('drag-handle');
+      await expect(handles).toHaveCount(2);
+      const { x, y } = await handles.last().boundingBox();
+      await page.mouse.move(x + 20, y + 20);
+      await page.mouse.down();
+      await page.mouse.move(x + 20, y - 50, { steps: 20 });
+      await page.mouse.up();
+      await expect(user.screen('Plan')).toContainText(/Send invoices.*Clean the bike/);
       await done();
+      await expect.poll(() => orderOn(user)).toEqual(['Send invoices', 'Clean the bike']);
 
       await resumeAt(page, '2027-01-08T07:00');
       await expect(today).toContainText('TodayFriday, January 8');

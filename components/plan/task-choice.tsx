@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { TaskText } from '@/components/tasks/task-row';
 import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/stack';
+import { Column, Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { feel } from '@/lib/device/haptics';
@@ -19,15 +19,17 @@ export function TaskChoice({ task, verb, note, onChoose }: Props): ReactNode {
   }
   return (
     <Tap aria-label={`${verb} ${task.title}`} style={styles.row} onPress={choose}>
-      <Column gap="none" grow>
-        <TaskText task={task} />
-        {!!note && (
-          <Txt kind="detail" numberOfLines={1}>
-            {note}
-          </Txt>
-        )}
-      </Column>
-      <Icon name="add-circle-outline" size={24} color="accentText" />
+      <Inline gap="md">
+        <Column gap="none" grow>
+          <TaskText task={task} />
+          {!!note && (
+            <Txt kind="detail" numberOfLines={1}>
+              {note}
+            </Txt>
+          )}
+        </Column>
+        <Icon name="add-circle-outline" size={24} color="accentText" />
+      </Inline>
     </Tap>
   );
 }
@@ -36,9 +38,6 @@ const styles = StyleSheet.create((theme) => ({
   row: {
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.md,
     minHeight: theme.size.header,
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.sm,

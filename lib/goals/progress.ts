@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from '
 
 import type { Db } from '@/lib/db';
 import { goals, tasks } from '@/lib/db/schema';
+import { firstRows } from '@/lib/tasks/queries';
 import { isOpen, notDeleted, type Task } from '@/lib/tasks/rows';
 
 import type { Goal } from './goals';
@@ -22,20 +23,10 @@ const STEP_ORDER = sql`tasks.due_at is null, tasks.due_at, tasks.created_at, tas
 const DONE_AT = sql`+tasks.done_at`;
 
 export const openSteps = (db: Db, limit: number, goalId: string): Promise<Task[]> =>
-  db
-    .select()
-    .from(tasks)
-    .where(and(eq(tasks.goalId, goalId), isOpen))
-    .orderBy(STEP_ORDER)
-    .limit(limit);
+  firstRows(db, limit, and(eq(tasks.goalId, goalId), isOpen), STEP_ORDER);
 
 export const doneSteps = (db: Db, limit: number, goalId: string): Promise<Task[]> =>
-  db
-    .select()
-    .from(tasks)
-    .where(and(eq(tasks.goalId, goalId), notDeleted, eq(tasks.done, true)))
-    .orderBy(desc(DONE_AT))
-    .limit(limit);
+  firstRows(db, limit, and(eq(tasks.goalId, goalId), notDeleted, eq(tasks.done, true)), desc(DONE_AT));
 
 const ITS_STEPS = sql`from ${tasks} where tasks.goal_id = goals.id and tasks.deleted_at is null`;
 

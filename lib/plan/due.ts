@@ -3,6 +3,7 @@ import { and, desc, gte, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
 import { tasks } from '@/lib/db/schema';
+import { firstRows } from '@/lib/tasks/queries';
 import { isOpen, type Task } from '@/lib/tasks/rows';
 
 import { isPlanned } from './day-plan';
@@ -16,18 +17,14 @@ export const dueBefore = (day: Day): SQL | undefined => and(isOpen, lt(tasks.due
 
 /** Those with a time come first, in order. */
 export const dueTasks = (db: Db, limit: number, day: Day): Promise<Task[]> =>
-  db
-    .select()
-    .from(tasks)
-    .where(and(dueBetween(day, day), not(isPlanned(day))))
-    .orderBy(sql`${tasks.dueAt} = ${day}`, sql`${tasks.dueAt}`)
-    .limit(limit);
+  firstRows(
+    db,
+    limit,
+    and(dueBetween(day, day), not(isPlanned(day))),
+    sql`${tasks.dueAt} = ${day}`,
+    sql`${tasks.dueAt}`,
+  );
 
 /** The latest first, since what slipped yesterday matters more than what slipped last year. */
 export const overdueTasks = (db: Db, limit: number, today: Day): Promise<Task[]> =>
-  db
-    .select()
-    .from(tasks)
-    .where(and(dueBefore(today), not(isPlanned(today))))
-    .orderBy(desc(tasks.dueAt))
-    .limit(limit);
+  firstRows(db, limit, and(dueBefore(today), not(isPlanned(today))), desc(tasks.dueAt));

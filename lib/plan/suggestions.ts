@@ -4,6 +4,7 @@ import { and, desc, lt, not, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '@/lib/db';
 import { INBOX_ID, planEntries, tasks } from '@/lib/db/schema';
 import { openGoalProgress } from '@/lib/goals/progress';
+import { firstRows } from '@/lib/tasks/queries';
 import { isOpen, siblingsAt, type Task } from '@/lib/tasks/rows';
 
 import { isPlanned, tasksOfEntries } from './day-plan';
@@ -30,14 +31,7 @@ export const unfinishedTasks = (db: Db, limit: number, day: Day, today: Day): Pr
 export async function suggestionsFor(db: Db, limit: number, day: Day, today: Day): Promise<SuggestionGroup[]> {
   const plain = (rows: Task[]): Suggestion[] => rows.map((task) => ({ task }));
   const unplanned = async (filter: SQL | undefined, order: SQL): Promise<Suggestion[]> =>
-    plain(
-      await db
-        .select()
-        .from(tasks)
-        .where(and(filter, not(isPlanned())))
-        .orderBy(order)
-        .limit(limit + 1),
-    );
+    plain(await firstRows(db, limit + 1, and(filter, not(isPlanned())), order));
   const nextSteps = (await openGoalProgress(db)).flatMap(({ name, next }) =>
     next && !next.plannedDay ? [{ task: next.task, goalName: name }] : [],
   );
