@@ -163,3 +163,19 @@ test('the words are fixed and read again, and "Monday" gives a card that saves',
   await user.button('Save').click();
   await expect(user.text(/^Saved .*“Monday”/)).toBeVisible();
 });
+
+test('Keep talking adds to the card, and keeps the edits made so far', async ({ page, user }) => {
+  const [milk, eggs] = ['Milk', 'Eggs'].map((title) => parsed('task', { title }, { heard: { text: title } }));
+  await answerParse(page, [milk]);
+  await user.openSignedIn();
+  await user.speak('milk');
+  await user.button('Title: Milk').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Oat milk');
+  await page.keyboard.press('Enter');
+  await answerParse(page, [milk, eggs]);
+  await user.button('Keep talking').click();
+  await user.say('and eggs');
+  await user.button('Stop').click();
+  for (const name of ['Fix the words: milk and eggs', 'Title: Oat milk', 'Title: Eggs'])
+    await expect(user.button(name)).toBeVisible();
+});

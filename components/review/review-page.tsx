@@ -2,11 +2,12 @@ import type { ParseContext } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/notice';
+import { Banner, EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import type { Capture } from '@/lib/capture/drafts';
+import { finishCapture, useUnkept } from '@/lib/capture/finish';
 import { keptItems, type CardItem } from '@/lib/capture/items';
 import { knownNames } from '@/lib/capture/known-names';
 import { firstProblem } from '@/lib/capture/problems';
@@ -73,6 +74,19 @@ function Review({ capture, context }: { capture: Capture; context: ParseContext 
 export function ReviewPage({ captureId }: { captureId: string }): ReactNode {
   const capture = useQuery(captureById, captureId);
   const context = useQuery(knownNames);
+  const unkept = useUnkept((all) => all[captureId]);
+  if (unkept) {
+    return (
+      <Page
+        title="Review"
+        leave="close"
+        footer={<Button label="Try again" onPress={() => finishCapture(unkept.draft)} />}
+      >
+        <Banner tone="error" text={unkept.error} />
+        <Txt selectable>{unkept.draft.transcript}</Txt>
+      </Page>
+    );
+  }
   if (capture && context) return <Review capture={capture} context={context} />;
   return (
     capture === null && (

@@ -47,7 +47,7 @@ function asPresetType(item: CardItem, type: ItemType | undefined, setting: Setti
 export function draftProposal(capture: Capture, setting: Setting): CardItem[] {
   const type = presetType(capture);
   const item = retype(noteOf(capture.transcript), type ?? 'task', setting);
-  return [inPresetList({ ...item, confidence: type ? REVIEW_BELOW : DOUBTFUL }, capture)];
+  return withEarlierEdits([inPresetList({ ...item, confidence: type ? REVIEW_BELOW : DOUBTFUL }, capture)], capture);
 }
 
 /** "Move the sofa on Friday" is a new task when there is no task about a sofa. */
@@ -58,8 +58,8 @@ async function orNewTask(db: Db, item: CardItem, setting: Setting): Promise<Card
 }
 
 /** After more speech or a corrected transcript, an item heard in the same words keeps the user's edits. */
-function withEarlierEdits(items: CardItem[], earlier: CardItem[]): CardItem[] {
-  const edits = earlier.filter(({ edited }) => edited);
+function withEarlierEdits(items: CardItem[], { proposal }: Capture): CardItem[] {
+  const edits = (proposal ?? []).filter(({ edited }) => edited);
   const merged = items.flatMap((item) => {
     const index = edits.findIndex(({ heard }) => heard && heard.text === item.heard?.text);
     return index < 0 ? item : edits.splice(index, 1);
@@ -85,5 +85,5 @@ export async function proposalFrom(
   const items: CardItem[] = [];
   for (const item of heardItems)
     items.push(inPresetList(await orNewTask(db, asPresetType(item, type, setting), setting), capture));
-  return withEarlierEdits(items, capture.proposal ?? []);
+  return withEarlierEdits(items, capture);
 }
