@@ -89,10 +89,10 @@ export function ReviewPage({ captureId }: { captureId: string }): ReactNode {
   }
   if (capture && context) return <Review capture={capture} context={context} />;
   return (
-    capture === null && (
-      <Page title="Review" leave="close">
+    <Page title="Review" leave="close">
+      {capture === null && (
         <EmptyState icon="done" title="Nothing to review" text="This capture has been saved or discarded." />
-      </Page>
-    )
+      )}
+    </Page>
   );
 }
