@@ -57,19 +57,18 @@ export const habitsOn = async (db: Db, day: Day): Promise<TrackedHabit[]> =>
     (habit) => habit.startsOn <= day && (isScheduled(habit, day) || valueOn(habit, day) > 0),
   );
 
-/** Reads back in ever longer spans and stops at the first miss, so its cost follows the streak, not the history. */
-async function streakOf(db: Db, latest: TrackedHabit, readFrom: Day, today: Day): Promise<number> {
-  let [habit, first, span] = [latest, readFrom, 60];
-  let streak = 0;
-  for (let day = today; day >= habit.startsOn; day = addDays(day, -1)) {
-    if (day < first) {
-      first = addDays(day, -(span *= 3));
-      habit = (await track(db, eq(habits.id, habit.id), first, day))[0]!;
-    }
-    if (!isScheduled(habit, day)) continue;
-    if (isComplete(habit, day)) streak++;
-    else if (day !== today) break;
-  }
+/** Walks back from today inside SQLite and stops at the first missed day, so older history is never read. */
+async function streakOf(db: Db, { id, target, weekdays, startsOn }: TrackedHabit, today: Day): Promise<number> {
+  const scheduled = sql`(weekday in ${weekdays})`;
+  const [streak] = await db.get<[number]>(sql`
+    with recursive walk (day, weekday, streak) as (
+      select ${today}, ${weekdayOf(today)}, 0
+      union all
+      select date(day, '-1 day'), (weekday + 6) % 7, streak + (${scheduled} and log.value is not null)
+      from walk left join ${habitLogs} log on log.habit_id = ${id} and log.date = day and log.value >= ${target}
+      where day >= ${startsOn} and (log.value is not null or not ${scheduled} or day = ${today})
+    )
+    select max(streak) from walk`);
   return streak;
 }
 
@@ -88,7 +87,7 @@ export async function habitProgress(db: Db, id: string, today: Day): Promise<Hab
     monday,
     percent: weekPercent(habit, monday, today),
   }));
-  return { habit, weeks, streak: await streakOf(db, habit, first, today) };
+  return { habit, weeks, streak: await streakOf(db, habit, today) };
 }
 
 export const habitActivity = (db: Db, id: string, limit: number): Promise<(typeof habitLogs.$inferSelect)[]> =>
