@@ -1,0 +1,57 @@
+import type { ItemOf, ItemType, Speech, TokenRange } from '@voice-planner/language';
+
+import { decide, type AnswerTo, type Decision, type Model, type Question } from './model/model';
+import type { Word } from './model/words';
+
+/** The stretch of speech that holds one record, or the items of one list. */
+export type Clause = {
+  model: Model;
+  speech: Speech;
+  range: TokenRange;
+  words: Word[];
+  /** Answers that a second reading gave, in place of the model's. */
+  given?: { [Q in Question]?: AnswerTo<Q> };
+};
+
+/** An item before its confidence is known. */
+export type Draft = { [T in ItemType]: Omit<ItemOf<T>, 'confidence'> }[ItemType] & {
+  /** The model's chance that the fields that it chose are right. */
+  chance?: number;
+  /** Signs of trouble, each of which the calibration has a weight for. */
+  doubts?: string[];
+};
+
+/** A choice that the model gives less than this is named as a guess. */
+export const GUESS_BELOW = 0.6;
+
+export function ask<Q extends Question>({ model, words, given }: Clause, question: Q): Decision<AnswerTo<Q>> {
+  const answer = given?.[question];
+  return answer === undefined ? decide(model, question, words) : { answer, chance: 1, chances: [] };
+}
+
+/** The names whose condition holds. */
+export const flagged = (flags: Record<string, unknown>): string[] => Object.keys(flags).filter((name) => flags[name]);
+
+/** The index of the first of `things` that starts at or after `offset`. */
+export function indexAt(things: { start: number }[], offset: number): number {
+  let [low, high] = [0, things.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (things[middle]!.start < offset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const JOINING = /^(?:[,;:\n-]|and|then|also|plus|but|so|oh|ok|okay|um+|uh+|er|erm)$/;
+
+/** The tokens from `start` up to `end`, without the words that only join them to what follows. */
+export function rangeBetween({ tokens }: Speech, start: number, end: number): TokenRange {
+  const from = indexAt(tokens, start);
+  let to = indexAt(tokens, end);
+  while (to > from + 1 && to < tokens.length && JOINING.test(tokens[to - 1]!.word)) to--;
+  return { from, to };
+}
+
+/** The words as the model spells them, for patterns to run on. */
+export const spelled = (words: Word[]): string => words.map(({ text }) => text).join(' ');

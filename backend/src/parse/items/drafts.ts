@@ -1,0 +1,39 @@
+import { textOf, type ItemType } from '@voice-planner/language';
+
+import type { Clause, Draft } from '../clause';
+import { habitLogsOf, habitsOf } from './habits';
+import { moneyGoalsOf, transactionsOf } from './money';
+import { goalsOf, taskChangesOf } from './plans';
+import { eventsOf, tasksOf } from './tasks';
+import { entriesOf, moodsOf } from './writing';
+
+const BUILDERS: Record<ItemType, (clause: Clause) => Draft[] | undefined> = {
+  task: tasksOf,
+  event: eventsOf,
+  journal: entriesOf,
+  habit_log: habitLogsOf,
+  transaction: transactionsOf,
+  mood: moodsOf,
+  goal: goalsOf,
+  task_change: taskChangesOf,
+  habit: habitsOf,
+  money_goal: moneyGoalsOf,
+};
+
+/** A client that sends no context may know only the first six types. */
+const NEEDS_CONTEXT = new Set<ItemType>(['goal', 'task_change', 'habit', 'money_goal']);
+
+/** `clause` as items of `type`; undefined if it lacks what they need, as an expense needs an amount. */
+export function draftsOf(type: ItemType, clause: Clause): Draft[] | undefined {
+  if (NEEDS_CONTEXT.has(type) && !clause.speech.setting.context) return undefined;
+  return BUILDERS[type](clause)?.map((draft) => ({ heard: { text: textOf(clause.speech, clause.range) }, ...draft }));
+}
+
+/** For words that fit nothing, so that none are lost. */
+export const plainNote = (text: string): Draft => ({
+  type: 'journal',
+  fields: { kind: 'note', text },
+  unsure: ['kind'],
+  heard: { text },
+  doubts: ['unread'],
+});

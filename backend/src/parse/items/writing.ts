@@ -1,0 +1,51 @@
+import { capitalise, textOf } from '@voice-planner/language';
+
+import { ask, flagged, GUESS_BELOW, type Clause, type Draft } from '../clause';
+import { QUESTIONS } from '../model/model';
+
+/** Words that ask for an entry and are no part of it. */
+const HEADING =
+  /^(?:(?:(?:just |make |take )?(?:a )?(?:quick )?note(?: to self| that)?|(?:journal|diary) entry|(?:work|study|food|diet) (?:log|journal|diary))\b[ ,:.]+|(?:journal|diary) ?[,:] *)(?=\S)/i;
+const FEELINGS = new Set(
+  `angry annoyed anxious ashamed bored calm cheerful confident confused content depressed disappointed drained
+   embarrassed energetic excited exhausted frustrated grateful guilty happy hopeful hurt irritable jealous lonely
+   motivated nervous overwhelmed peaceful proud relaxed relieved rested restless sad scared sick stressed tense
+   thankful tired upset worried`.split(/\s+/),
+);
+const SCORE =
+  /\b(?:mood\b[a-z ,:']{0,20}?\b([1-5]|one|two|three|four|five)\b(?! out of (?:10|ten))|([1-5]|one|two|three|four|five) ?(?:out of|\/) ?(?:5|five)\b)/gi;
+const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
+
+export const hasHeading = ({ speech, range }: Clause): boolean => HEADING.test(textOf(speech, range));
+
+export function entriesOf(clause: Clause): Draft[] {
+  const { answer: kind, chance } = ask(clause, 'kind');
+  const said = textOf(clause.speech, clause.range);
+  const text = HEADING.test(said) ? capitalise(said.replace(HEADING, '')) : said;
+  return [{ type: 'journal', fields: { kind, text }, unsure: flagged({ kind: chance < GUESS_BELOW }), chance }];
+}
+
+/** "Mood is three out of five" needs no model. */
+function scoreIn(text: string): number | undefined {
+  const [, first, second] = [...text.matchAll(SCORE)].at(-1) ?? [];
+  const said = (first ?? second)?.toLowerCase();
+  return said ? Number(said) || NUMBER_WORDS.indexOf(said) + 1 : undefined;
+}
+
+export function moodsOf(clause: Clause): Draft[] {
+  const { speech, range, words } = clause;
+  const note = textOf(speech, range);
+  const score = scoreIn(note);
+  const { answer, chance, chances } = ask(clause, 'level');
+  const level = score ?? answer;
+  // People themselves differ over 4 and 5, or 1 and 2, so the neighbour on the same side counts for half.
+  const neighbour = QUESTIONS.level.answers.findIndex((other) => other !== level && (other - 3) * (level - 3) > 0);
+  const levelChance = score ? 0.995 : chance + (chances[neighbour] ?? 0) / 2;
+  const isDenied = (at: number): boolean =>
+    words.slice(Math.max(at - 3, 0), at).some(({ wordClass }) => wordClass === 'negation');
+  const tags = [
+    ...new Set(words.filter(({ text }, at) => FEELINGS.has(text) && !isDenied(at)).map(({ text }) => text)),
+  ];
+  const unsure = flagged({ level: levelChance < GUESS_BELOW });
+  return [{ type: 'mood', fields: { level, tags, note }, unsure, chance: levelChance }];
+}

@@ -1,0 +1,68 @@
+import { spansIn, type Speech } from '@voice-planner/language';
+
+import { indexAt, rangeBetween, type Clause } from './clause';
+import { findSubtaskCue } from './items/tasks';
+import { bestRuns, chainEvidence, chancesIn, scoreChain, typeScores, type Chain, type Run } from './model/chain';
+import { softmax } from './model/layer';
+import { decide, type Model } from './model/model';
+import { wordsOf, type Word } from './model/words';
+
+export type Segment = Clause & {
+  /** The chance that a record begins and ends just here. */
+  splitChance: number;
+  /** For each of the record types. */
+  typeChances: number[];
+};
+
+const NEVER = 25;
+const SELDOM = 4;
+/** The two judges of a type saw the same words, so their scores are averaged and not added. */
+const CHAIN_SHARE = 0.4;
+const RECORD_SHARE = 0.7;
+
+/** Tells the chain what the grammar knows: no record begins inside a date, or in the middle of a correction. */
+function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
+  const discourage = (from: number, to: number, amount: number): void => {
+    for (let i = Math.max(from, 1); i < Math.min(to, words.length); i++) {
+      begin[i] = begin[i]!.map((score) => score - amount);
+    }
+  };
+  for (const { kind, start, end } of spansIn(speech, rangeBetween(speech, words[0]!.start, words.at(-1)!.end))) {
+    const [from, to] = [indexAt(words, start), indexAt(words, end)];
+    if (kind === 'correction') discourage(from, to + 1, SELDOM);
+    else if (kind === 'reminder') discourage(from, to, NEVER);
+    else discourage(from + 1, to, kind === 'number' || kind === 'when' ? SELDOM : NEVER);
+  }
+  const cue = findSubtaskCue(words);
+  if (!cue) return;
+  const stop = words.findIndex(({ gap }, i) => i > cue.to && /\.|also|um and/.test(gap));
+  discourage(cue.from, stop < 0 ? words.length : stop, SELDOM * 2);
+}
+
+function splitChanceOf({ from, to }: Run, cuts: number[]): number {
+  let chance = cuts[from]! * (cuts[to] ?? 1);
+  for (let i = from + 1; i < to; i++) chance *= 1 - cuts[i]!;
+  return Math.max(chance, 0);
+}
+
+/** Cuts the speech between two offsets into records. Every word falls in one of them. */
+export function segmentsOf(model: Model, speech: Speech, start: number, end: number): Segment[] {
+  const words = wordsOf(speech.text.slice(start, end), start);
+  if (!words.length) return [];
+  const chain = scoreChain(model, chainEvidence(words));
+  discourageCuts(chain, speech, words);
+  const cuts = chancesIn(chain).begin.map((row) => row.reduce((sum, chance) => sum + chance));
+  return bestRuns(chain).map((run) => {
+    const own = words.slice(run.from, run.to);
+    const { chances } = decide(model, 'type', own);
+    const scores = typeScores(chain, run);
+    return {
+      model,
+      speech,
+      words: own,
+      range: rangeBetween(speech, run.from ? own[0]!.start : start, words[run.to]?.start ?? end),
+      splitChance: splitChanceOf(run, cuts),
+      typeChances: softmax(scores.map((score, type) => CHAIN_SHARE * score + RECORD_SHARE * Math.log(chances[type]!))),
+    };
+  });
+}

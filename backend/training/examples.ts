@@ -1,0 +1,179 @@
+import { wordsOf } from '../src/parse/model/words';
+import { readLines, type Corpus, type Utterance } from './read-corpus';
+import type { Random } from './random';
+import { dictated, sequenceOf, utterancesOf, type Sequence } from './sequences';
+
+export type Examples = {
+  /** Single records, for the questions. */
+  records: Utterance[];
+  /** The bodies of spoken lists, cut into items. */
+  lists: Sequence[];
+  /** Whole captures. Each call joins the records afresh. */
+  nextSequences(): Sequence[];
+};
+
+const COUNTS = { joined: 7000, rambles: 900, lists: 6000, phrased: 1200 };
+
+const phrases = (name: string): string[] => readLines(`phrases/${name}.txt`);
+const times = <T>(count: number, make: () => T): T[] => Array.from({ length: count }, make);
+const bare = (text: string): string => text.replace(/^[\s.,]+|(?:[\s.,!]|\b(?:and|also|then|oh|plus|um|uh)\b)+$/gi, '');
+
+const SPOKEN_JOINS = [
+  '',
+  '',
+  '',
+  '',
+  'and',
+  'and',
+  'and',
+  'and',
+  'and',
+  'also',
+  'and also',
+  'oh and',
+  'and then',
+  'then',
+  'um',
+  'and um',
+  'plus',
+];
+const WRITTEN_JOINS = [
+  '.',
+  '.',
+  '.',
+  '.',
+  ',',
+  ',',
+  ', and',
+  ', and',
+  ', and',
+  'and',
+  '. Also,',
+  '. And',
+  ', then',
+  '. Oh, and',
+  ', plus',
+];
+const RAMBLE_JOINS = ['.', '.', '.', '.', '.', ', and', 'and', ', but', '. Then', ', so', '!', ','];
+const CLEAR_START = /^(?:remind|i need to|i have to|i must|don't|spent|paid|add|put|need to|log)\b/i;
+
+/** Widens the corpus by putting its own pieces together in new ways. */
+export function examplesFrom({ utterances, things, captures }: Corpus, random: Random): Examples {
+  const { pick, chance } = random;
+  const real = captures.map(utterancesOf).filter((pieces) => pieces.length);
+  const said = [...utterances, ...real.flat().map((piece) => ({ ...piece, text: bare(piece.text) }))];
+  const textsOf = (test: (utterance: Utterance) => boolean): string[] => said.filter(test).map(({ text }) => text);
+
+  const doings = textsOf(({ type, text }) => {
+    const words = wordsOf(text);
+    const isPlain = words.every(
+      ({ gap, wordClass }, i) => (!i || !gap) && !/day|coming|clock|modal|speaker/.test(wordClass),
+    );
+    return type === 'task' && isPlain && words[1]?.wordClass === 'determiner' && !/list|remind|task/i.test(text);
+  });
+  const goods = [
+    ...phrases('goods'),
+    ...things.filter(({ answers }) => answers.expense === 'Groceries').map(({ text }) => text),
+  ];
+  const errands = [...doings, ...phrases('steps'), ...phrases('steps')];
+  const listItems = (pool: string[]): string[] => {
+    const items = times(pick([1, 2, 2, 3, 3, 3, 4, 5]), () => pick(pool));
+    const [comma, last] = chance(0.4)
+      ? [',', pick([' and', ', and', ','])]
+      : pick([
+          ['', ' and'],
+          ['', ' and'],
+          ['', ' and'],
+          ['', ''],
+          [' and', ' and'],
+        ]);
+    return items.map((item, i) => item + (i === items.length - 1 ? '' : i === items.length - 2 ? last : comma));
+  };
+
+  const fillers: Record<string, () => string> = {
+    doing: () => pick(errands),
+    goods: () => listItems(goods).join(' '),
+    doings: () => listItems(errands).join(' '),
+  };
+  for (const name of ['when', 'occasion', 'feeling', 'amount']) {
+    const choices = phrases(name);
+    fillers[name] = () => pick(choices);
+  }
+  const fill = (pattern: string): string => pattern.replace(/\{(\w+)\}/g, (_, slot: string) => fillers[slot]!());
+  const patterns = phrases('patterns').map((line) => line.split('\t') as [Utterance['type'], string]);
+  const phrased = (): Utterance => {
+    const [type, pattern] = pick(patterns);
+    return { text: fill(pattern), type, answers: {} };
+  };
+  const payments = phrases('payments').map((line) => line.split('\t') as ['expense' | 'income', string]);
+  const payment = (thing: Utterance): Utterance => {
+    const [direction, pattern] = pick(payments.filter(([each]) => each in thing.answers));
+    return { ...thing, text: fill(pattern.replace('{thing}', thing.text)), answers: { ...thing.answers, direction } };
+  };
+
+  const diary = textsOf(({ answers }) => answers.kind === 'diary');
+  const asides = textsOf(({ type, answers }) => type === 'mood' || answers.kind === 'work' || answers.kind === 'diet');
+  const afterthoughts = phrases('afterthoughts');
+  const ramble = (): Utterance => {
+    const more = times(pick([1, 1, 2, 2, 3, 4]), () =>
+      pick(pick([diary, diary, afterthoughts, afterthoughts, asides])),
+    );
+    const text = more.reduce((sofar, next) => `${sofar} ${pick(RAMBLE_JOINS)} ${next}`, pick(diary));
+    return { text: chance(0.25) ? dictated(text) : text, type: 'journal', answers: {} };
+  };
+
+  const everyday = said.filter(({ type }) => type !== 'foreign');
+  const fromMany = real
+    .filter((pieces) => pieces.length > 1)
+    .flat()
+    .map((piece) => ({ ...piece, text: bare(piece.text) }));
+  const joined = (): Sequence => {
+    const isSpoken = chance(0.55);
+    const count = pick([2, 2, 2, 3]);
+    const pieces: Utterance[] = [];
+    while (pieces.length < count) {
+      const next = chance(0.12)
+        ? phrased()
+        : chance(0.06)
+          ? payment(pick(things))
+          : pick(chance(0.3) ? fromMany : everyday);
+      const before = pieces.at(-1);
+      // A story runs on unless what follows is clearly something else.
+      if (before?.type === 'journal' && !CLEAR_START.test(next.text)) continue;
+      if (next.type === 'journal' && (before?.type === 'mood' || next.answers.kind === 'diary') && chance(0.8))
+        continue;
+      if (next.type === 'mood' && before?.type === 'mood') continue;
+      if (next.type === 'task' && next.text.split(' ').length < 3) continue;
+      const join = pieces.length < count - 1 ? pick(isSpoken ? SPOKEN_JOINS : WRITTEN_JOINS) : '';
+      pieces.push({ ...next, text: `${isSpoken ? dictated(next.text) : next.text} ${join}` });
+    }
+    return sequenceOf(pieces);
+  };
+
+  const made = (): Utterance[] => [
+    ...times(COUNTS.phrased, phrased),
+    ...times(COUNTS.rambles, ramble),
+    ...things.filter(() => chance(0.4)).map(payment),
+  ];
+  return {
+    records: [
+      ...[...said, ...made()].map((each) => ({ ...each, answers: { type: each.type, ...each.answers } })),
+      ...things,
+      ...goods.map((text): Utterance => ({
+        text,
+        type: 'transaction',
+        answers: { expense: ['Groceries', 'Shopping'] },
+      })),
+    ],
+    lists: times(COUNTS.lists, () =>
+      sequenceOf(listItems(chance(0.55) ? goods : errands).map((text) => ({ text, type: 'task' }))),
+    ),
+    nextSequences: () =>
+      [
+        ...[...utterances, ...made()].map((piece) => sequenceOf([piece])),
+        ...real.map(sequenceOf),
+        ...real.map((pieces) => sequenceOf(pieces.map((piece) => ({ ...piece, text: dictated(piece.text) })))),
+        ...times(COUNTS.joined, joined),
+      ].filter(({ words }) => words.length),
+  };
+}
