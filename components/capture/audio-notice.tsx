@@ -10,7 +10,7 @@ import { speechSetup, type Engine } from '@/lib/device/speech-setup';
 export const AUDIO_MAY_LEAVE = Platform.select({
   ios: 'Your iPhone may send the audio to Apple.',
   android: 'Your phone may send the audio to Google or its maker.',
-  default: 'Your browser may send the audio to its maker.',
+  default: 'Your browser may send audio to its maker.',
 });
 
 function downloadModel(lang: string): void {

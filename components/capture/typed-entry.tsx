@@ -17,7 +17,7 @@ import { openSystemSettings } from '@/lib/device/system-settings';
 import { useHighlights } from './use-highlights';
 
 const TROUBLES: Record<Trouble, string> = {
-  denied: 'Microphone or speech access is off. Allow it, or type.',
+  denied: 'Voice access is off. Allow it, or type.',
   unavailable: 'Speech recognition is not available here, so type instead.',
   offline: 'The speech recogniser could not connect. Type instead, or try again.',
   interrupted: 'Listening was interrupted. Whatever was heard is kept below.',

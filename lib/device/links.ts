@@ -16,12 +16,12 @@ export const links: Links = {
   captureUrl: () => `${location.origin}/capture`,
   open: openURL,
   watch({ wants, onLink, onOpened }) {
-    const [load] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-    const fresh = load?.type === 'navigate';
+    // The navigator marks each history entry that it has shown, and a reload or Back brings the mark along.
+    const fresh = history.state === null;
     const url = getLinkingURL() ?? '';
     if (wants(url)) {
       // The navigator starts on Today, and the link's words leave the address bar.
-      history.replaceState(null, '', '/');
+      history.replaceState({}, '', '/');
       if (fresh) onLink(url);
     } else if (fresh && location.pathname === '/') onOpened();
 

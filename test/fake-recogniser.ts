@@ -1,0 +1,93 @@
+const listeners = new Map();
+const emit = (name, event) => [...(listeners.get(name) ?? [])].forEach((listener) => listener(event));
+const result = (transcript, isFinal) => emit('result', { isFinal, results: transcript ? [{ transcript }] : [] });
+/** Native events cross a thread, so none arrives inside the call that caused it. */
+const soon = (work) => setTimeout(work, 20);
+
+export const DIALECTS = ['iOS 17', 'iOS 18', 'Android'];
+
+/** The phone's recogniser, with the event orders that the library's native source gives. */
+export const recogniser = {
+  reset(dialect = 'iOS 18') {
+    listeners.clear();
+    Object.assign(recogniser, {
+      dialect,
+      permission: { granted: true, canAskAgain: true },
+      grants: true,
+      locales: { locales: ['de-DE', 'en-AU', 'en-US'], installedLocales: ['en-US'] },
+      starts: [],
+      live: false,
+      open: false,
+      segment: '',
+      segments: 0,
+      released: 0,
+      answersStop: true,
+      failsToStart: undefined,
+    });
+  },
+  emit,
+  say(words) {
+    recogniser.segment = `${recogniser.segment} ${words}`.trim();
+    result(recogniser.segments ? ` ${recogniser.segment}` : recogniser.segment, false);
+  },
+  pause() {
+    if (recogniser.dialect === 'iOS 17' || !recogniser.segment) return;
+    result(recogniser.segment, true);
+    recogniser.segment = '';
+    recogniser.segments += 1;
+  },
+  end() {
+    recogniser.live = recogniser.open = false;
+    emit('audioend');
+    emit('end');
+  },
+  fail(error) {
+    emit('error', { error });
+    recogniser.end();
+  },
+};
+
+const mockModule = {
+  addListener(name, listener) {
+    listeners.set(name, (listeners.get(name) ?? new Set()).add(listener));
+    return { remove: () => listeners.get(name)?.delete(listener) };
+  },
+  getPermissionsAsync: async () => recogniser.permission,
+  requestPermissionsAsync: async () => (recogniser.permission = { granted: recogniser.grants, canAskAgain: false }),
+  getSupportedLocales: async () => recogniser.locales,
+  supportsOnDeviceRecognition: () => true,
+  androidTriggerOfflineModelDownload: async () => ({ status: 'download_success' }),
+  setAudioSessionActiveIOS: () => (recogniser.released += 1),
+  start(options) {
+    if (recogniser.open) throw new Error('Started while running');
+    const run = recogniser.starts.push(options);
+    Object.assign(recogniser, { open: true, segment: '', segments: 0 });
+    soon(() => {
+      if (!recogniser.open || run !== recogniser.starts.length) return;
+      const error = recogniser.failsToStart?.(options);
+      if (error) return recogniser.fail(error);
+      recogniser.live = true;
+      for (const name of recogniser.dialect === 'Android' ? ['audiostart', 'start'] : ['start', 'audiostart'])
+        emit(name);
+    });
+  },
+  stop() {
+    if (!recogniser.answersStop) return;
+    soon(() => {
+      if (!recogniser.open) return;
+      if (recogniser.dialect === 'Android' && recogniser.segment) return recogniser.fail('client');
+      result(recogniser.segment, true);
+      recogniser.end();
+    });
+  },
+  abort() {
+    recogniser.live = false;
+    soon(() => recogniser.fail('aborted'));
+  },
+};
+
+jest.mock('expo-speech-recognition', () => ({
+  get ExpoSpeechRecognitionModule() {
+    return mockModule;
+  },
+}));
