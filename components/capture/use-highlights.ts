@@ -7,9 +7,5 @@ import { useKnownNames } from '@/lib/capture/listening-run';
 export function useHighlights({ transcript, createdAt, timezone, currency }: Draft): Highlight[] {
   const context = useKnownNames((state) => state.names);
   if (!transcript) return [];
-  const found = findHighlights(transcript, { now: wallTimeIn(createdAt, timezone), currency, context });
-  const kept: Highlight[] = [];
-  for (const highlight of [...found].sort((a, b) => a.start - b.start))
-    if (highlight.start >= (kept.at(-1)?.end ?? 0)) kept.push(highlight);
-  return kept;
+  return findHighlights(transcript, { now: wallTimeIn(createdAt, timezone), currency, context });
 }
