@@ -1,22 +1,24 @@
 import { MAX_AMOUNT_MINOR, minorDigits } from '../currency';
-import { readCurrency, readCurrencyPrefix, readHundredths } from './currency-words';
-import { phrase, wordSet, type Cursor } from './cursor';
+import { readCurrency, readCurrencyPrefix, readHundredths, SPENT_ON } from './currency-words';
+import { clue, phrase, wordSet, type Cursor } from './cursor';
 import { readLength } from './lengths';
 import { readAndFraction, readNumber, readOrdinal, readPair, readQuantity, readSmall } from './numbers';
 import type { Money, SpanValue } from './types';
 
 /** Where small change is out of use, so that "two fifty" is 250. */
 const WHOLE_PRICES = wordSet('INR PKR LKR NPR BDT NGN KES PHP THB IDR HUF RUB TWD COP ARS');
+const POINT_IS_DECIMAL = wordSet('USD GBP CAD AUD NZD INR SGD');
 const NOTES: [RegExp, number][] = [
   [phrase('[a] fiver'), 5],
   [phrase('[a] tenner'), 10],
+  [phrase('a dime'), 0.1],
+  [phrase('a nickel'), 0.05],
 ];
-const NOT_CENTS = phrase('am|pm|%|percent|hundred|thousand|k|pages|glasses|pushups|push ups|reps');
-const SPENT_ON = phrase('on|for|at');
+const NOT_CENTS = clue('am|pm|%|percent|hundred|thousand|k|pages|glasses|pushups|push ups|reps');
 const JOINER = phrase('[,] [and|with]');
 const SPACED_CURRENCY = phrase('€|euros?|eur|kr|kronor|kroner|rand|zloty');
 const MILLIONS = phrase('m|mm');
-const PENSION_PLAN = phrase('401 k|403 b');
+const PENSION_PLAN = clue('401 k|403 b');
 
 /** A number as prices are said. With `pair`, it was two numbers, as in "twelve fifty". */
 type Figure = { value: number; pair?: number };
@@ -46,7 +48,11 @@ function readFigure(cursor: Cursor): Figure | undefined {
   const word = cursor.word();
   // Dictation writes "twelve fifty" as a time, and much of Europe writes a thousand as 1.000.
   const written = /^(\d\d?):(\d\d)$/.exec(word);
-  const dotted = /^[1-9]\d{0,2}\.\d{3}$/.test(word) && minorDigits(cursor.setting.currency) < 3;
+  const { currency } = cursor.setting;
+  const dotted =
+    /^[1-9]\d{0,2}\.\d{3}$/.test(word) &&
+    minorDigits(currency) < 3 &&
+    (word.endsWith('0') || !POINT_IS_DECIMAL.has(currency));
   const point = word === '.' && cursor.token(1)?.glued && !cursor.token()?.glued && /^\d\d?$/.test(cursor.word(1));
   if (written ?? point) {
     cursor.at += point ? 2 : 1;

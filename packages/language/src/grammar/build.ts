@@ -38,8 +38,11 @@ const FIELD_OF_SPAN: Partial<Record<Span['kind'], string>> = {
   goal: 'goal',
 };
 
-const defined = <T extends object>(fields: T): T =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
+function defined<T extends object>(fields: T): T {
+  const kept: Partial<T> = {};
+  for (const key in fields) if (fields[key] !== undefined) kept[key] = fields[key];
+  return kept as T;
+}
 
 /** Cuts at a space if there is one, and never inside a surrogate pair. */
 function shorten(title: string): string {

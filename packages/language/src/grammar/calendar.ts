@@ -42,7 +42,8 @@ export const HOMONYM_WEEKDAYS = wordSet('sun sat wed mon');
 export function readCalendarName(cursor: Cursor, names: Map<string, number>): number | undefined {
   const short = cursor.word().length <= 4;
   const value = cursor.pick(names);
-  const dateGoesOn = cursor.token(1)?.kind === 'number' || MONTHS.has(cursor.word(1));
+  const dateGoesOn =
+    cursor.token(1)?.kind === 'number' || MONTHS.has(cursor.word(1)) || /^(?:,|at)$/.test(cursor.word(1));
   if (value !== undefined && short && dateGoesOn) cursor.skip('.');
   return value;
 }

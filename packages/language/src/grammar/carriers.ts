@@ -1,24 +1,24 @@
-import { phrase } from './cursor';
+import { clue } from './cursor';
 
 const BOOK = `(calendar|calender|diary|schedule|agenda|planner|reminders?|[to do|todo|tasks?|reminders?] list|to do's?|todos?|tasks)`;
 const NOTE = `(reminder [alarm]|reminders|remainder|notification|alert|task|to do|todo|[calendar] (event|entry)|note to self)`;
 const STRESS = '[really|also|still|just|definitely|probably|do|actually|urgently]';
 
 /** Words that open a sentence and say nothing. */
-export const OPENERS = phrase(`
+export const OPENERS = clue(`
   (hey|hi|ok|okay) (siri|google|alexa)|oh|ok|okay|so|yeah|yep|yes|hey|alright|all right|anyway|and|also|then|plus|but|
   actually|basically|please|kindly|pls|just|maybe|(right|well|now|like|next|first|separately|finally|lastly|thanks) ,|
   you know|let's see|let me (see|think)|by the way|btw|(one more|another|one other|last) thing|before i forget|
   while i remember|(can|could|would|will) you`);
 
 /** Openers that are such only before another opener or a carrier: "right so", but not "right shoe". */
-export const WEAK_OPENERS = phrase('right|well|now|like');
+export const WEAK_OPENERS = clue('right|well|now|like');
 
-export const REMINDING = phrase(`
+export const REMINDING = clue(`
   (remind|ping|nudge|alert|notify) (me|us)|(don't|do not) let me forget|reminded|reminder`);
 
 /** Ways of asking for a record, which come before its title. */
-export const CARRIERS = phrase(`
+export const CARRIERS = clue(`
   (i|we) (need|want|would like) you to|i'd like you to|
   (remind|ping|nudge|alert|notify) (me|us) [again] [,] [to|about|of|that|for]|(tell me|remind) to|let me know (about|of)|
   [i (need|want|would like) to] be reminded [to|about|of|that]|
@@ -34,26 +34,26 @@ export const CARRIERS = phrase(`
   i'd (better|like to)|i'll|we'll|let's`);
 
 /** The same for an event. */
-export const EVENT_CARRIERS = phrase(`
+export const EVENT_CARRIERS = clue(`
   (i|we) [also] (have got|have|got) [an?|my|our|the]|(i've|we've) [also] got [an?|my|our|the]|(there's|there is|got|have) an?|
   pencil me in for|(schedule|set up|book in|pencil in|block out|block off|add|put in|put down|write down|create) [an?|the|my|for]|
   (set|make|mark|book) [me] an?|it's`);
 
 /** Verbs that only carry a title to a list or the calendar. */
-export const PLACING = phrase('(add|put|pop|stick|chuck|throw|jot|write|include|place|enter|save|mark) [down|in]');
-export const NEEDING = phrase("(i|we) [also] (need|want) [some|more]|need [some|more]|(we're|i'm|we are) out of");
+export const PLACING = clue('(add|put|pop|stick|chuck|throw|jot|write|include|place|enter|save|mark) [down|in]');
+export const NEEDING = clue("(i|we) [also] (need|want) [some|more]|need [some|more]|(we're|i'm|we are) out of");
 
-export const DESTINATION = phrase(
+export const DESTINATION = clue(
   `(to|on|onto|in|into) (my|the|our) ${BOOK}|(to|on|in) (calendar|to do list|todo list)|as an? ${NOTE}`,
 );
 
 /** What is left at the end of a sentence once its date is gone. */
-export const CLOSERS = phrase(`
+export const CLOSERS = clue(`
   please|pls|thanks|thank you|ok|okay|yeah|for me|as well|too|instead|though|i guess|i think|you know|at the latest|
   [and] [can you|could you] [please] (remind me|(set|send me) [a] reminder) [about (it|that)|to do (it|that)]|[and] [i] (need|have) to do (it|that)|
   [and] (add|put) (it|that|this)|and|or|but|so|then|also|oh|plus`);
 
 /** What a date leaves hanging: "the party is", "haircut booked". */
-export const BEFORE_A_DATE = phrase(`
+export const BEFORE_A_DATE = clue(`
   [which|that|it] (is|are|will be|is going to be) [due|booked|scheduled|set|happening|on]|it's [due]|that's [due]|due`);
-export const BEFORE_AN_EVENTS_DATE = phrase('starts?|begins|booked|scheduled');
+export const BEFORE_AN_EVENTS_DATE = clue('starts?|begins|booked|scheduled');

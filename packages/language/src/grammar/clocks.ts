@@ -1,6 +1,6 @@
 import type { WallTime } from '../day';
 import { MONTHS } from './calendar';
-import { phrase, wordMap, type Cursor } from './cursor';
+import { clue, phrase, wordMap, type Cursor } from './cursor';
 import { seesCurrency } from './currency-words';
 import { readOrdinal, readPair, readSmall } from './numbers';
 import type { Clock, PartOfDay } from './types';
@@ -20,23 +20,24 @@ const SHORT_MERIDIEMS = wordMap([
   ['a', 0],
   ['p', 12],
 ]);
+const MERIDIEM = clue('am|pm');
 const OCLOCK = phrase("o'clock|o ['] clock");
 const HOURS = phrase('hours|hrs|h');
 const ON_THE_HOUR = phrase('hundred (hours|am|pm)');
 const LEADING_ZERO = phrase('oh|o|zero');
-const LABELLED = phrase('room|seat|flat|apartment|apt|gate|unit|class|form|platform|bus|row');
-const ROUGHLY = phrase('[-] ish|sharp|on the dot|or so');
+const LABELLED = clue('room|seat|flat|apartment|apt|gate|unit|class|form|platform|bus|row');
+const ROUGHLY = phrase('[-] ish|sharp|approximately|on the dot|or so');
 const MINUTES = phrase('minutes?|mins?');
 const QUARTER = phrase('[a] quarter');
 const PAST = phrase('past|after');
 const TO = phrase("to|till?|['] til|before|of");
 const ORDINAL_END = phrase('st|nd|rd|th');
 /** What shows that the number before it is no time. */
-const COUNTED = phrase(`
+const COUNTED = clue(`
   %|percent|per|k|grand|hundred|thousand|million|lakhs?|degrees?|°|x|times|people|guests|kids|years?|months?|weeks?|days?|
   hours?|minutes?|mins?|seconds|miles?|km|kg|kilos?|lbs?|grams?|inch|inches|feet|foot|cm|mm|meters|metres|pages?|glasses|
   reps|points|stars?|out of|of|/|[-] eleven`);
-const STREET = phrase('[_] [_] (street|road|avenue|ave|lane|boulevard|blvd|crescent|terrace)');
+const STREET = clue('[_] [_] (street|road|avenue|ave|lane|boulevard|blvd|crescent|terrace)');
 
 export const PARTS_OF_DAY = wordMap<PartOfDay>([
   ['morning morn', 'morning'],
@@ -63,7 +64,8 @@ const monthFollows = (cursor: Cursor): boolean =>
 
 function readMinutes(cursor: Cursor): number | undefined {
   if (cursor.sees(ON_THE_HOUR) && cursor.skip('hundred')) return 0;
-  const pair = readPair(cursor);
+  // "Eleven five pm".
+  const pair = cursor.word() === 'five' && cursor.sees(MERIDIEM, 1) ? readSmall(cursor) : readPair(cursor);
   return pair !== undefined && pair < 60 && !cursor.sees(ORDINAL_END) && !monthFollows(cursor) ? pair : undefined;
 }
 
@@ -78,13 +80,15 @@ function readFace(cursor: Cursor): Face | undefined {
   const hour = readSmall(cursor);
   if (hour === undefined) return undefined;
   // "2h" alone is more often a length.
-  const written = cursor.token()?.glued && (hour > 12 || cursor.token(1)?.glued) && cursor.skip('h');
+  const lettered = cursor.token()?.glued && (hour > 12 || cursor.token(1)?.glued) && cursor.skip('h');
+  const written = lettered || (!cursor.token()?.glued && /^\d\d$/.test(cursor.word(1)) && cursor.skip(':'));
   const hundred = padded && cursor.skip('hundred');
   return { hour, minute: hundred ? 0 : cursor.read(readMinutes), written, padded };
 }
 
 function readMeridiem(cursor: Cursor): number | undefined {
   const short = cursor.token()?.glued && !cursor.sees(LABELLED, -2) ? cursor.pick(SHORT_MERIDIEMS) : undefined;
+  if (cursor.token(1)?.glued && cursor.sees(MERIDIEM, 1)) cursor.skip('.');
   return short ?? cursor.choose(MERIDIEMS);
 }
 
@@ -130,9 +134,11 @@ function readRelativeClock(cursor: Cursor): ClockReading | undefined {
   const link = cursor.word();
   const past = cursor.take(PAST);
   if (!past && !half && !cursor.take(TO)) return undefined;
-  const idiomatic = named || half || link === 'past' || (minutes % 5 === 0 && link !== 'of' && link !== 'before');
+  const rounded = minutes % 5 === 0 || minutes > 12;
+  const idiomatic = named || half || link === 'past' || (rounded && link !== 'of' && link !== 'before');
   const base = idiomatic ? readPlainClock(cursor) : undefined;
-  if (!base || (base.hasMinutes && base.minute > 0) || (base.hour > 12 && !base.marked)) return undefined;
+  const firm = named || link === 'past';
+  if (!base || (!firm && (base.minute > 0 || (base.hour > 12 && !base.marked)))) return undefined;
   // "10 to 12" is more often a range, and "half seven" may go on as "half seven pounds".
   const marked = named || past || (half ? cursor.atBreak() : minutes > 12 && base.marked);
   return { ...base, shift: past || half ? minutes : -minutes, looseAt: undefined, marked, hasMinutes: true };

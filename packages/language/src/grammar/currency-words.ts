@@ -1,5 +1,5 @@
 import { isCurrency } from '../currency';
-import { anyOf, phrase, wordMap, wordSet, type Cursor } from './cursor';
+import { anyOf, clue, phrase, wordMap, wordSet, type Cursor } from './cursor';
 
 const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD JMD TTD BBD BSD BZD BMD FJD NAD XCD BND GYD';
 const PESOS = 'MXN PHP ARS CLP COP DOP UYU CUP';
@@ -79,12 +79,15 @@ const HUNDREDTHS = wordMap([
   ['penny pennies', ['GBP', 'USD', 'CAD']],
   ['paise paisa', ['INR']],
 ]);
-const WEIGHED = phrase('(pounds?|won) (of|a|the)|bob _');
+const EURO_CENTS = phrase('euro cents?');
+export const SPENT_ON = clue('on|for|at');
+const WEIGHED = clue('(pounds?|won) (of|a|the)|bob _');
 
 const among = (codes: string[] | undefined, own: string): string | undefined =>
   codes?.includes(own) ? own : codes?.[0];
 
 export function readCurrency(cursor: Cursor): string | undefined {
+  if (cursor.sees(EURO_CENTS)) return undefined;
   if (cursor.sees(ANY_NATIONAL)) return cursor.choose(NATIONAL);
   const { currency } = cursor.setting;
   const token = cursor.token();
@@ -111,7 +114,8 @@ export function readCurrencyPrefix(cursor: Cursor): string | undefined {
 
 /** The currency that "cents" or "pence" is a hundredth of. */
 export function readHundredths(cursor: Cursor): string | undefined {
-  const letter = cursor.word() === 'c' && !cursor.token()?.glued;
+  if (cursor.take(EURO_CENTS)) return 'EUR';
+  const letter = cursor.word() === 'c' && !cursor.token()?.glued && !cursor.sees(SPENT_ON, 1);
   return letter ? undefined : among(cursor.pick(HUNDREDTHS), cursor.setting.currency);
 }
 

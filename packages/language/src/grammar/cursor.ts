@@ -1,12 +1,11 @@
+import { isCurrency } from '../currency';
 import { dayOf, type Day } from '../day';
 import type { Setting, Token, TokenLine } from './types';
 
 const SYNTAX = new Map(Object.entries({ '(': '(?:', '[': '(?:', ']': ')?', ')': ')', '|': '|', _: '[a-z][^ ]* ' }));
 
-/** Every word that a phrase or a word map holds, so that the scan can pass over all others at once. */
+/** Every word that a `phrase` or a `wordMap` holds, so that the scan can pass over all others at once. */
 const VOCABULARY = new Set<string>();
-
-export const isKnownWord = (word: string): boolean => VOCABULARY.has(word);
 
 function learn(word: string): void {
   for (const form of [word.replace(/\?/g, ''), word.replace(/.\?/g, '')]) {
@@ -19,11 +18,16 @@ function learn(word: string): void {
  * and `_` is any one word. An apostrophe may be missing. The first choice that fits wins, so longer ones go first.
  * Nothing can repeat, which bounds the time that a match takes.
  */
-export function phrase(pattern: string): RegExp {
+export function clue(pattern: string): RegExp {
   const parts = pattern.match(/[()[\]|]|[^\s()[\]|]+/g) ?? [];
-  parts.forEach(learn);
-  const source = parts.map((part) => SYNTAX.get(part) ?? `${part.replace(/[.$]/g, '\\$&').replace(/'/g, "'?")} `);
+  const source = parts.map((part) => SYNTAX.get(part) ?? `${part.replace(/[.$\\]/g, '\\$&').replace(/'/g, "'?")} `);
   return new RegExp(`(?:${source.join('')})`, 'y');
+}
+
+/** A `clue` only tells what is around a value. A `phrase` is part of one, so its words are worth stopping at. */
+export function phrase(pattern: string): RegExp {
+  pattern.split(/[\s()[\]|]+/).forEach(learn);
+  return clue(pattern);
 }
 
 /** One pattern for all of `choices`, to rule them out in a single step. */
@@ -46,6 +50,11 @@ const LINKING_WORDS = wordSet(`
   i'll i'm i've if im in instead is it it's latest make my need next no not now of oh ok okay on or our please plus remind
   scratch sharp so sorry starting thanks that the then there this though til till to today tomorrow tonight too uh um until
   wait was we we're when with yeah yesterday every each monday tuesday wednesday thursday friday saturday sunday last`);
+
+const LEADING_WORDS = wordSet('a an and at by for from i in is it me my of on that the to up with');
+const LONGEST_LEAD = 4;
+/** Forms that no pattern lists: "Fridays", "tomorrow's", and the R of rands. */
+const DERIVED_WORD = /(?:day|tomorrow|night|morning)'?s$|^[rt]$/;
 
 export type Reader<T> = (cursor: Cursor) => T | undefined;
 
@@ -124,6 +133,17 @@ export class Cursor {
     const value = reader(this);
     this.at = from;
     return value;
+  }
+
+  /** False for most words: those that no pattern holds, and those that only lead up to such a word. */
+  mayStartValue(): boolean {
+    let ahead = 0;
+    while (ahead < LONGEST_LEAD && LEADING_WORDS.has(this.word(ahead))) ahead++;
+    const token = this.token(ahead);
+    if (!token) return false;
+    return (
+      token.kind === 'number' || VOCABULARY.has(token.word) || DERIVED_WORD.test(token.word) || isCurrency(token.text)
+    );
   }
 
   /** The text ends here, or punctuation follows. */

@@ -1,6 +1,6 @@
 import { dayFrom, partsOf, type Day } from '../day';
 import { fixedDay, MONTHS, nearest, nthWeekday, readCalendarName, realDay, regionOf, WEEKDAYS } from './calendar';
-import { phrase, wordMap, wordSet, type Cursor } from './cursor';
+import { clue, phrase, wordMap, wordSet, type Cursor } from './cursor';
 import { readHolidayName } from './holidays';
 import { readDigits, readNumber, readOrdinal, readPair, readSmall } from './numbers';
 import type { DayReading } from './types';
@@ -16,12 +16,12 @@ export const STEPS = wordMap([
 const MONTH_FIRST_REGIONS = wordSet('US PH CA JP CN KR TW');
 const THE_MONTH = phrase('the month');
 const SEPARATOR = phrase('/|-|.|,');
-const DATE_MARK = phrase('/|-');
+const DATE_MARK = phrase('/|-|\\');
 const BEFORE_YEAR = phrase('[,|/|-|.] [of|in] [the year]');
 const BEFORE_MONTH = phrase('[day] [of|in|/|-|.|,] [the month of]');
 const THE_STEP = phrase('the (next|following|coming|upcoming|last|previous|current)');
-const CLOCK_FOLLOWS = phrase("am|pm|o'clock|oclock|hours|hrs");
-const COUNTED = phrase('%|dollars?|bucks|pounds?|quid|euros?|rupees|people|times|minutes|days|weeks');
+const CLOCK_FOLLOWS = clue("am|pm|o'clock|oclock|hours|hrs");
+const COUNTED = clue('%|dollars?|bucks|pounds?|quid|euros?|rupees|people|times|minutes|days|weeks');
 const MONTH_EDGES: [RegExp, number][] = [
   [phrase('[very] (end|last day)'), -1],
   [phrase('start|beginning'), 1],
@@ -138,7 +138,12 @@ function readLargestFirst(cursor: Cursor): DayReading | undefined {
   if (!month) return undefined;
   cursor.skip('on');
   cursor.skip('the');
-  const date = readOrdinal(cursor);
+  const date =
+    cursor.read(readOrdinal) ??
+    cursor.read(() => {
+      const figure = readDigits(cursor, 1, 2);
+      return cursor.atStop() ? figure : undefined;
+    });
   return date ? dateIn(cursor, month, date) : undefined;
 }
 
@@ -173,10 +178,7 @@ function readFigures(cursor: Cursor): DayReading | undefined {
     figures = [...figures, cursor.word(1)];
     cursor.at += 2;
   }
-  if (
-    figures.length < (mark === '/' || (mark === '-' && led) ? 2 : 3) ||
-    !figures.every((each) => /^\d{1,4}$/.test(each))
-  )
+  if (figures.length < (mark === '/' || led ? 2 : 3) || !figures.every((each) => /^\d{1,4}$/.test(each)))
     return undefined;
   const [first = 0, second = 0, third] = figures.map(Number);
   if (first >= 1970 && first < 3000) {

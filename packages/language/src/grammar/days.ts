@@ -213,5 +213,7 @@ function readCountedWeekdays(cursor: Cursor): DayReading | undefined {
   return base && shifted(base, (day) => move(day, direction ?? 1));
 }
 
-export const readDay = (cursor: Cursor): DayReading | undefined =>
-  cursor.read(readCountedWeekdays) ?? cursor.read(readAnchor) ?? cursor.read(readCountedDays);
+export function readDay(cursor: Cursor): DayReading | undefined {
+  if (!cursor.mayStartValue()) return undefined;
+  return cursor.read(readCountedWeekdays) ?? cursor.read(readAnchor) ?? cursor.read(readCountedDays);
+}

@@ -1,5 +1,5 @@
 import type { ParseContext } from '../parse-contract';
-import { Cursor, phrase, wordMap } from './cursor';
+import { Cursor, clue, wordMap } from './cursor';
 import { readQuantity } from './numbers';
 import { spansIn } from './spans';
 import { stemOf, stemsOfName } from './stems';
@@ -36,10 +36,10 @@ const TIMES = wordMap([
   ['once', 1],
   ['twice', 2],
 ]);
-const WHOLE_TARGET = phrase('all (my|the|of)|(hit|met|reached|finished|completed) my');
-const SERVING = phrase('[more|big|large|full|small|tall] (glass|glasses|cups?|bottles?|pints?|pages?|chapters?)');
-const SETS_OF = phrase('(sets?|rounds?|lots) of|x');
-const OTHER_MEASURE = phrase('minutes?|mins?|hours?|days?|weeks?|am|pm|out of');
+const WHOLE_TARGET = clue('all (my|the|of)|(hit|met|reached|finished|completed) my');
+const SERVING = clue('[more|big|large|full|small|tall] (glass|glasses|cups?|bottles?|pints?|pages?|chapters?)');
+const SETS_OF = clue('(sets?|rounds?|lots) of|x');
+const OTHER_MEASURE = clue('minutes?|mins?|hours?|days?|weeks?|am|pm|out of');
 
 const cueIndexes = new WeakMap<Habit[], Map<string, Cue>>();
 

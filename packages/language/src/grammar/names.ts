@@ -1,19 +1,21 @@
 import { DEFAULT_CATEGORIES, OTHER_CATEGORY, type Direction } from '../record-rules';
-import { phrase, type Cursor } from './cursor';
+import { clue, type Cursor } from './cursor';
 import { closestName, indexOfNames, isSlight, stemOf } from './stems';
 import type { SpanValue, Speech, TokenRange } from './types';
 
-const ADD = phrase('add|put|pop|stick|chuck');
-const LIST_LEAD = phrase('(to|on|onto|on to|in|into|for|under) [my|the|our]');
-const LIST_WORD = phrase('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
-const LIST_NAMED = phrase('list [called|named|:]');
-const OWNER = phrase('my|the|our');
-const ADDING = phrase('add|put|pop|stick|chuck|throw|file|save|move');
-const GOAL_LEAD = phrase(`
+const ADD = clue('add|put|pop|stick|chuck');
+const LIST_LEAD = clue('(to|on|onto|on to|in|into|for|under) [my|the|our]');
+const LIST_WORD = clue('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
+const LIST_NAMED = clue('list [called|named|:]');
+const HEADS_LIST = clue('_ [_] [_] [_] (list|checklist|tasks|to dos|todos|:)');
+const OWNER = clue('my|the|our');
+const ADDING = clue('add|put|pop|stick|chuck|throw|file|save|move');
+const GOAL_LEAD = clue(`
   [(and|that's|it's|this is)] (for|towards?|under|to|as part of|part of|(link|linked|add|attach) [it|that|this] to|on) [my|the|our]`);
-const GOAL_NAMED = phrase('goal [of|to|called|:]');
-const TOWARDS = phrase('towards?');
-const HEADING = phrase(':');
+const GOAL_NAMED = clue('goal [of|to|called|:]');
+const HEADS_GOAL = clue('_ [_] [_] [_] [_] goal');
+const TOWARDS = clue('towards?');
+const HEADING = clue(':');
 const SHOPPING = ['shopping', 'grocery', 'supermarket', 'food'].map(stemOf);
 const LONGEST_NAME = 8;
 
@@ -54,6 +56,7 @@ export function readList(cursor: Cursor): SpanValue | undefined {
   const led = cursor.take(LIST_LEAD);
   if (!led) cursor.take(OWNER);
   const named = led && cursor.take(LIST_NAMED);
+  if (!led && !tagged && !cursor.sees(HEADS_LIST)) return undefined;
   const from = cursor.at;
   const name = readName(cursor, names, (share) => {
     if (cursor.take(LIST_WORD)) return led || opens || tagged || !cursor.sees(OWNER, from - cursor.at - 1);
@@ -77,7 +80,7 @@ export function readGoal(cursor: Cursor): SpanValue | undefined {
   const opens = cursor.atOpening();
   const towards = cursor.sees(TOWARDS);
   const led = cursor.take(GOAL_LEAD);
-  if (!led && !opens) return undefined;
+  if (!led && !(opens && cursor.sees(HEADS_GOAL))) return undefined;
   const named = cursor.take(GOAL_NAMED);
   if (named && !led) return undefined;
   const from = cursor.at;

@@ -1,4 +1,4 @@
-import { phrase, wordMap, type Cursor } from './cursor';
+import { clue, phrase, wordMap, wordSet, type Cursor } from './cursor';
 
 const counted = (words: string, first: number, step = 1): [string, number][] =>
   words.split(' ').map((word, index) => [word, first + index * step]);
@@ -36,10 +36,19 @@ const ROUGH_COUNTS: [RegExp, number][] = [
   [phrase('an?|another'), 1],
 ];
 const ORDINAL_SUFFIX = phrase('st|nd|rd|th');
+const SCALE_AHEAD = clue(`[_] [_] [_] [_] (${[...SCALES.keys()].join('|')})`);
 const OF_A = phrase('[of] [an?]');
 const POINT = phrase('point|dot');
 
+const QUANTITY_OPENERS = wordSet('a an another half quarter couple pair few several hundred thousand dozen point');
+
 const startsNumber = (word: string): boolean => SMALL.has(word) || TENS.has(word);
+
+const seesQuantity = (cursor: Cursor): boolean =>
+  cursor.token()?.kind === 'number' ||
+  startsNumber(cursor.word()) ||
+  QUANTITY_OPENERS.has(cursor.word()) ||
+  cursor.word().includes('⁄');
 
 /** The value of digits as written anywhere: "1,234.50", "1.234,50", "1,20,000", "12,50". */
 export function valueOfDigits(text: string): number | undefined {
@@ -55,9 +64,10 @@ export function valueOfDigits(text: string): number | undefined {
 export function readSmallWords(cursor: Cursor): number | undefined {
   const tens = cursor.pick(TENS);
   if (tens === undefined) return cursor.pick(SMALL);
-  const ones = SMALL.get(cursor.word()) ?? 0;
+  const dash = cursor.word() === '-' ? 1 : 0;
+  const ones = SMALL.get(cursor.word(dash)) ?? 0;
   if (ones < 1 || ones > 9) return tens;
-  cursor.at++;
+  cursor.at += dash + 1;
   return tens + ones;
 }
 
@@ -106,10 +116,15 @@ export const readFraction = (cursor: Cursor): number | undefined => cursor.choos
 export const readAndFraction = (cursor: Cursor): number | undefined =>
   cursor.skip('and') ? readFraction(cursor) : undefined;
 
+/** The end of "1 1/2" or "1½". */
+const readWrittenFraction = (cursor: Cursor): number | undefined =>
+  cursor.word(1) === '/' || cursor.word().includes('⁄') ? readFraction(cursor) : undefined;
+
 /** A number with no "hundred" or "thousand" in it. */
 function readUnscaled(cursor: Cursor): number | undefined {
   const token = cursor.token();
-  if (cursor.word() === 'point' && DIGITS.has(cursor.word(1))) return cursor.readAfter(POINT, readDecimals);
+  if (cursor.word() === 'point' && (DIGITS.has(cursor.word(1)) || /^\d\d$/.test(cursor.word(1))))
+    return cursor.readAfter(POINT, readDecimals);
   let whole: number | undefined;
   if (token?.kind === 'number') {
     whole = valueOfDigits(token.word);
@@ -117,11 +132,14 @@ function readUnscaled(cursor: Cursor): number | undefined {
   } else if (cursor.sees(POINT, 1) && DIGITS.has(cursor.word())) whole = cursor.pick(DIGITS);
   else whole = readSmallWords(cursor);
   if (whole === undefined) return undefined;
-  return whole + (cursor.readAfter(POINT, readDecimals) ?? cursor.read(readAndFraction) ?? 0);
+  return (
+    whole + (cursor.readAfter(POINT, readDecimals) ?? cursor.read(readAndFraction) ?? readWrittenFraction(cursor) ?? 0)
+  );
 }
 
 /** What comes before the scale in "a hundred", "half a million" or just "hundred". */
 function readShareOfScale(cursor: Cursor): number | undefined {
+  if (!cursor.sees(SCALE_AHEAD)) return undefined;
   const from = cursor.at;
   const share = readFraction(cursor) ?? cursor.choose(ROUGH_COUNTS);
   if (share) cursor.take(OF_A);
@@ -132,6 +150,7 @@ function readShareOfScale(cursor: Cursor): number | undefined {
 
 /** Any number, in digits, words or both: "2k", "two thousand and six", "1.5 lakh", "nine point five". */
 export function readNumber(cursor: Cursor): number | undefined {
+  if (!seesQuantity(cursor)) return undefined;
   let group = cursor.read(readShareOfScale) ?? readUnscaled(cursor);
   if (group === undefined) return undefined;
   let total = 0;
@@ -159,6 +178,7 @@ function readRemainder(cursor: Cursor, scale: number): number | undefined {
 
 /** How many of something: a number, or "a", "a couple of", "half a". */
 export function readQuantity(cursor: Cursor): number | undefined {
+  if (!seesQuantity(cursor)) return undefined;
   const fraction = cursor.read(() => {
     const share = readFraction(cursor);
     cursor.take(OF_A);

@@ -1,4 +1,4 @@
-import { phrase, type Cursor } from './cursor';
+import { clue, phrase, type Cursor } from './cursor';
 import type { WhenParts } from './types';
 
 /** What is known of the words around one piece of a phrase such as "on Friday at 3". */
@@ -12,13 +12,13 @@ export type Place = {
   corrects?: WhenParts;
 };
 
-export const DETERMINER = phrase('the|an?|my|our|your|his|her|their|that|every|each|good|last');
+export const DETERMINER = clue('the|an?|my|our|your|his|her|their|that|every|each|good|last');
 /** Verbs after which "to Friday" or "to 4" is a new time. */
-export const MOVING = phrase(
+export const MOVING = clue(
   'moved?|push|pushed|rescheduled?|postponed?|prepone|shift|changed?|bump|switch|snooze|defer|delay',
 );
 /** Verbs that the name of a film or a book may follow. */
-export const NAMING = phrase('watch|watched|rewatch|see|saw|read|reading|rent|stream');
+export const NAMING = clue('watch|watched|rewatch|see|saw|read|reading|rent|stream');
 
 const RANGE_LINK = phrase(`
   -|[up] (to|until|till?)|' til|through [to]|thru|[and|,] (ends|ending|finishes|finishing) [at|on]`);

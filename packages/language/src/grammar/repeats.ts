@@ -2,7 +2,7 @@ import { partsOf } from '../day';
 import type { Repeat } from '../record-rules';
 import { nearest, nthWeekday, pluralWeekday, WEEKDAYS } from './calendar';
 import { PARTS_OF_DAY } from './clocks';
-import { phrase, wordMap, type Cursor } from './cursor';
+import { clue, phrase, wordMap, type Cursor } from './cursor';
 import { readDate } from './dates';
 import { readNumber, readOrdinal, readQuantity } from './numbers';
 import type { SpanValue } from './types';
@@ -46,7 +46,7 @@ const LAST_DAY = phrase('[at] [the] (last day|end)');
 const ON = phrase('[,] [on|every]');
 const ON_THE = phrase('[,] [on|by]');
 const EXCEPT = phrase('[,] (except|but|apart from) [on|for]');
-const DESCRIBING = phrase('the|a|an|my|our|your|his|her|their|this|that|for');
+const DESCRIBING = clue('the|a|an|my|our|your|his|her|their|this|that|for');
 
 const repeating = (repeat: Repeat, rest?: Partial<RepeatValue>): RepeatValue => ({
   kind: 'repeat',

@@ -1,6 +1,6 @@
 import { minorDigits } from '../currency';
 import { readBareNumber } from './amounts';
-import { Cursor, phrase } from './cursor';
+import { Cursor, clue } from './cursor';
 import { spansIn } from './spans';
 import { offsetsOf } from './tokens';
 import type { Money, Span, Speech, TokenRange } from './types';
@@ -13,13 +13,13 @@ export type Amount = Money & {
   span: Span;
 };
 
-export const PAYING = phrase(`
+export const PAYING = clue(`
   spent|spend|paid|pay|cost|costs|charged|earned|made|received|refunded|dropped|blew|tipped|gave|sent|owe|won|saved`);
-const PRICING = phrase('was|were|is|for|to|of|me|about|around|like|total|got|another|:');
-const PRICED = phrase('on|for|at|in|to|from|total|back|today|yesterday|each');
-const MEASURED = phrase(`
+const PRICING = clue('was|were|is|for|to|of|me|about|around|like|total|got|another|:');
+const PRICED = clue('on|for|at|in|to|from|total|back|today|yesterday|each');
+const MEASURED = clue(`
   %|percent|x|[-] (pack|kg|kilos?|lbs?|litres?|liters?|gallons?|miles?|km|months?|weeks?|days?|years?|hours?|minutes?|nights?|people)|of`);
-const LABELLED = phrase('number|no|#|route|bus|gate|room|size|iphone|table|terminal|flight');
+const LABELLED = clue('number|no|#|route|bus|gate|room|size|iphone|table|terminal|flight');
 
 type Candidate = { span: Span; money: Money; score: number };
 

@@ -42,7 +42,7 @@ const minutesOf = ({ hour, minute, shift = 0 }: Clock, half?: number): number =>
 /** Minutes from the start of the day, running past its end for "1 at night". */
 function minutesInPart(clock: Clock, part: PartOfDay): number {
   const hour = clock.hour % 12;
-  if (part === 'morning') return minutesOf(clock, hour === 0 && clock.shift ? NOON : 0);
+  if (part === 'morning') return minutesOf(clock, hour === 0 && (clock.shift ?? 0) < 0 ? NOON : 0);
   if (part === 'night' || (part === 'evening' && hour === 0))
     return minutesOf(clock, hour < 5 ? MINUTES_PER_DAY : NOON);
   return minutesOf(clock, part === 'midday' && hour >= 10 ? 0 : NOON);

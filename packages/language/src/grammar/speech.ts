@@ -1,16 +1,15 @@
-import { isCurrency } from '../currency';
 import { readAmount, readBareNumber } from './amounts';
 import { fixedDay } from './calendar';
-import { Cursor, isKnownWord, phrase, wordSet } from './cursor';
+import { Cursor, clue, phrase, wordSet } from './cursor';
 import { readGoal, readList } from './names';
 import { readCorrectedReminder, readReminder } from './reminders';
 import { readRepeat } from './repeats';
 import { lineUp, offsetsOf, tokenize } from './tokens';
 import type { Setting, Span, SpanValue, Speech, Token, WhenParts } from './types';
+import './vocabulary';
 import { readWhen } from './when';
 
 const FILLERS = wordSet('um umm ummm uh uhh uhm er erm ah ahh hmm hm hmmm mm mmm');
-const LEADING_WORDS = wordSet('a an and at by for from in me my of on the to with');
 const RETRACTION = phrase(`
   [(actually|no|wait|oh) [,]] [(no|wait) [,]]
   ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
@@ -24,8 +23,8 @@ const CORRECTION = phrase(`
 const WEAK_CORRECTION = phrase(
   `[oh|or] (actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|(make|change) (that|it) [to]`,
 );
-const PAUSE = phrase('[,|.|-|:] [um|uh|er|hmm] [,]');
-const REPORTING = phrase('what|that|know');
+const PAUSE = clue('[,|.|-|:] [um|uh|er|hmm] [,]');
+const REPORTING = clue('what|that|know');
 const APOLOGY = phrase('sorry|no');
 const QUOTE_REACH = 16;
 const CORRECTION_REACH = 10;
@@ -48,16 +47,6 @@ function readValue(cursor: Cursor, said?: WhenParts): SpanValue | undefined {
     cursor.read(() => readWhen(cursor, undefined, said)) ??
     cursor.read(readBareNumber)
   );
-}
-
-/** Whether a value can start here. Most words belong to no pattern, or only lead up to a word that does not. */
-function mayStartValue(cursor: Cursor): boolean {
-  let ahead = 0;
-  while (ahead < 4 && LEADING_WORDS.has(cursor.word(ahead))) ahead++;
-  const token = cursor.token(ahead);
-  if (!token || token.kind === 'number' || ahead === 4) return Boolean(token);
-  const { word, text } = token;
-  return isKnownWord(word) || /day'?s$|^(?:tomorrow|tonight|night|morning)'?s$|^r$/.test(word) || isCurrency(text);
 }
 
 function isFiller(cursor: Cursor): boolean {
@@ -119,7 +108,7 @@ export function readSpeech(text: string, setting: Setting): Speech {
       add({ kind: 'filler' }, from, ++cursor.at);
       continue;
     }
-    const mayStart = mayStartValue(cursor);
+    const mayStart = cursor.mayStartValue();
     if (mayStart && cursor.read(() => readSecondThought(from))) continue;
     const previous = spans.at(-1);
     // After a repeat, as after a day, a bare number is a time.

@@ -19,12 +19,13 @@ const IRREGULAR = wordMap([
 const SLIGHT_WORDS = wordSet(
   'a an the my our to of for and in on at with some up do go get be take more no & list goal',
 );
+const INFLECTED = /(?:s|e|ed|ing|ion|(.)\1)$/;
 const MOST_NAME_WORDS = 12;
 
 /** Enough of a word for its forms to match: "meditated", "meditation" and "meditate" have one stem. */
 export function stemOf(word: string): string {
   const base = IRREGULAR.get(word) ?? word;
-  if (base.length <= 3) return base;
+  if (base.length <= 3 || !INFLECTED.test(base)) return base;
   const singular = base
     .replace(/'s$/, '')
     .replace(/ies$/, 'y')

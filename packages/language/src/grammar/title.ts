@@ -11,7 +11,7 @@ import {
   PLACING,
   WEAK_OPENERS,
 } from './carriers';
-import { Cursor, phrase } from './cursor';
+import { Cursor, clue } from './cursor';
 import { spansIn } from './spans';
 import { lineUp } from './tokens';
 import type { Setting, Span, Speech, Token, TokenLine, TokenRange } from './types';
@@ -26,10 +26,10 @@ export type TitleOptions = {
 
 const RESTART_REACH = 6;
 const EDGE_MARK = /^[,.;:!?\n-]$/;
-const LOOSE_MARK = phrase(',|.|;|:|!|-|&');
-const LINK_TO_TITLE = phrase('to|that|about|for|of');
-const ARTICLE = phrase('an?');
-const COUNTING_ARTICLE = phrase('a (few|couple|lot|dozen|hundred|half|quarter)');
+const LOOSE_MARK = clue(',|.|;|:|!|-|&');
+const LINK_TO_TITLE = clue('to|that|about|for|of');
+const ARTICLE = clue('an?');
+const COUNTING_ARTICLE = clue('a (few|couple|lot|dozen|hundred|half|quarter)');
 const LONGEST_CLOSER = 9;
 
 /** Takes back the words that those after a correction replace: "email Brian, I mean Ryan". */

@@ -1,7 +1,7 @@
 import { addMinutes, dayOf } from '../day';
 import { fixedDay } from './calendar';
 import { clockAt, readClock, type ClockReading } from './clocks';
-import { phrase, wordSet, type Cursor } from './cursor';
+import { clue, phrase, wordSet, type Cursor } from './cursor';
 import { readDay } from './days';
 import { DIRECTIONS, FROM_NOW, minutesIn, readLength, WITHIN } from './lengths';
 import { MOVING, takeRangeLink, type Place } from './place';
@@ -14,11 +14,11 @@ const FIRM_LEADS = wordSet('at @ by until til till');
 const LOOSE_LEADS = wordSet('before than around due starting starts after');
 const THIS_TIME = phrase('[at|around|about|by] this time');
 /** Words that make the next number a label or a quantity. */
-const NUMBERING = phrase(`
-  pages?|chapters?|questions?|exercises?|problems?|slides?|rooms?|ages?|sizes?|verses?|units?|number|buy|get|order|need|
+const NUMBERING = clue(`
+  pages?|chapters?|questions?|exercises?|problems?|slides?|rooms?|ages?|sizes?|verses?|units?|number|buy|get|order|need|table for|
   (look|looks|looking|looked) at|(increase|reduce|cut|lower|raise|divide|multiply) [it] by`);
-const MONEY_TALK = phrase('pay|rent|send|transfer|owe|venmo|zelle|deposit|withdraw|budget|save|invoice');
-const HEATING = phrase('oven|thermostat|heating|preheat|bake|roast|wash');
+const MONEY_TALK = clue('pay|rent|send|transfer|owe|venmo|zelle|deposit|withdraw|budget|save|invoice');
+const HEATING = clue('oven|thermostat|heating|preheat|bake|roast|wash');
 const SEPARATE_FROM_NUMBER = /^[@,(~-]$/;
 
 /** "in 20 minutes", "an hour ago", "two hours before noon", and the start of "this time tomorrow". */
@@ -92,7 +92,9 @@ export function readClocks(cursor: Cursor, place: Place): WhenParts | undefined 
   const to = cursor.at;
   const isCertain = (clock.marked && !clock.shift) || endClock?.marked;
   cursor.at = from;
-  if (!isCertain && followsCounting(cursor, place)) return undefined;
+  // In "room 4 10am" the time starts at the second number.
+  const twoNumbers = clock.hasMinutes && !/^\d+\D?\d\d/.test(cursor.word());
+  if ((!isCertain || twoNumbers) && followsCounting(cursor, place)) return undefined;
   cursor.at = to;
   if (!isCertain && !clock.marked && !isTimeHere(cursor, clock, Boolean(endClock), place)) return undefined;
   return endClock ? { clock, endClock } : { clock };

@@ -1,7 +1,7 @@
 import { addDays, partsOf, weekdayOf } from '../day';
 import { fixedDay, HOMONYM_WEEKDAYS, MONTHS, realDay, WEEKDAYS } from './calendar';
 import { PARTS_OF_DAY, readClock } from './clocks';
-import { phrase, wordSet, type Cursor } from './cursor';
+import { clue, phrase, wordSet, type Cursor } from './cursor';
 import { monthDayReading, readDate, readWholeMonth } from './dates';
 import { readDay, readMonthDay } from './days';
 import { readDigits, readOrdinal, readSmall } from './numbers';
@@ -10,10 +10,10 @@ import type { DayReading, WhenParts } from './types';
 
 const DAY_LEADS = wordSet('on by for from before until til till to between over around due starting starts than');
 /** What an ordinal describes when it is no date. */
-const RANKED = phrase(`
+const RANKED = clue(`
   floor|street|st|avenue|ave|grade|birthday|anniversary|hole|page|chapter|edition|time|try|attempt|row|shelf|level|round|
   draft|half|quarter|century|place|step|one|thing|day|week|month|year|of|wave|season|episode|class|lesson`);
-const SUBJECT = phrase('i|we|he|she|they|some|get|just');
+const SUBJECT = clue('i|we|he|she|they|some|get|just');
 const FRACTION = /^(?:[1-3]\/[2-48]|24\/7|\d+\/(?:5|10))$/;
 const DATE_MARK = phrase('-|/');
 const IN_MONTH = phrase('in [early]');
@@ -24,6 +24,13 @@ const FIRST_THING = phrase('first thing [in the morning]');
 const END_OF_DAY = phrase('[the] (end of [the] [work|business] day|(end|close) of (business|play)|eod|cob)');
 const IN_THE = phrase('[early|late|later] [in the|at|during the] [early|late|mid]');
 
+/** "the evening of the 15th". */
+function readPartOfSaidDay(cursor: Cursor): WhenParts | undefined {
+  const partOfDay = cursor.skip('the') ? cursor.pick(PARTS_OF_DAY) : undefined;
+  const day = partOfDay && cursor.skip('of') ? (cursor.read(readDay) ?? readMonthDay(cursor)) : undefined;
+  return day && { day, partOfDay };
+}
+
 /** "tonight", "this afternoon", or the "morning" of "Friday morning". */
 export function readPartOfDay(cursor: Cursor, { before, first, lead }: Place): WhenParts | undefined {
   const { today } = cursor;
@@ -31,6 +38,8 @@ export function readPartOfDay(cursor: Cursor, { before, first, lead }: Place): W
   if (cursor.take(LAST_NIGHT)) return { day: fixedDay(addDays(today, -1)), partOfDay: 'night' };
   if (cursor.take(END_OF_DAY)) return { partOfDay: 'afternoon' };
   if (cursor.word(-1) !== 'the' && cursor.take(FIRST_THING)) return { partOfDay: 'morning' };
+  const ofDay = cursor.read(readPartOfSaidDay);
+  if (ofDay) return ofDay;
   const described = cursor.sees(DETERMINER, -1);
   const from = cursor.at;
   cursor.take(IN_THE);
@@ -79,8 +88,9 @@ function readLoneMonthDay(cursor: Cursor, { lead, first, corrects }: Place): Day
   const inWords = cursor.token(the ? 1 : 0)?.kind === 'word';
   const day = cursor.read(readMonthDay);
   if (!day) {
-    const date = firmlyLed && cursor.skip('the') ? readDigits(cursor, 1, 2) : undefined;
-    return date && cursor.atBreak() ? monthDayReading(cursor.today, date) : undefined;
+    const date = (the ? DAY_LEADS.has(lead) && cursor.skip('the') : lead === 'on') && readDigits(cursor, 1, 2);
+    const complete = the ? cursor.atBreak() : cursor.atStop() || cursor.word() === 'at';
+    return date && complete ? monthDayReading(cursor.today, date) : undefined;
   }
   const everydayWord = inWords && (day.monthDay ?? 0) < 4;
   if (cursor.sees(RANKED) || (everydayWord && !the)) return undefined;

@@ -1,4 +1,4 @@
-import { Cursor, phrase, wordSet } from './cursor';
+import { Cursor, clue, wordSet } from './cursor';
 import { readHoliday } from './dates';
 import { DETERMINER, MOVING, NAMING } from './place';
 import type { WhenParts } from './types';
@@ -6,10 +6,10 @@ import type { WhenParts } from './types';
 /** How firmly a phrase dates its record, from "the Friday meeting" up to "remind me on Friday". */
 export const RANK = { mention: 0, purpose: 1, bare: 2, led: 3, asked: 4 };
 
-const ASKING = phrase('(remind|ping|alert|nudge|tell) (me|us)|reminder');
-const TOPIC = phrase('about|of|re|regarding|since|plan');
-const NEAR = phrase('today|tomorrow|tonight|yesterday|this|next|in');
-const THE_WEEKEND = phrase('the weekend');
+const ASKING = clue('(remind|ping|alert|nudge|tell) (me|us)|reminder');
+const TOPIC = clue('about|of|re|regarding|since|plan');
+const NEAR = clue('today|tomorrow|tonight|yesterday|this|next|in');
+const THE_WEEKEND = clue('the weekend');
 const DATING_LEADS = wordSet('on by before until due at over');
 const PURPOSE_LEADS = wordSet('for after until to');
 
@@ -23,7 +23,7 @@ function isInName(start: Cursor, end: Cursor): boolean {
 function rankOfHoliday(start: Cursor, end: Cursor, lead: string): number {
   if (!end.atBreak()) return RANK.mention;
   if (DATING_LEADS.has(lead) || start.sees(NEAR)) return RANK.led;
-  const namesDay = end.word(-1) === 'day' || end.word(-1) === 'eve' || start.word(-1) === 'is';
+  const namesDay = /^(?:day|eve|\d{4})$/.test(end.word(-1)) || start.word(-1) === 'is';
   return namesDay && !lead && !start.sees(DETERMINER, -1) ? RANK.bare : RANK.mention;
 }
 

@@ -1,4 +1,5 @@
-import { Cursor, phrase, wordSet } from './cursor';
+import { WEEKDAYS } from './calendar';
+import { Cursor, clue, phrase, wordSet } from './cursor';
 import { readDay } from './days';
 import { minutesIn, readLength } from './lengths';
 import type { Place } from './place';
@@ -8,14 +9,15 @@ import { readClocks, readCountedTime, readEnd } from './when-clocks';
 import { readDays, readPartOfDay } from './when-days';
 import { RANK, rankOf } from './when-rank';
 
-const NOT_LASTING = phrase('from (now|today|tomorrow)|time');
+const NOT_LASTING = clue('from (now|today|tomorrow)|time');
 const LEAD = phrase(`
   [due|starting|starts|beginning|sometime|some time|anytime|scheduled|later|earlier]
   [on or before|(no|not) later than|up (to|until)|on|by|at|@|for|from|before|until|till?|between|over|around|about|to|after]`);
 const ROUGHLY = phrase('around|about|approximately|approx|roughly|like|exactly');
 const EDGE_OF_DAY = phrase('[the] end of');
-const NEAR_DAY = phrase('today|tomorrow|tonight|next|this');
-const SWITCHING = phrase('turn|switch|put|try|log|sign');
+const ONE_DAY = clue('today|tomorrow');
+const NEAR_DAY = clue('today|tomorrow|tonight|next|this');
+const SWITCHING = clue('turn|switch|put|try|log|sign');
 const ALL_DAY = phrase("[for] [it's] [an|the] (all|whole|full|entire) day [long|event|thing]");
 const LASTING = phrase('(for|lasting) [about|around]');
 const JOINER = phrase(',|-');
@@ -30,11 +32,10 @@ function readLead(cursor: Cursor): string {
   // In "turn the heating on tomorrow", "on" belongs to the verb.
   if (cursor.word() === 'on' && cursor.sees(NEAR_DAY, 1) && cursor.saw(SWITCHING, 5)) return '';
   cursor.take(LEAD);
-  if (cursor.at === from) return '';
-  const lead = cursor.word(-2) === 'up' && cursor.at - from > 1 ? 'until' : cursor.word(-1);
-  cursor.take(ROUGHLY);
-  cursor.readAfter(EDGE_OF_DAY, () => cursor.word() === 'today' || cursor.word() === 'tomorrow' || undefined);
-  return lead;
+  const lead = cursor.at === from ? '' : cursor.word(-2) === 'up' && cursor.at - from > 1 ? 'until' : cursor.word(-1);
+  if (lead) cursor.take(ROUGHLY);
+  const ofDay = cursor.readAfter(EDGE_OF_DAY, () => cursor.sees(ONE_DAY) || WEEKDAYS.has(cursor.word()) || undefined);
+  return ofDay ? 'by' : lead;
 }
 
 function readPiece(cursor: Cursor, context: Omit<Place, 'lead'>): Piece | undefined {
@@ -46,6 +47,7 @@ function readPiece(cursor: Cursor, context: Omit<Place, 'lead'>): Piece | undefi
   const day = cursor.word() === 'after' ? cursor.read(readDay) : undefined;
   if (day) return { parts: { day }, lead: 'in' };
   const place = { ...context, lead: readLead(cursor) };
+  if (!cursor.mayStartValue()) return undefined;
   const parts =
     cursor.read(() => readPartOfDay(cursor, place)) ??
     cursor.read(() => readDays(cursor, place)) ??
@@ -82,6 +84,7 @@ export function readWhen(cursor: Cursor, corrects?: WhenParts, said?: WhenParts)
   const { parts } = opening;
   const readMore = (): Piece | undefined => {
     cursor.take(JOINER);
+    if (!cursor.mayStartValue()) return undefined;
     const piece = readPiece(cursor, { before: parts, first: false, corrects });
     return piece && Object.keys(piece.parts).every((key) => !(key in parts)) ? piece : undefined;
   };
