@@ -86,8 +86,9 @@ function countFor(speech: Speech, within: TokenRange, mention: TokenRange, habit
   let next = 0;
   let corrected = false;
   while (cursor.at < within.to) {
-    while ((spans[next]?.to ?? Infinity) <= cursor.at)
-      corrected ||= spans[next++]?.kind === 'correction' && Boolean(best);
+    for (; (spans[next]?.to ?? Infinity) <= cursor.at; next++) {
+      if (best && spans[next]?.kind === 'correction') corrected = true;
+    }
     const span = spans[next];
     const from = cursor.at;
     const count = span && span.from <= from && dated(span) ? undefined : cursor.read(() => readCount(cursor, habit));

@@ -79,6 +79,6 @@ export function resolveAmount(speech: Speech, range: TokenRange): Amount | undef
     best.money.otherMinor !== undefined ||
     speech.tokens[best.span.to]?.word === 'each' ||
     best.score < 0 ||
-    (rival !== undefined && best.score - rival.score < 2);
+    (rival !== undefined && best.score - rival.score < 3);
   return { ...best.money, explicit: best.score >= 8 || best.span.kind === 'amount', unsure, span: best.span };
 }

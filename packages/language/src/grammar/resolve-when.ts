@@ -100,14 +100,18 @@ function daysOf(
   { day, endDay, clock, minutes }: WhenParts,
   date: Day,
   prefer: Preference,
+  today: Day,
 ): Pick<When, 'date' | 'endDate'> {
   const lastingDays = !clock && minutes ? Math.floor(minutes / MINUTES_PER_DAY) : 0;
   if (!endDay) return { date, endDate: lastingDays > 1 ? addDays(date, lastingDays - 1) : undefined };
   const end = endDay.weekday === undefined ? endDay[prefer] : onOrAfter(date, endDay.weekday);
   // "January 3 to 9", said on the 6th, has already begun.
-  const begun = day && end < date && day.past <= end && daysBetween(day.past, end) < 60;
-  const first = begun ? day.past : date;
-  return { date: first, endDate: end > first ? end : undefined };
+  const begun =
+    day &&
+    day.weekday === undefined &&
+    [endDay.past, end].find((last) => day.past < today && last >= today && daysBetween(day.past, last) < 21);
+  if (begun) return { date: day.past, endDate: begun };
+  return { date, endDate: end > date ? end : undefined };
 }
 
 function withTimes(when: When, { endClock, minutes }: WhenParts, start: number): When {
@@ -147,7 +151,7 @@ export function resolveWhen(
 
   const passed = start === undefined ? partOfDay === 'morning' && elapsed >= NOON : start < elapsed;
   const date = day?.[prefer] ?? (passed ? addDays(today, 1) : today);
-  const days = repeat ? { date: firstOccurrence(repeat, date) } : daysOf(parts, date, prefer);
+  const days = repeat ? { date: firstOccurrence(repeat, date) } : daysOf(parts, date, prefer, today);
   const when = { ...days, allDay, partOfDay, repeat, saidDay: Boolean(day), doubts, spans };
   return start === undefined ? when : withTimes(when, parts, start);
 }
