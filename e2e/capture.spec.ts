@@ -102,6 +102,7 @@ test('a cold link listens before the database, fonts and backend answer, in the 
   // Signed out, and with no press of Stop.
   await page.clock.fastForward(2500);
   await user.button('Fill in now').click();
+  await page.getByRole('radio', { name: 'Money' }).click();
   await expect(user.screen('Review')).toContainText('¥500');
   await user.button('Close').click();
   await expect(user.screen('Today')).toBeVisible();
