@@ -6,7 +6,7 @@ const STRESS = '[really|also|still|just|definitely|probably|do|actually|urgently
 
 /** Words that open a sentence and say nothing. */
 export const OPENERS = clue(`
-  (hey|hi|ok|okay) (siri|google|alexa)|oh|ok|okay|so|yeah|yep|yes|hey|alright|all right|anyway|and|also|then|plus|but|
+  (hey|hi|ok|okay) (siri|google|alexa)|oh|eh|ja|oi|abeg|arre|yaar|ok|okay|so|yeah|yep|yes|hey|alright|all right|anyway|and|also|then|plus|but|
   actually|basically|please|kindly|pls|just|maybe|(right|well|now|like|next|first|separately|finally|lastly|thanks) ,|
   you know|let's see|let me (see|think)|by the way|btw|(one more|another|one other|last) thing|before i forget|
   while i remember|(can|could|would|will) you`);
@@ -50,6 +50,7 @@ export const DESTINATION = clue(
 /** What is left at the end of a sentence once its date is gone. */
 export const CLOSERS = clue(`
   please|pls|thanks|thank you|ok|okay|yeah|for me|as well|too|instead|though|i guess|i think|you know|at the latest|
+  lah|eh|yaar|at some point|(that|which|it) goes|(should|needs to) (be added|go)|
   [and] [can you|could you] [please] (remind me|(set|send me) [a] reminder) [about (it|that)|to do (it|that)]|[and] [i] (need|have) to do (it|that)|
   [and] (add|put) (it|that|this)|and|or|but|so|then|also|oh|plus`);
 

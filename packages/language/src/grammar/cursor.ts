@@ -54,7 +54,7 @@ const LINKING_WORDS = wordSet(`
 const LEADING_WORDS = wordSet('a an and at by for from i in is it me my of on that the to up with');
 const LONGEST_LEAD = 4;
 /** Forms that no pattern lists: "Fridays", "tomorrow's", and the R of rands. */
-const DERIVED_WORD = /(?:day|tomorrow|night|morning)'?s$|^[rt]$/;
+const DERIVED_WORD = /(?:hour|day|week|month|year|tomorrow|night|morning)'?s$|^[rt]$/;
 
 export type Reader<T> = (cursor: Cursor) => T | undefined;
 

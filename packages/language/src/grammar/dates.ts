@@ -8,7 +8,7 @@ import type { DayReading } from './types';
 /** A month, with its year if that is known. A month past 12 rolls over. */
 type Month = { month: number; year?: number };
 
-export const STEPS = wordMap([
+const STEPS = wordMap([
   ['this current the', 0],
   ['next following coming upcoming', 1],
   ['last previous past', -1],

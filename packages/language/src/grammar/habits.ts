@@ -62,6 +62,8 @@ function cuesOf(habits: Habit[]): Map<string, Cue> {
   return cues;
 }
 
+const seesUnit = (cursor: Cursor, { unit = '' }: Habit): boolean => stemsOfName(unit).includes(stemOf(cursor.word()));
+
 /** A count at the cursor: "30", "a glass", "three sets of ten", "twice". */
 function readCount(cursor: Cursor, habit: Habit): number | undefined {
   const times = cursor.pick(TIMES);
@@ -70,7 +72,9 @@ function readCount(cursor: Cursor, habit: Habit): number | undefined {
   const from = cursor.at;
   const count = readQuantity(cursor);
   if (count === undefined) return undefined;
-  const inUnit = stemsOfName(habit.unit ?? '').includes(stemOf(cursor.word()));
+  const inUnit = seesUnit(cursor, habit);
+  const counted = cuesOf(cursor.setting.context?.habits ?? []).get(stemOf(cursor.word()));
+  if (!inUnit && counted && counted.habit !== habit) return undefined;
   if (/^min/.test(habit.unit ?? '') && /^(?:hours?|hrs?)$/.test(cursor.word())) return count * 60;
   if (!inUnit && cursor.sees(OTHER_MEASURE) && !/^min/.test(habit.unit ?? '')) return undefined;
   if (article && cursor.at === from + 1 && !inUnit && !cursor.sees(SERVING)) return undefined;
@@ -96,7 +100,8 @@ function countFor(speech: Speech, within: TokenRange, mention: TokenRange, habit
       cursor.at = from + 1;
       continue;
     }
-    const distance = corrected ? -1 : Math.max(mention.from - cursor.at, from - mention.to + 0.5, 0);
+    const gap = seesUnit(cursor, habit) ? 0 : Math.max(mention.from - cursor.at, from - mention.to + 0.5, 0);
+    const distance = corrected ? -from : gap;
     if (distance < (best?.distance ?? Infinity)) best = { count: Math.round(count), distance };
     corrected = false;
   }

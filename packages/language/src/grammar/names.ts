@@ -7,7 +7,7 @@ const ADD = clue('add|put|pop|stick|chuck');
 const LIST_LEAD = clue('(to|on|onto|on to|in|into|for|under) [my|the|our]');
 const LIST_WORD = clue('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
 const LIST_NAMED = clue('list [called|named|:]');
-const HEADS_LIST = clue('_ [_] [_] [_] (list|checklist|tasks|to dos|todos|:)');
+const HEADS_LIST = clue('_ [_] [_] [_] (list|checklist|tasks|to dos|todos|:|add)');
 const OWNER = clue('my|the|our');
 const ADDING = clue('add|put|pop|stick|chuck|throw|file|save|move');
 const GOAL_LEAD = clue(`
@@ -15,7 +15,7 @@ const GOAL_LEAD = clue(`
 const GOAL_NAMED = clue('goal [of|to|called|:]');
 const HEADS_GOAL = clue('_ [_] [_] [_] [_] goal');
 const TOWARDS = clue('towards?');
-const HEADING = clue(':');
+const HEADING = clue(':|[,] add');
 const SHOPPING = ['shopping', 'grocery', 'supermarket', 'food'].map(stemOf);
 const LONGEST_NAME = 8;
 

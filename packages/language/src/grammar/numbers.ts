@@ -51,7 +51,7 @@ const seesQuantity = (cursor: Cursor): boolean =>
   cursor.word().includes('⁄');
 
 /** The value of digits as written anywhere: "1,234.50", "1.234,50", "1,20,000", "12,50". */
-export function valueOfDigits(text: string): number | undefined {
+function valueOfDigits(text: string): number | undefined {
   if (/^\d+(?:\.\d+)?$/.test(text)) return Number(text);
   if (/^\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.\d+)?$/.test(text)) return Number(text.replace(/,/g, ''));
   if (/^(?:\d+,\d\d?|\d{1,3}(?:\.\d{3})+(?:,\d\d?)?)$/.test(text)) {
@@ -61,7 +61,7 @@ export function valueOfDigits(text: string): number | undefined {
 }
 
 /** 0 to 99 in words. */
-export function readSmallWords(cursor: Cursor): number | undefined {
+function readSmallWords(cursor: Cursor): number | undefined {
   const tens = cursor.pick(TENS);
   if (tens === undefined) return cursor.pick(SMALL);
   const dash = cursor.word() === '-' ? 1 : 0;
@@ -111,7 +111,7 @@ function readDecimals(cursor: Cursor): number | undefined {
   return digits ? Number(`0.${digits}`) : undefined;
 }
 
-export const readFraction = (cursor: Cursor): number | undefined => cursor.choose(FRACTIONS);
+const readFraction = (cursor: Cursor): number | undefined => cursor.choose(FRACTIONS);
 
 export const readAndFraction = (cursor: Cursor): number | undefined =>
   cursor.skip('and') ? readFraction(cursor) : undefined;

@@ -62,7 +62,7 @@ function readOneWeekday(cursor: Cursor): number | undefined {
 }
 
 /** "Monday, Wednesday and Friday", "Mon to Fri", "weekdays". */
-export function readWeekdays(cursor: Cursor): number[] | undefined {
+function readWeekdays(cursor: Cursor): number[] | undefined {
   const set = cursor.choose(DAY_SETS);
   if (set) return set;
   const first = readOneWeekday(cursor);

@@ -14,14 +14,14 @@ const RETRACTION = phrase(`
   [(actually|no|wait|oh) [,]] [(no|wait) [,]]
   ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
 const WEAK_RETRACTION = phrase('[(actually|no|wait|oh) [,]] [(no|wait) [,]] (forget|cancel|ignore|delete|drop) that');
-const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|let's (say|do|make it)|it's|it was|that's|that was`;
+const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
 /** These take back what was said, whatever follows. */
 const CORRECTION = phrase(`
-  [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i meant?|correction|or rather)
+  [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i meant?|correction|or rather|no [,] not _ ,|[no [,]] tell a lie)
   [[,] (${REPLACING})]`);
 /** These do so only before another value of the kind just said. */
 const WEAK_CORRECTION = phrase(
-  `[oh|or] (actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|(make|change) (that|it) [to]`,
+  `[oh|or] (well [[,] actually]|actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|(make|change) (that|it) [to]`,
 );
 const PAUSE = clue('[,|.|-|:] [um|uh|er|hmm] [,]');
 const REPORTING = clue('what|that|know');

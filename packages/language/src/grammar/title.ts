@@ -11,7 +11,7 @@ import {
   PLACING,
   WEAK_OPENERS,
 } from './carriers';
-import { Cursor, clue } from './cursor';
+import { Cursor, clue, wordSet } from './cursor';
 import { spansIn } from './spans';
 import { lineUp } from './tokens';
 import type { Setting, Span, Speech, Token, TokenLine, TokenRange } from './types';
@@ -30,14 +30,18 @@ const LOOSE_MARK = clue(',|.|;|:|!|-|&');
 const LINK_TO_TITLE = clue('to|that|about|for|of');
 const ARTICLE = clue('an?');
 const COUNTING_ARTICLE = clue('a (few|couple|lot|dozen|hundred|half|quarter)');
+const ARTICLES = wordSet('the a an my some');
 const LONGEST_CLOSER = 9;
 
 /** Takes back the words that those after a correction replace: "email Brian, I mean Ryan". */
-function takeBack(kept: Token[], replacement: Token | undefined): void {
+function takeBack(kept: Token[], replacement: Token | undefined, following: Token | undefined): void {
   while (kept.at(-1)?.kind === 'mark') kept.pop();
   const recent = kept.slice(-RESTART_REACH);
   const restart = recent.findLastIndex(({ word }) => word === replacement?.word);
+  // In "wash the car, no wait, mow the lawn" the phrase starts again one word before the shared "the".
+  const parallel = recent.findLastIndex(({ word }) => word === following?.word && ARTICLES.has(word));
   if (restart >= 0) kept.length -= recent.length - restart;
+  else if (parallel > 0) kept.length -= recent.length - parallel + 1;
   else if (kept.length > 1 || replacement) kept.pop();
 }
 
@@ -65,7 +69,7 @@ function keptTokens(speech: Speech, range: TokenRange, { skip = [], lifted = [] 
       if (kept.at(-1)?.word === ',') kept.pop();
     } else if (kept.length) {
       if (span.kind === 'retraction') kept.length = 0;
-      else takeBack(kept, tokens[at + 1]);
+      else takeBack(kept, tokens[at + 1], tokens[at + 2]);
       reworded = true;
     }
   }

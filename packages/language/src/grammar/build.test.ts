@@ -1,0 +1,128 @@
+import { expect, test } from 'vitest';
+
+import { said, SPEAKER } from '../../../../test/speaker';
+import { buildEvent, buildTask, cleanTitle, draftTask, findHighlights } from '.';
+
+const fieldsOf = (text: string) => draftTask(text, SPEAKER).fields;
+
+test.each([
+  'Read The 5th Wave',
+  'Watch Saturday Night Live',
+  'Watch 28 Weeks Later',
+  'Buy sun cream',
+  'Update the sat nav',
+  'March in the parade',
+  'Ask May if she may come',
+  'Buy Easter eggs',
+  "Prepare for tomorrow's meeting",
+  'Reply to the email from Monday',
+  'Plan the weekend',
+  'Write the weekly report',
+  'Take it to the 5th floor',
+  'Get a second opinion on the first draft',
+  'Buy 1/2 lb of ham',
+  'Leave it at 10 Mill Road',
+  'Look at 3 flats',
+  'Preheat the oven at 350',
+  'Read pages 10 to 20',
+  'Call them at 555-0134',
+  'Book a table for 4',
+  'Walk for 20 minutes',
+  'Cancel friday.com',
+  'Phone the ER',
+  'Tell her that I mean it',
+  'iPhone repair',
+  '牛乳を買う 🥛',
+])('"%s" is all title', (title) => {
+  expect(fieldsOf(title)).toEqual({ title });
+});
+
+test.each([
+  ['ah call the bank', 'Call the bank'],
+  ['Okay, so, um, I really need to call the bank.', 'Call the bank'],
+  ['could you please remind me to, uh, call the bank, thanks', 'Call the bank'],
+  ["don't let me forget to call the bank", 'Call the bank'],
+  ['set a reminder for me to call the bank', 'Call the bank'],
+  ['put call the bank on my to-do list', 'Call the bank'],
+  ['call the vet I mean the bank', 'Call the bank'],
+  ['wash the car no wait mow the lawn', 'Mow the lawn'],
+  ['text Mum, no, not Mum, Dad', 'Text Dad'],
+  ['buy apples, no wait, pears', 'Buy pears'],
+  ['Add "Monday notes" to my list', 'Monday notes'],
+])('"%s" is just "%s"', (text, title) => {
+  expect(fieldsOf(text)).toEqual({ title });
+});
+
+test.each([
+  ['dentist fri 3pm', { title: 'Dentist', date: '2027-01-08', time: '15:00' }],
+  ['water plants every 3 days', { title: 'Water plants', date: '2027-01-06', repeat: { every: 'day', interval: 3 } }],
+  ['the essay is due on Friday', { title: 'The essay', date: '2027-01-08' }],
+  ['pay the plumber 1200 on monday', { title: 'Pay the plumber 1200', date: '2027-01-11' }],
+  ['turn the heating on tomorrow', { title: 'Turn the heating on', date: '2027-01-07' }],
+  ['book flights for March 3rd tomorrow', { title: 'Book flights for March 3rd', date: '2027-01-07' }],
+  ['remind me on Friday to buy a card', { title: 'Buy a card', date: '2027-01-08', reminderMinutesBefore: 0 }],
+  ['vote at 5pm and remind me half an hour before', { title: 'Vote', time: '17:00', reminderMinutesBefore: 30 }],
+  ['vote at 5pm with a 10 minute warning', { title: 'Vote', reminderMinutesBefore: 10 }],
+  ['vote friday, remind me the day before', { title: 'Vote', reminderMinutesBefore: 1440 }],
+  ['vote at 5pm remind me 5 minutes before no an hour before', { title: 'Vote', reminderMinutesBefore: 60 }],
+])('the task "%s"', (text, fields) => {
+  expect(fieldsOf(text)).toMatchObject(fields);
+});
+
+test.each([
+  ["I've got a haircut on Friday at 2pm", { title: 'Haircut', date: '2027-01-08', time: '14:00', allDay: false }],
+  ['put the school play on my calendar for March 3', { title: 'The school play', date: '2027-03-03', allDay: true }],
+  ['yoga tomorrow at 6 for an hour', { title: 'Yoga', time: '18:00', endTime: '19:00' }],
+  ['dinner on Saturday at 8', { title: 'Dinner', time: '20:00' }],
+  ['Block party is Saturday, all day', { title: 'Block party', date: '2027-01-09', allDay: true }],
+  ['Christmas lunch at 1', { title: 'Christmas lunch', date: '2027-12-25', time: '13:00' }],
+])('the event "%s"', (text, fields) => {
+  expect(buildEvent(...said(text)).fields).toMatchObject(fields);
+});
+
+test('an event names what it had to guess', () => {
+  expect(buildEvent(...said('team photo'))).toMatchObject({ fields: { date: '2027-01-06' }, unsure: ['date'] });
+  expect(buildEvent(...said('swim friday morning'))).toMatchObject({ fields: { time: '09:00' }, unsure: ['time'] });
+});
+
+test('a date alone is its own title', () => {
+  expect(draftTask('Monday', SPEAKER)).toMatchObject({
+    fields: { title: 'Monday', date: '2027-01-11' },
+    unsure: ['title'],
+  });
+});
+
+test('the words behind a field keep their preposition, so that they can go back into the title', () => {
+  expect(draftTask('delete mails up to January 30th', SPEAKER)).toMatchObject({
+    fields: { title: 'Delete mails', date: '2027-01-30' },
+    heard: { fields: { date: 'up to January 30th' } },
+  });
+});
+
+test('a title that is too long is kept whole in the notes', () => {
+  const text = `Sort ${'the old boxes '.repeat(30)}out`;
+  const { title, notes } = fieldsOf(text);
+  expect(title).toMatch(/^Sort the old boxes .{150,180}…$/);
+  expect(notes).toBe(text);
+});
+
+test('skipped words count for nothing, so the items of a list share its name and date', () => {
+  const [speech, range] = said('add rice and 2 limes to groceries for friday');
+  const shared = { list: 'Groceries', date: '2027-01-08' };
+  expect(buildTask(speech, range, [{ from: 2, to: 5 }]).fields).toEqual({ title: 'Rice', ...shared });
+  expect(buildTask(speech, range, [{ from: 1, to: 3 }]).fields).toEqual({ title: '2 limes', ...shared });
+  expect(cleanTitle(speech, { from: 3, to: 5 })).toBe('2 limes');
+});
+
+test('highlights give the offsets of all that was understood', () => {
+  const text =
+    '🙂 spent 12 on tea, meditated, and put rent on the work list every month at 9am, remind me a day before';
+  expect(findHighlights(text, SPEAKER).map(({ kind, start, end }) => [kind, text.slice(start, end)])).toEqual([
+    ['amount', '12'],
+    ['habit', 'meditated'],
+    ['list', 'on the work list'],
+    ['repeat', 'every month'],
+    ['when', 'at 9am'],
+    ['reminder', 'remind me a day before'],
+  ]);
+});
