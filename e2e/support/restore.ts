@@ -1,8 +1,13 @@
+import { writeFileSync } from 'node:fs';
+
+import { test } from '@playwright/test';
+
 export async function chooseFile(page, content) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
-  const buffer = Buffer.from(typeof content === 'string' ? content : JSON.stringify(content));
-  await (await chooser).setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
+  const path = test.info().outputPath('export.json');
+  writeFileSync(path, typeof content === 'string' ? content : JSON.stringify(content));
+  await (await chooser).setFiles(path);
 }
 
 /** Fills the app the way a user would: through Restore. It ends on Today. */

@@ -1,5 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import type { RunStatement } from './statements';
+
 // Temporary triggers note each changed row's table, and a statement that reverses the change, so
 // no feature writes its own Undo and cascades are covered too (sqlite.org/undoredo.html).
 
@@ -40,10 +42,11 @@ export type Changes = { tables: string[]; inverse: string | null };
 export const beginChanges = (file: SQLiteDatabase, undoable: boolean): Promise<void> =>
   file.execAsync(`BEGIN IMMEDIATE; UPDATE undo_switch SET wanted = ${Number(undoable)}`);
 
-export async function commitChanges(file: SQLiteDatabase): Promise<Changes> {
-  const row = await file.getFirstAsync<{ tables: string | null; inverse: string | null }>(
-    `SELECT group_concat(DISTINCT name) AS tables, group_concat(inverse, ';' ORDER BY rowid DESC) AS inverse FROM change_log`,
-  );
+export async function commitChanges(file: SQLiteDatabase, run: RunStatement): Promise<Changes> {
+  const [[tables, inverse]] = (await run(
+    `select group_concat(DISTINCT name), group_concat(inverse, ';' ORDER BY rowid DESC) FROM change_log`,
+    [],
+  )) as [[string | null, string | null]];
   await file.execAsync('DELETE FROM change_log; COMMIT');
-  return { tables: row?.tables?.split(',') ?? [], inverse: row?.inverse ?? null };
+  return { tables: tables?.split(',') ?? [], inverse };
 }

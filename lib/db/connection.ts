@@ -1,40 +1,33 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { installChangeLog } from './change-log';
 import { installDeviceOutbox } from './device-outbox';
 import { migrate } from './migrate';
 import { openFile } from './open-file';
+import { statementRunner, type RunStatement } from './statements';
 import { ensureStructure } from './structure';
 
 export type Db = SqliteRemoteDatabase;
 
 export type Connection = {
   file: SQLiteDatabase;
+  run: RunStatement;
   db: Db;
   /** Set while a read is being watched, to learn which tables it depends on. */
   onStatement?: (sql: string) => void;
 };
 
-async function rowsOf(file: SQLiteDatabase, sql: string, params: SQLiteBindValue[] = []): Promise<unknown[][]> {
-  const statement = await file.prepareAsync(sql);
-  try {
-    const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-    return (await result.getAllAsync()) as unknown[][];
-  } finally {
-    // Finalizing repeats a failed statement's error, which is already on its way out.
-    await statement.finalizeAsync().catch(() => undefined);
-  }
-}
-
 export async function connect(): Promise<Connection> {
   const file = await openFile();
+  const run = statementRunner(file);
   const connection: Connection = {
     file,
+    run,
     db: drizzle(
       async (sql, params, method) => {
         connection.onStatement?.(sql);
-        const rows = await rowsOf(file, sql, params);
+        const rows = await run(sql, params);
         return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
       },
       // drizzle reads `casing` only from its third argument.
@@ -43,9 +36,9 @@ export async function connect(): Promise<Connection> {
     ),
   };
   await migrate(file);
-  await file.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY',
-  );
+  // Ten years of indexes outgrow SQLite's usual 2 MB of cache.
+  await file.execAsync(`PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+    PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000`);
   await ensureStructure(connection.db);
   await installChangeLog(file);
   await installDeviceOutbox(file);

@@ -26,6 +26,8 @@ export async function openFile(): Promise<SQLiteDatabase> {
   void navigator.storage.persist();
   try {
     const file = await openDatabaseAsync(DATABASE_NAME);
+    // This page has the file to itself, which spares each query a check on it. No old pages may linger in the journal.
+    await file.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_size_limit = 0');
     sessionStorage.removeItem(RELOADS_KEY);
     return file;
   } catch (error) {

@@ -23,13 +23,13 @@ export function onChange(tables: Table[], listener: () => void): () => void {
   return onCommit((changed) => changed.some((name) => names.includes(name)) && listener());
 }
 
-async function transact<T>({ file, db }: Connection, work: (tx: Tx) => Promise<T>, undoable: boolean): Promise<T> {
+async function transact<T>({ file, run, db }: Connection, work: (tx: Tx) => Promise<T>, undoable: boolean): Promise<T> {
   let result: T;
   let changes: Changes;
   try {
     await beginChanges(file, undoable);
     result = await work(db as Tx);
-    changes = await commitChanges(file);
+    changes = await commitChanges(file, run);
   } catch (error) {
     // After some errors, a full disk among them, SQLite has already rolled back.
     if (await file.isInTransactionAsync()) await file.execAsync('ROLLBACK');

@@ -46,9 +46,8 @@ export async function searchTasks(db: Db, limit: number, text: string): Promise<
   return [...open, ...(await firstRows(db, limit - open.length, and(isCompleted, words), latestFirst))];
 }
 
-/** Reads the search index into memory while the keyboard opens. Ten years of it outgrow SQLite's usual 2 MB. */
+/** Reads the search index into memory while the keyboard opens. */
 export async function prepareSearch(db: Db): Promise<void> {
-  await db.run(sql`PRAGMA cache_size = -16000`);
   // No text holds a line break once it is folded, so this walks the whole index.
   for (const state of [isOpen, isCompleted]) await firstRows(db, 1, and(state, mentions('\n')), latestFirst);
 }
