@@ -4,7 +4,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import { installChangeLog } from './change-log';
 import { installDeviceOutbox } from './device-outbox';
 import { migrate } from './migrate';
-import { openFile } from './open-file';
+import { JOURNAL_PRAGMAS, openFile } from './open-file';
 import { statementRunner, type RunStatement } from './statements';
 import { ensureStructure } from './structure';
 
@@ -37,7 +37,7 @@ export async function connect(): Promise<Connection> {
   };
   await migrate(file);
   // Ten years of indexes outgrow SQLite's usual 2 MB of cache.
-  await file.execAsync(`PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+  await file.execAsync(`${JOURNAL_PRAGMAS}; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
     PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000`);
   await ensureStructure(connection.db);
   await installChangeLog(file);

@@ -7,6 +7,9 @@ const MAX_RELOADS = 4;
 const RELOAD_PAUSE_MS = 1000;
 const OTHER_TAB_NOTICE_MS = 500;
 
+/** This page has the file to itself, which spares each query a check on it. A WAL would be replayed at every load. */
+export const JOURNAL_PRAGMAS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE';
+
 const forever = <T>(): Promise<T> => new Promise(() => undefined);
 
 /** The browser lets one page at a time hold the file, so a second tab waits for the first to close. */
@@ -26,8 +29,6 @@ export async function openFile(): Promise<SQLiteDatabase> {
   void navigator.storage.persist();
   try {
     const file = await openDatabaseAsync(DATABASE_NAME);
-    // This page has the file to itself, which spares each query a check on it. No old pages may linger in the journal.
-    await file.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_size_limit = 0');
     sessionStorage.removeItem(RELOADS_KEY);
     return file;
   } catch (error) {
