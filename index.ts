@@ -1,4 +1,5 @@
 import './constants/unistyles';
+import './lib/common/no-eval';
 
 import { registerRootComponent } from 'expo';
 

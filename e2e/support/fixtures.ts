@@ -6,7 +6,7 @@ import { startServer } from './server';
 /** Wednesday, 10:00 in New York. */
 export const START = '2027-01-06T15:00:00Z';
 
-function userOf(page, server) {
+export function userOf(page, server) {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
   const user = {
     button,
