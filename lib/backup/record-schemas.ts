@@ -39,7 +39,14 @@ const RULES: [RegExp, z.ZodType][] = [
   [/^preset$/, z.record(z.string(), z.string())],
   [
     /^proposal$/,
-    z.array(z.looseObject({ key: z.string(), type: z.enum(Object.keys(fieldSchemas)), fields: z.looseObject({}) })),
+    z.array(
+      z.looseObject({
+        key: z.string(),
+        confidence: z.number(),
+        type: z.enum(Object.keys(fieldSchemas)),
+        fields: z.looseObject({}),
+      }),
+    ),
   ],
 ];
 
