@@ -42,7 +42,7 @@ test('tasks are typed, pasted, dragged, swiped, selected, found and restored', a
   await page.goto('/tasks');
   const screen = user.screen('Tasks');
 
-  await user.field('Add a task').fill('watch Friday night lights');
+  await user.field('Add a task').fill('cinema on Friday');
   await user.button(/^Remove Fri, Jan 8/).click();
   await user.button('Add').click();
   await user.field('Add a task').fill('dentist fri 3pm');
@@ -56,7 +56,7 @@ test('tasks are typed, pasted, dragged, swiped, selected, found and restored', a
   await expect(user.field('Add a task')).toHaveValue('x'.repeat(201));
   await user.field('Add a task').fill('- Café 50%\n- 牛乳 🥛\n');
   await user.button('Add 2 tasks').click();
-  const [cafe, milk, dentist, film] = ['Café 50%', '牛乳 🥛', 'Dentist', 'Watch Friday night lights'];
+  const [cafe, milk, dentist, film] = ['Café 50%', '牛乳 🥛', 'Dentist', 'Cinema on Friday'];
   await expectOrder(screen, [cafe, milk, dentist, film]);
 
   await test.step('a long press picks a task up', async () => {

@@ -12,6 +12,8 @@ test.each([
   ['dentist fri 3pm', [], { title: 'Dentist', dueAt: '2027-01-08T15:00' }],
   ['dentist fri 3pm', ['when'], { title: 'Dentist fri 3pm' }],
   ['watch Friday night lights again', ['when'], { title: 'Watch Friday night lights again' }],
+  ['iPhone repair tomorrow', [], { title: 'iPhone repair', dueAt: '2027-01-07' }],
+  ['https://example.com/2027/01/08 notes', [], { title: 'https://example.com/2027/01/08 notes' }],
   ['read The 5th Wave', [], { title: 'Read The 5th Wave' }],
   ['add slides to my work list tomorrow', [], { title: 'Slides', listId: 'work', dueAt: '2027-01-07' }],
   ['add tomorrow slides to my work list', ['when'], { title: 'Tomorrow slides', listId: 'work' }],

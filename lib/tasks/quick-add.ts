@@ -26,24 +26,28 @@ const idNamed = (rows: Named[], name: string | undefined): string | undefined =>
 /** Letters that mean nothing to the grammar. */
 const standIn = (index: number): string => `Zqx${'q'.repeat(index)}xqz`;
 const STAND_IN = /zqx(q*)xqz/gi;
-const MAX_HIDDEN = 8;
+const MAX_HIDDEN = 20;
+/** Links, addresses and names such as "iPhone", which hold no date and take no capital. */
+const VERBATIM = /\S+(?::\/\/|@\w+\.)\S+|\bwww\.\S+|\b[a-z][A-Z][a-z]+/g;
 const LONGEST_READ = 1000;
+
+const asTitle = (words: string): string => (words.search(VERBATIM) === 0 ? words : capitalise(words));
 
 /** Drafts the task with the refused words hidden from the grammar, so that they stay in the title, in their place. */
 function draftWithout(text: string, refused: Reading[], setting: Setting): FieldsOf<'task'> {
   const hidden: string[] = [];
-  let rest = text;
+  const hide = (words: string): string => standIn(hidden.push(words) - 1);
+  let rest = text.replace(VERBATIM, hide);
   while (refused.length && hidden.length < MAX_HIDDEN) {
     const span = findHighlights(rest, setting).find(({ kind }) => refused.includes(kind as Reading));
     if (!span) break;
-    const index = hidden.push(rest.slice(span.start, span.end)) - 1;
-    rest = rest.slice(0, span.start) + standIn(index) + rest.slice(span.end);
+    rest = rest.slice(0, span.start) + hide(rest.slice(span.start, span.end)) + rest.slice(span.end);
   }
   const restore = (words: string): string => words.replace(STAND_IN, (found, marks) => hidden[marks.length] ?? found);
   const { fields } = draftTask(rest, setting);
   return {
     ...fields,
-    title: capitalise(restore(fields.title)),
+    title: asTitle(restore(fields.title)),
     notes: fields.notes && restore(fields.notes),
     subtasks: fields.subtasks?.map(restore),
   };
@@ -79,7 +83,7 @@ export function readLine(text: string, { setting, lists, goals }: Known, refused
   };
   // Words that were lifted out and then found no use would otherwise be lost.
   const lost = (list && !task.listId) || (goal && !task.goalId) || (!day && reminderMinutesBefore !== undefined);
-  return lost || readingsOf(task).some((reading) => refused.includes(reading)) ? { title: capitalise(text) } : task;
+  return lost || readingsOf(task).some((reading) => refused.includes(reading)) ? { title: asTitle(text) } : task;
 }
 
 /** A task for each line. Text that is far too long to be added is not worth reading at each keystroke. */
