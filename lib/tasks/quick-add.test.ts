@@ -38,3 +38,8 @@ test('a pasted list loses its marks and blank lines, and one line is left as typ
   expect(linesOf('1. FC Köln tickets\n')).toEqual(['1. FC Köln tickets']);
   expect(linesError(['Milk', 'x'.repeat(201)])).toBe('Line 2: Use at most 200 characters.');
 });
+
+test('a line that is too long is kept whole, to be refused at the field', () => {
+  for (const text of ['x'.repeat(201), 'word '.repeat(50).trim()])
+    expect(readLine(text, known)).toEqual({ title: text });
+});

@@ -11,6 +11,7 @@ import {
 
 import type { Tx } from '@/lib/db';
 
+import { titleError } from './form';
 import { MAX_LINES } from './lines';
 import { createTask, type NewTask } from './tasks';
 
@@ -73,6 +74,8 @@ export function readLine(text: string, { setting, lists, goals }: Known, refused
     refused,
     setting,
   );
+  // The grammar fits long speech into a title and notes. Someone who is typing is told of the limit instead.
+  if (notes && titleError(text)) return { title: text };
   const day = date ?? (time && dayOf(setting.now));
   const task: NewTask = {
     ...{ title, notes, subtasks, repeat },
