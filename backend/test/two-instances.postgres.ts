@@ -2,7 +2,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { startBackend } from './backend';
 
-const { DATABASE_URL } = process.env;
+const DATABASE_URL = process.env.DATABASE_URL;
 if (!DATABASE_URL) throw new Error('Set DATABASE_URL to an empty PostgreSQL database.');
 
 const settings = { DATABASE_URL, SECRET: 's'.repeat(32), ADDRESS_CODES_PER_HOUR: '2' };
