@@ -1,5 +1,6 @@
 import { followAppearance } from '@/components/shell/appearance';
 import { loadFonts } from '@/components/ui/fonts';
+import { pressWithSpace } from '@/components/ui/space-key';
 import { followSession } from '@/lib/account/follow-session';
 import { startClock } from '@/lib/device/clock';
 import { files } from '@/lib/device/files';
@@ -16,6 +17,7 @@ export function startServices(): void {
   startCaptureServices();
   followAppearance();
   loadFonts();
+  pressWithSpace();
   startClock();
   startNetworkWatch();
   followSession();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { feel } from '@/lib/device/haptics';
@@ -17,6 +18,7 @@ export function Check({
   onChange: (checked: boolean) => void;
 }): ReactNode {
   const { colors, size } = useUnistyles().theme;
+  const still = useReducedMotion();
   return (
     <BouncyCheckbox
       role="checkbox"
@@ -24,6 +26,7 @@ export function Check({
       aria-checked={checked}
       isChecked={checked}
       useBuiltInState={false}
+      bounceEffectIn={still ? 1 : undefined}
       disableText
       size={24}
       fillColor={colors.accent}

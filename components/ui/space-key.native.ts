@@ -1,0 +1,2 @@
+/** A phone presses the focused control by itself. */
+export function pressWithSpace(): void {}
