@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { RowCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
@@ -70,9 +71,25 @@ export function DayStrip(props: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  strip: { padding: theme.space.xs },
-  // Seven days share the width, which on the smallest phones leaves each a little under a full touch target.
+/** The card around a strip. On the smallest phones it reaches into the margins, so that each day fits a thumb. */
+export function StripCard({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.roomy}>
+      <RowCard>{children}</RowCard>
+    </View>
+  );
+}
+
+const CARD_BORDERS = 2;
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  roomy: {
+    marginHorizontal: Math.min(
+      0,
+      (runtime.screen.width - STRIP_DAYS * theme.size.touch - CARD_BORDERS) / 2 - theme.space.page,
+    ),
+  },
+  strip: { paddingVertical: theme.space.xs },
   day: { flex: 1, minWidth: 0, alignItems: 'center', gap: theme.space.xs, paddingVertical: theme.space.sm },
   mark: (fill: ColorName, edge: ColorName) => ({
     width: 28,

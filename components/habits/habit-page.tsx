@@ -5,7 +5,7 @@ import { AbsentRecord } from '@/components/records/editor-page';
 import { Figures } from '@/components/records/figures';
 import { RecordList, usePaging } from '@/components/records/record-list';
 import { IconButton } from '@/components/ui/button';
-import { Card, RowCard, Section } from '@/components/ui/card';
+import { Card, Section } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Banner, EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
@@ -22,7 +22,7 @@ import { describeCount, describePercent, describeSchedule } from '@/lib/habits/d
 import { deleteHabit, setHabitArchived, type Habit } from '@/lib/habits/habits';
 import { habitActivity, habitProgress, valueOn, weekPercent } from '@/lib/habits/progress';
 
-import { DayStrip } from './day-strip';
+import { DayStrip, StripCard } from './day-strip';
 import { HabitDaySheet, type HabitDay } from './habit-day-sheet';
 
 const archive = (habit: Habit, archived: boolean): Promise<boolean> =>
@@ -67,13 +67,13 @@ export function HabitPage({ id }: { id: string }): ReactNode {
           ]}
         />
       </Card>
-      <RowCard>
+      <StripCard>
         <DayStrip
           habit={habit}
           today={today}
           onCount={(day) => setEditing({ habit, day, value: valueOn(habit, day) })}
         />
-      </RowCard>
+      </StripCard>
       <Section title="Weekly completion">
         <Card>
           <BarChart

@@ -13,7 +13,7 @@ import { describePercent, describeSchedule } from '@/lib/habits/describe';
 import { archivedHabits } from '@/lib/habits/habits';
 import { recentHabits, valueOn, weekPercent } from '@/lib/habits/progress';
 
-import { DayStrip } from './day-strip';
+import { DayStrip, StripCard } from './day-strip';
 import { HabitDaySheet, type HabitDay } from './habit-day-sheet';
 import { HabitRow } from './habit-row';
 
@@ -36,7 +36,7 @@ export function HabitsPage(): ReactNode {
       )}
       <Column>
         {habits?.map((habit) => (
-          <RowCard key={habit.id}>
+          <StripCard key={habit.id}>
             <HabitRow
               habit={habit}
               day={today}
@@ -47,7 +47,7 @@ export function HabitsPage(): ReactNode {
               today={today}
               onCount={(day) => setCounting({ habit, day, value: valueOn(habit, day) })}
             />
-          </RowCard>
+          </StripCard>
         ))}
       </Column>
       {!!archived?.length && (

@@ -12,8 +12,9 @@ import { CategorySheet, type CategoryTarget } from './category-sheet';
 import { DIRECTION_OPTIONS } from './directions';
 
 export function CategoriesPage(): ReactNode {
-  const all = useQuery(allCategories) ?? [];
+  const all = useQuery(allCategories);
   const [editing, setEditing] = useState<CategoryTarget>();
+  if (!all) return <Page title="Categories">{null}</Page>;
   return (
     <Page title="Categories">
       {DIRECTION_OPTIONS.map(({ value: direction, label }) => {
