@@ -179,3 +179,17 @@ test('Keep talking adds to the card, and keeps the edits made so far', async ({ 
   for (const name of ['Fix the words: milk and eggs', 'Title: Oat milk', 'Title: Eggs'])
     await expect(user.button(name)).toBeVisible();
 });
+
+test.describe('on a 24-hour clock', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('the flip shows the other time, and is not offered for a time that cannot be misread', async ({ user }) => {
+    await user.openSignedIn();
+    await user.speak('call the bank tomorrow at 9');
+    await expect(user.button(/^Change to /)).toContainText('21:00');
+    await user.button('Discard').click();
+    await user.speak('call the bank tomorrow at 15:30');
+    await expect(user.button('Time: 15:30')).toBeVisible();
+    await expect(user.button(/^Change to /)).toHaveCount(0);
+  });
+});

@@ -1,3 +1,4 @@
+import type { Time } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -24,7 +25,14 @@ export function fieldLabel(name: FieldName, text: string | undefined, guessed: b
   return text ? `${label}: ${text}${guessed ? ', guessed' : ''}` : `Add ${label.toLowerCase()}`;
 }
 
-const SAYS_HALF_OF_DAY = /\b(noon|midnight|morning|afternoon|evening|tonight)\b|[\d ][ap]\.?m\b/i;
+const SAYS_HALF_OF_DAY =
+  /\b(noon|midnight|morning|afternoon|evening|tonight)\b|[\d ][ap]\.?m\b|\b(0\d|1[3-9]|2[0-3]):\d\d/i;
+
+/** "PM" where clocks show that, and the whole time on a 24-hour clock. */
+function flipLabel(time: Time): string {
+  const other = formatTime(otherHalfOfDay(time));
+  return /[ap]\.?\s?m\.?/i.exec(other)?.[0] ?? other;
+}
 
 /** An item's fields below its headline. Each opens its own editor. */
 export function FieldChips({ item, problems, doubts, onOpen, onFlip }: Props): ReactNode {
@@ -53,7 +61,7 @@ export function FieldChips({ item, problems, doubts, onOpen, onFlip }: Props): R
             {name === 'time' && !!flippable && (
               <Chip
                 icon="swap-horiz"
-                label={time < '12:00' ? 'PM' : 'AM'}
+                label={flipLabel(time)}
                 aria-label={`Change to ${formatTime(otherHalfOfDay(time))}`}
                 onPress={onFlip}
               />
