@@ -2,12 +2,12 @@ import type { ParseContext } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Banner, EmptyState } from '@/components/ui/notice';
+import { EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import type { Capture } from '@/lib/capture/drafts';
-import { finishCapture, useUnkept } from '@/lib/capture/finish';
+import { useUnkept } from '@/lib/capture/finish';
 import { keptItems, type CardItem } from '@/lib/capture/items';
 import { knownNames } from '@/lib/capture/known-names';
 import { firstProblem } from '@/lib/capture/problems';
@@ -21,6 +21,7 @@ import { useQuery } from '@/lib/db';
 import { ItemList } from './item-list';
 import { ReviewFrame } from './review-frame';
 import { STAGES, useStage } from './stages';
+import { UnkeptWords } from './unkept-words';
 import { useIsSlow, Waiting } from './waiting';
 
 /** `items` is the card as the user sees it. The database follows a moment behind, so that closing loses nothing. */
@@ -75,18 +76,7 @@ export function ReviewPage({ captureId }: { captureId: string }): ReactNode {
   const capture = useQuery(captureById, captureId);
   const context = useQuery(knownNames);
   const unkept = useUnkept((all) => all[captureId]);
-  if (unkept) {
-    return (
-      <Page
-        title="Review"
-        leave="close"
-        footer={<Button label="Try again" onPress={() => finishCapture(unkept.draft)} />}
-      >
-        <Banner tone="error" text={unkept.error} />
-        <Txt selectable>{unkept.draft.transcript}</Txt>
-      </Page>
-    );
-  }
+  if (unkept) return <UnkeptWords {...unkept} />;
   if (capture && context) return <Review capture={capture} context={context} />;
   return (
     <Page title="Review" leave="close">

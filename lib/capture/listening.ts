@@ -5,7 +5,7 @@ import { showError } from '@/lib/common/errors';
 import { inTurn } from '@/lib/common/in-turn';
 import { goBack, replaceScreen } from '@/lib/common/navigation';
 import { preferencesLoaded, usePreferences } from '@/lib/common/preferences';
-import { showToast } from '@/lib/common/toast';
+import { hideToast, showToast } from '@/lib/common/toast';
 import { write, type Tx } from '@/lib/db';
 import type { SpeechRun } from '@/lib/device/speech';
 import { speechSetup } from '@/lib/device/speech-setup';
@@ -102,6 +102,8 @@ function setAside(): Session | undefined {
 }
 
 function begin(draft: Draft, phase: Phase, continued = false): void {
+  // What the last capture said would cover this one's timer.
+  hideToast();
   setAside();
   enter({ draft, phase, continued, changed: !continued && !!draft.transcript });
   // After the microphone, which must not wait for a screen to be drawn.
