@@ -11,6 +11,8 @@ export type Trial = { capture: Capture; readings: Reading[] };
 
 /** Above the promised 99%, since the grammar has been mended on these same captures. */
 const SAFE_SHARE = 0.996;
+/** For the same reason, only the surest captures qualify, however well the rest did. */
+const MOST_QUALIFYING = 0.64;
 const STEPS = 400;
 const RATE = 0.45;
 const PULL = 1.5;
@@ -59,7 +61,8 @@ export function calibrate(trials: Trial[]): Calibration {
   let [right, safeFrom] = [0, 1];
   candidates.forEach((candidate, rank) => {
     right += Number(candidate.right);
-    if (right / (rank + 1) >= SAFE_SHARE) safeFrom = Math.max(candidate.chance, AUTO_SAVE_FROM);
+    if (right / (rank + 1) >= SAFE_SHARE && rank < trials.length * MOST_QUALIFYING)
+      safeFrom = Math.max(candidate.chance, AUTO_SAVE_FROM);
   });
   return { weights, safeFrom };
 }

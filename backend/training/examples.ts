@@ -1,4 +1,5 @@
 import { wordsOf } from '../src/parse/model/words';
+import { CLEAR_START } from '../src/parse/stories';
 import { readLines, type Corpus, type Utterance } from './read-corpus';
 import type { Random } from './random';
 import { dictated, sequenceOf, utterancesOf, type Sequence } from './sequences';
@@ -12,7 +13,7 @@ export type Examples = {
   nextSequences(): Sequence[];
 };
 
-const COUNTS = { joined: 7000, rambles: 900, lists: 6000, phrased: 1200 };
+const COUNTS = { joined: 6500, rambles: 900, lists: 7000, phrased: 3500 };
 
 const phrases = (name: string): string[] => readLines(`phrases/${name}.txt`);
 const times = <T>(count: number, make: () => T): T[] => Array.from({ length: count }, make);
@@ -55,22 +56,25 @@ const WRITTEN_JOINS = [
   ', plus',
 ];
 const RAMBLE_JOINS = ['.', '.', '.', '.', '.', ', and', 'and', ', but', '. Then', ', so', '!', ','];
-const CLEAR_START = /^(?:remind|i need to|i have to|i must|don't|spent|paid|add|put|need to|log)\b/i;
 
 /** Widens the corpus by putting its own pieces together in new ways. */
-export function examplesFrom({ utterances, things, captures }: Corpus, random: Random): Examples {
+export function examplesFrom({ utterances, things, feelings, captures }: Corpus, random: Random): Examples {
   const { pick, chance } = random;
   const real = captures.map(utterancesOf).filter((pieces) => pieces.length);
   const said = [...utterances, ...real.flat().map((piece) => ({ ...piece, text: bare(piece.text) }))];
   const textsOf = (test: (utterance: Utterance) => boolean): string[] => said.filter(test).map(({ text }) => text);
 
-  const doings = textsOf(({ type, text }) => {
+  const plainTasks = textsOf(({ type, text }) => {
     const words = wordsOf(text);
     const isPlain = words.every(
-      ({ gap, wordClass }, i) => (!i || !gap) && !/day|coming|clock|modal|speaker/.test(wordClass),
+      ({ gap, wordClass }, i) => (!i || !gap || gap === '-') && !/day|coming|clock|modal|speaker/.test(wordClass),
     );
-    return type === 'task' && isPlain && words[1]?.wordClass === 'determiner' && !/list|remind|task/i.test(text);
-  });
+    return type === 'task' && isPlain && words.length > 1 && !/list|remind|task|goal/i.test(text);
+  }).map((text) => ({ text, words: wordsOf(text) }));
+  const verbs = new Set(
+    plainTasks.filter(({ words }) => words[1]!.wordClass === 'determiner').map(({ words }) => words[0]!.text),
+  );
+  const doings = plainTasks.filter(({ words }) => verbs.has(words[0]!.text)).map(({ text }) => text);
   const goods = [
     ...phrases('goods'),
     ...things.filter(({ answers }) => answers.expense === 'Groceries').map(({ text }) => text),
@@ -92,10 +96,11 @@ export function examplesFrom({ utterances, things, captures }: Corpus, random: R
 
   const fillers: Record<string, () => string> = {
     doing: () => pick(errands),
+    feeling: () => pick(feelings).text,
     goods: () => listItems(goods).join(' '),
     doings: () => listItems(errands).join(' '),
   };
-  for (const name of ['when', 'occasion', 'feeling', 'amount']) {
+  for (const name of ['when', 'past', 'occasion', 'amount', 'logged', 'aside']) {
     const choices = phrases(name);
     fillers[name] = () => pick(choices);
   }
@@ -110,6 +115,18 @@ export function examplesFrom({ utterances, things, captures }: Corpus, random: R
     const [direction, pattern] = pick(payments.filter(([each]) => each in thing.answers));
     return { ...thing, text: fill(pattern.replace('{thing}', thing.text)), answers: { ...thing.answers, direction } };
   };
+
+  const moodPatterns = phrases('moods');
+  const felt = (feeling: Utterance): Utterance => ({
+    ...feeling,
+    text: fill(pick(moodPatterns).replace('{felt}', feeling.text)),
+  });
+  const errand = (): Utterance => ({
+    text: fill(pick(['{doing}', '{doing}', '{doing} {when}'])),
+    type: 'task',
+    answers: {},
+  });
+  const logged = (): Utterance => ({ text: fill('{logged}'), type: 'habit_log', answers: {} });
 
   const diary = textsOf(({ answers }) => answers.kind === 'diary');
   const asides = textsOf(({ type, answers }) => type === 'mood' || answers.kind === 'work' || answers.kind === 'diet');
@@ -127,23 +144,35 @@ export function examplesFrom({ utterances, things, captures }: Corpus, random: R
     .filter((pieces) => pieces.length > 1)
     .flat()
     .map((piece) => ({ ...piece, text: bare(piece.text) }));
+  const spending = (): Utterance => payment(pick(things));
+  const [anySaid, saidWithOthers] = [(): Utterance => pick(everyday), (): Utterance => pick(fromMany)];
+  const sources = [
+    anySaid,
+    anySaid,
+    anySaid,
+    anySaid,
+    saidWithOthers,
+    saidWithOthers,
+    saidWithOthers,
+    phrased,
+    errand,
+    logged,
+  ];
   const joined = (): Sequence => {
+    // Records of one type are the hardest to tell apart, so they come up more often than chance would bring them.
+    const alike = chance(0.25) ? pick([errand, errand, errand, spending, spending, logged]) : undefined;
     const isSpoken = chance(0.55);
     const count = pick([2, 2, 2, 3]);
     const pieces: Utterance[] = [];
     while (pieces.length < count) {
-      const next = chance(0.12)
-        ? phrased()
-        : chance(0.06)
-          ? payment(pick(things))
-          : pick(chance(0.3) ? fromMany : everyday);
+      const next = (alike ?? pick(sources))();
       const before = pieces.at(-1);
       // A story runs on unless what follows is clearly something else.
       if (before?.type === 'journal' && !CLEAR_START.test(next.text)) continue;
       if (next.type === 'journal' && (before?.type === 'mood' || next.answers.kind === 'diary') && chance(0.8))
         continue;
       if (next.type === 'mood' && before?.type === 'mood') continue;
-      if (next.type === 'task' && next.text.split(' ').length < 3) continue;
+      if (next.type === 'task' && !alike && next.text.split(' ').length < 4) continue;
       const join = pieces.length < count - 1 ? pick(isSpoken ? SPOKEN_JOINS : WRITTEN_JOINS) : '';
       pieces.push({ ...next, text: `${isSpoken ? dictated(next.text) : next.text} ${join}` });
     }
@@ -153,12 +182,15 @@ export function examplesFrom({ utterances, things, captures }: Corpus, random: R
   const made = (): Utterance[] => [
     ...times(COUNTS.phrased, phrased),
     ...times(COUNTS.rambles, ramble),
-    ...things.filter(() => chance(0.4)).map(payment),
+    ...things.filter(() => chance(0.5)).map(payment),
+    ...feelings.map(felt),
   ];
   return {
     records: [
       ...[...said, ...made()].map((each) => ({ ...each, answers: { type: each.type, ...each.answers } })),
       ...things,
+      ...feelings,
+
       ...goods.map((text): Utterance => ({
         text,
         type: 'transaction',

@@ -1,5 +1,5 @@
 import { chainEvidence, chancesIn, followEvidence, scoreChain } from '../src/parse/model/chain';
-import { itemEvidence } from '../src/parse/model/evidence';
+import { itemEvidence, recordEvidence } from '../src/parse/model/evidence';
 import { softmax, type Evidence, type Layer } from '../src/parse/model/layer';
 import { QUESTIONS, RECORD_TYPES, untrainedModel, type Model, type Question } from '../src/parse/model/model';
 import { wordsOf } from '../src/parse/model/words';
@@ -10,10 +10,10 @@ import { seeded, type Random } from './random';
 import type { Sequence } from './sequences';
 
 const CHAIN_PASSES = 5;
-const CHOICE_PASSES = 14;
-const CHAIN_PACE = { facts: 0.16, vectors: 0.05, dropout: 0.25 };
-const RECORD_PACE = { facts: 0.25, vectors: 0.12, dropout: 0.4 };
-const THING_PACE = { facts: 0.6, vectors: 0.2, dropout: 0.4 };
+const CHOICE_PASSES = 10;
+const CHAIN_PACE = { facts: 0.14, vectors: 0.09, dropout: 0.3 };
+const RECORD_PACE = { facts: 0.2, vectors: 0.25, dropout: 0.45 };
+const WORD_PACE = { facts: 0.5, vectors: 0.3, dropout: 0.4 };
 const ITEM_PACE = { facts: 0.3, vectors: 0.03, dropout: 0.25 };
 
 /** `right` holds the outputs that are accepted. */
@@ -91,7 +91,7 @@ export function fitModel(corpus: Corpus, seed: number): Model {
   fitChain(model, examples.nextSequences, random);
   fitChoices(model.layers.item, itemChoices(examples), ITEM_PACE, random);
   for (const question of Object.keys(QUESTIONS) as Question[]) {
-    const pace = question === 'expense' || question === 'income' ? THING_PACE : RECORD_PACE;
+    const pace = QUESTIONS[question].evidence === recordEvidence ? RECORD_PACE : WORD_PACE;
     fitChoices(model.layers[question], choicesFor(question, examples), pace, random);
   }
   return model;

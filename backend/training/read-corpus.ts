@@ -20,6 +20,8 @@ export type Corpus = {
   utterances: Utterance[];
   /** What money is spent on or comes from. */
   things: Utterance[];
+  /** Words for a mood. */
+  feelings: Utterance[];
   captures: Capture[];
 };
 
@@ -54,5 +56,6 @@ export const readCorpus = (): Corpus => ({
     type: 'transaction',
     answers: { [name]: capitalise(detail) },
   })),
+  feelings: linesIn('feelings').map(utteranceOf),
   captures: linesIn('captures').map(({ line, detail }) => ({ ...JSON.parse(line), round: Number(detail) })),
 });

@@ -10,7 +10,7 @@ export const UNREAD_CONFIDENCE = REVIEW_BELOW / 2;
 
 /** These have too few measured captures behind them to save themselves. */
 const ALWAYS_REVIEWED = new Set(['goal', 'task_change', 'habit', 'money_goal']);
-const SUREST = 0.9995;
+const SUREST = 0.99999;
 
 function logOdds(chance: number): number {
   const kept = Math.min(Math.max(chance, 0.01), SUREST);

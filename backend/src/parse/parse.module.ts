@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 
+import { LlmModule } from '../llm/llm.module';
 import { ParseController } from './parse.controller';
+import { ParseService } from './parse.service';
 
-@Module({ controllers: [ParseController] })
+@Module({ imports: [LlmModule], controllers: [ParseController], providers: [ParseService] })
 export class ParseModule {}

@@ -1,11 +1,13 @@
 import { spansIn, type Speech } from '@voice-planner/language';
 
 import { indexAt, rangeBetween, type Clause } from './clause';
+import { withFragmentsJoined } from './fragments';
 import { findSubtaskCue } from './items/tasks';
 import { bestRuns, chainEvidence, chancesIn, scoreChain, typeScores, type Chain, type Run } from './model/chain';
 import { softmax } from './model/layer';
 import { decide, type Model } from './model/model';
 import { wordsOf, type Word } from './model/words';
+import { withRivalsParted } from './rivals';
 
 export type Segment = Clause & {
   /** The chance that a record begins and ends just here. */
@@ -33,6 +35,10 @@ function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
     else if (kind === 'reminder') discourage(from, to, NEVER);
     else discourage(from + 1, to, kind === 'number' || kind === 'when' ? SELDOM : NEVER);
   }
+  words.forEach(({ gap }, i) => {
+    if (gap === '-') discourage(i, i + 1, NEVER);
+    else if (!gap && /^(?:to|the|a|my|of)$/.test(words[i - 1]!.text)) discourage(i, i + 1, SELDOM);
+  });
   const cue = findSubtaskCue(words);
   if (!cue) return;
   const stop = words.findIndex(({ gap }, i) => i > cue.to && /\.|also|um and/.test(gap));
@@ -52,7 +58,8 @@ export function segmentsOf(model: Model, speech: Speech, start: number, end: num
   const chain = scoreChain(model, chainEvidence(words));
   discourageCuts(chain, speech, words);
   const cuts = chancesIn(chain).begin.map((row) => row.reduce((sum, chance) => sum + chance));
-  return bestRuns(chain).map((run) => {
+  const runs = bestRuns(chain).flatMap((run) => withRivalsParted(speech, words, run, cuts));
+  return withFragmentsJoined(speech, words, runs).map((run) => {
     const own = words.slice(run.from, run.to);
     const { chances } = decide(model, 'type', own);
     const scores = typeScores(chain, run);

@@ -70,7 +70,9 @@ export function habitLogsOf({ speech, range, words }: Clause): Draft[] | undefin
 export function habitsOf({ speech, range }: Clause): Draft[] | undefined {
   const when = resolveWhen(speech, range, 'future');
   const count = countIn(speech, range);
-  const said = cleanTitle(speech, range, [...(when?.spans ?? []), ...(count ? [count] : [])]);
+  // A habit has no time of day, so "at six" stays in its name.
+  const days = when?.spans.filter((span) => span.kind !== 'when' || !span.parts.clock) ?? [];
+  const said = cleanTitle(speech, range, [...days, ...(count ? [count] : [])]);
   const rest = nameFrom(said, HABIT_LEAD, HABIT_TAIL, MAX_NAME_LENGTH);
   const name = !rest || /^(?:do|doing|(?:new |daily )?habit)$/i.test(rest) ? capitalise(count?.unit ?? '') : rest;
   if (!name || name.length > MAX_NAME_LENGTH) return undefined;

@@ -27,7 +27,7 @@ const NOTE_LEAD =
 const NOTE_TAIL =
   /[ ,]\b(?:was|were|is|it|that|which|cost|costs|me|us|came to|came in|set me back|for|of|at|about|around|like|paid|spent|i|and)$/i;
 const SAVING_LEAD =
-  /^(?:i|we|i'm|we're|i'd|am|are|want|wanna|like|need|hope|plan|aim|trying|to|help me|set up|set|start|create|make|add|build|have|new|an?|my|the|save up|save|saving up|savings?|put away|put aside|set aside|sock away|(?:money |financial )?goal|target|is|of|for|towards?|called)\b[ ,:]*/i;
+  /^(?:i|we|i'm|we're|i'd|am|are|want|wanna|like|need|hope|plan|aim|trying|to|help me|set up|set|start|create|make|add|build|have|new|an?|my|the|save up|save|saving up|savings?|put away|put aside|set aside|sock away|accumulate|(?:money |financial )?goal|target|is|of|for|towards?|called)\b[ ,:]*/i;
 const SAVING_TAIL = /[ ,]\b(?:with|a|target|goal|of|need|saved|by|for|is)$/i;
 
 /** The speaker's own category whose name is nearest in meaning to a thing that was said. */
@@ -43,9 +43,18 @@ function alikeCategory({ words }: Clause, own: string[]): string | undefined {
   return best.name;
 }
 
+/** In "on groceries, sorry, not groceries, on clothes", only the clothes count. */
+function afterCorrection(clause: Clause): Clause {
+  const correction = spansIn(clause.speech, clause.range).findLast(({ kind }) => kind === 'correction');
+  const after = correction ? clause.words.filter(({ start }) => start >= correction.end) : [];
+  const words = after[0]?.text === 'not' ? after.slice(2) : after;
+  const isNewPrice = words[0]?.wordClass === 'number' || words[0]?.wordClass === 'money';
+  return !isNewPrice && words.some(({ wordClass }) => isContent(wordClass)) ? { ...clause, words } : clause;
+}
+
 function categoryOf(clause: Clause, direction: Direction): { usual: string; name: string; chance: number } {
   const { speech, range } = clause;
-  const { answer: usual, chance } = ask(clause, direction);
+  const { answer: usual, chance } = ask(afterCorrection(clause), direction);
   const names = (speech.setting.context?.categories ?? DEFAULT_CATEGORIES)[direction];
   const own = names.filter((name) => !DEFAULT_CATEGORIES[direction].includes(name));
   const named = own.length ? findCategory(speech, range, direction) : undefined;

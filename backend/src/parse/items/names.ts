@@ -7,8 +7,8 @@ export function trimmed(text: string, lead: RegExp, tail: RegExp): string {
   let rest = text.replaceAll('’', "'");
   for (let i = 0; i < MOST_TRIMS; i++) {
     const shorter = rest
-      .replace(lead, '')
       .replace(tail, '')
+      .replace(lead, '')
       .replace(/[ ,.:]$/, '');
     if (shorter === rest) break;
     rest = shorter;

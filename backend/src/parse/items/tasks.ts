@@ -19,11 +19,13 @@ import type { Word } from '../model/words';
 /** Each item is built from its whole clause, so a longer list would take time that grows with its square. */
 const MOST_LIST_WORDS = 150;
 const LEAD_IN =
-  /^(?:(?:can|could|would|will) you|please|kindly|just|actually|right|now|remind me to|(?:i|we) (?:need|want|have)(?: to)?(?: more)?|need(?: to)?|(?:were|we are|im|i am|weve run) out of|add|put|pop|stick|chuck|throw|include|(?:jot|write) down|update|with|it)(?: |$)/;
+  /^(?:(?:can|could|would|will) you|please|kindly|just|actually|right|now|remind me to|(?:i|we) (?:need|want|have)(?: to)?(?: more)?|need(?: to)?|(?:were|we are|im|i am|weve run) out of|add|put|pop|stick|chuck|throw|include|(?:jot|write) down|update|with|it|list|make sure(?: that)?|id like(?: to)?)(?: |$)/;
 const TAIL =
-  / (?:please|thanks|too|as well|added|(?:(?:can you |please )?(?:add|put|pop|stick|chuck) )(?:them|it|that|those|these)(?: all| both)?)$/;
+  / (?:please|thanks|too|as well|(?:(?:should|needs? to|(?:need|want) (?:it|them) to|to) be )?(?:added|put)|is|are|(?:(?:that|it|which|they) )?(?:goes|go|can go)|(?:(?:can you |please )?(?:add|put|pop|stick|chuck) )(?:them|it|that|those|these)(?: all| both)?)$/;
 const ANY_LIST =
   /^(?:(?:to|on|onto|in|for) )?(?:(?:my|the|our) )?(?:shopping|grocery|groceries|to do|todo|packing) list\b/;
+
+const REASON = /^(?:because|cause|cos|since|as)$/;
 
 const countWords = (text: string): number => text.trim().split(' ').length;
 
@@ -32,16 +34,15 @@ export function findSubtaskCue(words: Word[]): Run | undefined {
   const at = (i: number): string => words[i]?.text ?? '';
   for (let i = 1; i < words.length - 1; i++) {
     const isParted = at(i) === 'sub' && /^(?:tasks?|steps)$/.test(at(i + 1));
+    if (/^(?:break|split) (?:it|that|this) (?:down |up )?into /.test(spelled(words.slice(i, i + 6)))) {
+      return { from: i, to: i + (at(i + 2) === 'into' ? 3 : 4) };
+    }
     if (!isParted && !/^(?:subtasks?|substeps|steps|checklist)$/.test(at(i))) continue;
     let [from, to] = [i, i + (isParted ? 2 : 1)];
-    while (
-      from > 1 &&
-      /^(?:with|the|these|following|a|its|into|down|it|that|break|add|has|two|three|four)$/.test(at(from - 1))
-    )
-      from--;
+    while (from > 1 && /^(?:with|the|these|following|a|its|add|has|two|three|four)$/.test(at(from - 1))) from--;
     while (/^(?:are|being|is|of|include|for it|like)$/.test(at(to))) to++;
-    const isSetOff = words[to]?.gap.includes(':') || words[from]!.gap !== '' || /^(?:with|break)$/.test(at(from));
-    const isBare = from === i && words[i - 1]!.wordClass !== 'number' && /open|past/.test(words[to]?.wordClass ?? '');
+    const isSetOff = words[to]?.gap.includes(':') || words[from]!.gap !== '' || at(from) === 'with';
+    const isBare = from === i && words[i - 1]!.wordClass !== 'number' && /open|verb/.test(words[to]?.wordClass ?? '');
     if (to < words.length && (at(i).startsWith('sub') || isSetOff || isBare || at(i + 1) === 'are'))
       return { from, to };
   }
@@ -51,11 +52,14 @@ export function findSubtaskCue(words: Word[]): Run | undefined {
 /** Cuts "milk eggs and peanut butter" into its items, with the chance that every cut is right. */
 function itemsIn({ model, speech }: Clause, words: Word[]): { ranges: TokenRange[]; chance: number } {
   const firsts = [words[0]!];
+  const lastJoint = words.findLastIndex(({ gap }) => gap.includes('and'));
   let chance = 1;
   for (let i = 1; i < words.length; i++) {
-    const cut = softmax(model.layers.item.score(itemEvidence(words, i)))[1]!;
-    if (cut > 0.5) firsts.push(words[i]!);
-    chance *= Math.max(cut, 1 - cut);
+    const cut = words[i]!.gap === '-' ? 0 : softmax(model.layers.item.score(itemEvidence(words, i)))[1]!;
+    // People say "and" before the last item, so after it, or with none, two words are seldom two items.
+    const isCut = cut > (words[i]!.gap || i < lastJoint || words[i]!.wordClass === 'verb' ? 0.5 : 0.9);
+    if (isCut) firsts.push(words[i]!);
+    chance *= isCut ? cut : 1 - cut;
   }
   const ranges = firsts.map(({ start }, i) => rangeBetween(speech, start, firsts[i + 1]?.start ?? words.at(-1)!.end));
   return { ranges, chance };
@@ -78,6 +82,8 @@ function listBody(words: Word[], spans: Span[]): Word[] | undefined {
   for (let from = 0, to = 0; to <= words.length; to++) {
     if (to < words.length && !isAside[to]) continue;
     let body = words.slice(from, to);
+    const reason = body.findIndex(({ text }) => REASON.test(text));
+    if (reason >= 0) body = body.slice(0, reason);
     for (let lead; (lead = LEAD_IN.exec(spelled(body)));) {
       body = body.slice(countWords(lead[0]));
       if (/^(?:add|put|pop|stick|chuck|throw|include)/.test(lead[0])) break;

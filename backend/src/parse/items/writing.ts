@@ -5,7 +5,7 @@ import { QUESTIONS } from '../model/model';
 
 /** Words that ask for an entry and are no part of it. */
 const HEADING =
-  /^(?:(?:(?:just |make |take )?(?:a )?(?:quick )?note(?: to self| that)?|(?:journal|diary) entry|(?:work|study|food|diet) (?:log|journal|diary))\b[ ,:.]+|(?:journal|diary) ?[,:] *)(?=\S)/i;
+  /^(?:(?:(?:just |make |take )?(?:a )?(?:quick )?note(?: to self| that)?(?![ ,:]+(?:to|for|down) )|(?:journal|diary) entry|(?:work|study|food|diet|meal) (?:log|journal|diary))\b[ ,:.]+|(?:journal|diary) ?[,:] *)(?=\S)/i;
 const FEELINGS = new Set(
   `angry annoyed anxious ashamed bored calm cheerful confident confused content depressed disappointed drained
    embarrassed energetic excited exhausted frustrated grateful guilty happy hopeful hurt irritable jealous lonely
@@ -14,9 +14,15 @@ const FEELINGS = new Set(
 );
 const SCORE =
   /\b(?:mood\b[a-z ,:']{0,20}?\b([1-5]|one|two|three|four|five)\b(?! out of (?:10|ten))|([1-5]|one|two|three|four|five) ?(?:out of|\/) ?(?:5|five)\b)/gi;
-const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
+const RESCORE = /\b(?:actually|no|sorry|make (?:that|it)|more like)[ ,]+(?:an? )?([1-5]|one|two|three|four|five)\b/i;
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
+const OUT_OF_TEN = new RegExp(`\\b(10|[1-9]|${NUMBER_WORDS.join('|')}) ?(?:out of|/) ?(?:10|ten)\\b`, 'i');
+
+const numberFrom = (said: string): number => Number(said) || NUMBER_WORDS.indexOf(said.toLowerCase()) + 1;
 
 export const hasHeading = ({ speech, range }: Clause): boolean => HEADING.test(textOf(speech, range));
+
+export const addressesDiary = ({ words }: Clause): boolean => words[0]!.text === 'dear' && words[1]?.text === 'diary';
 
 export function entriesOf(clause: Clause): Draft[] {
   const { answer: kind, chance } = ask(clause, 'kind');
@@ -27,9 +33,11 @@ export function entriesOf(clause: Clause): Draft[] {
 
 /** "Mood is three out of five" needs no model. */
 function scoreIn(text: string): number | undefined {
+  const tenths = OUT_OF_TEN.exec(text)?.[1];
+  if (tenths) return Math.ceil(numberFrom(tenths) / 2);
   const [, first, second] = [...text.matchAll(SCORE)].at(-1) ?? [];
-  const said = (first ?? second)?.toLowerCase();
-  return said ? Number(said) || NUMBER_WORDS.indexOf(said) + 1 : undefined;
+  const said = (first ?? second) && (RESCORE.exec(text)?.[1] ?? first ?? second);
+  return said ? numberFrom(said) : undefined;
 }
 
 export function moodsOf(clause: Clause): Draft[] {

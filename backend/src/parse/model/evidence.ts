@@ -52,6 +52,8 @@ export function beginEvidence(words: Word[], i: number): Evidence {
     fact(14, word.gapId, word.classId, next.classId),
     fact(15, Math.min(words.length - i, 4)),
     fact(16, word.classId, next.id),
+    fact(18, fact(word.gapId, before.classId), word.classId, next.classId),
+    fact(19, fact(word.gapId, words[0]!.classId), word.classId, next.classId),
   ];
   for (let ahead = i + 1; ahead <= i + LOOK_AHEAD && words[ahead]?.gap === ''; ahead++) {
     facts.push(fact(17, word.classId, words[ahead]!.classId));
@@ -105,6 +107,32 @@ export function recordEvidence(words: Word[]): Evidence {
   return { facts: [...facts], vectors: [blend(meant.map((word) => word.vector)), first.vector] };
 }
 
+const FEELING = /^(?:feel|feels|feeling|felt|mood|really|very|pretty|quite|just|kind|right)$/;
+
+/** For how someone feels, or which way money went, where one telling word outweighs all the phrasing. */
+export function senseEvidence(words: Word[]): Evidence {
+  const facts = [fact(0)];
+  const [meant, denied]: [Word[], Word[]] = [[], []];
+  let negatedUntil = -1;
+  words.forEach((word, i) => {
+    if (word.wordClass === 'negation' && word.text !== 'cant' && word.text !== 'couldnt') negatedUntil = i + 3;
+    else if (word.gap) negatedUntil = -1;
+    const sense = i <= negatedUntil ? 1 : 0;
+    const isTelling = /open|verb|plural|ing|past|adverb|particle/.test(word.wordClass) && !FEELING.test(word.text);
+    if (isTelling) {
+      facts.push(fact(1, word.id, sense), fact(2, word.stemId, sense), fact(3, hash(word.text.slice(0, 5)), sense));
+      (sense ? denied : meant).push(word);
+    }
+    if (
+      i &&
+      (isTelling || word.wordClass === 'pronoun' || word.wordClass === 'negation' || words[i - 1]!.wordClass === 'past')
+    ) {
+      facts.push(fact(4, words[i - 1]!.id, word.id));
+    }
+  });
+  return { facts, vectors: [meant, denied].map((some) => blend(some.map((word) => word.vector))) };
+}
+
 const PAYING = /^(?:cost|costs|just|add|log|record|expense|new|total|worth|spend|pay|put|like)$/;
 
 /** For what money went on, where the things that are named matter and the phrasing hardly does. */
@@ -124,7 +152,9 @@ export function thingEvidence(words: Word[]): Evidence {
 export function itemEvidence(words: Word[], i: number): Evidence {
   const [before, word, next] = [words[i - 1]!, words[i]!, words[i + 1] ?? EDGE];
   const hasCommas = words.slice(Math.max(1, i - 8), i + 8).some(({ gap }) => gap.startsWith(','));
-  const style = fact(word.gapId, hasCommas ? 1 : 0);
+  const isJoint = ({ gap }: Word): boolean => gap.includes('and');
+  const place = words.slice(i + 1, i + 16).some(isJoint) ? 1 : words.slice(Math.max(1, i - 8), i).some(isJoint) ? 2 : 0;
+  const style = fact(word.gapId, hasCommas ? 1 : 0, place);
   return {
     facts: [
       fact(0, style),
@@ -138,6 +168,8 @@ export function itemEvidence(words: Word[], i: number): Evidence {
       fact(8, style, words[i - 2]?.classId, before.classId),
       fact(9, style, next.gapId),
       fact(10, style, before.gapId),
+      fact(11, fact(word.gapId, before.classId), word.classId, next.classId),
+      fact(12, words[0]!.classId, word.gapId, word.classId),
     ],
     vectors: word.gap ? [] : [before.vector, word.vector],
   };

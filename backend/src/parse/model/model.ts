@@ -1,6 +1,6 @@
 import { DEFAULT_CATEGORIES, DIRECTIONS, JOURNAL_KINDS } from '@voice-planner/language';
 
-import { recordEvidence, thingEvidence } from './evidence';
+import { recordEvidence, senseEvidence, thingEvidence } from './evidence';
 import { Layer, softmax, type PackedLayer } from './layer';
 import type { Word } from './words';
 
@@ -22,11 +22,11 @@ export type RecordType = (typeof RECORD_TYPES)[number];
 /** What the model can decide about one record's words, and the evidence that it goes by. */
 export const QUESTIONS = {
   type: { answers: RECORD_TYPES, evidence: recordEvidence },
-  direction: { answers: DIRECTIONS, evidence: recordEvidence },
+  direction: { answers: DIRECTIONS, evidence: senseEvidence },
   expense: { answers: DEFAULT_CATEGORIES.expense, evidence: thingEvidence },
   income: { answers: DEFAULT_CATEGORIES.income, evidence: thingEvidence },
   kind: { answers: JOURNAL_KINDS, evidence: recordEvidence },
-  level: { answers: [1, 2, 3, 4, 5], evidence: recordEvidence },
+  level: { answers: [1, 2, 3, 4, 5], evidence: senseEvidence },
   action: { answers: ['complete', 'reschedule', 'plan'] as const, evidence: recordEvidence },
 };
 export type Question = keyof typeof QUESTIONS;

@@ -11,7 +11,7 @@ const MEMBERS = {
   was: 'was were',
   have: 'have has',
   modal: 'need needs must should gotta ought want wanna will ill gonna can could would please kindly lets',
-  negation: 'not no never didnt dont havent couldnt cant wont wasnt isnt forgot skipped missed',
+  negation: 'not no never didnt dont havent couldnt cant wont wasnt isnt barely hardly forgot skipped missed',
   link: 'because when if while which who where whether how why what since although though or as than',
   day: 'monday tuesday wednesday thursday friday saturday sunday weekend',
   month: 'january february march april may june july august september october november december',
@@ -24,6 +24,16 @@ const MEMBERS = {
     eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety hundred thousand half quarter couple`,
   money: `$0 dollar dollars buck bucks pound pounds quid euro euros rupee rupees rs cents pence yen rand naira pesos
     grand lakh tenner fiver dirhams shillings ringgit`,
+  verb: `add air apply archive arrange ask assemble attach bake bleed book borrow braid bring brush build buy call cancel
+    change charge chase check chop clean clear close collect compare complete confirm contact cook copy cut declutter
+    defrost delete deliver deposit descale dig do donate download draft drive drop dust edit email empty feed fetch file
+    fill find finish fix fold follow freeze gather get give go grab hand hang hem hire hoover install invite iron join
+    label learn leave let load lock look mail make measure mend message mop move mow notify nudge oil open order
+    organise organize pack paint pay phone pick ping plant polish post prep prepare print proofread prune pump put rake
+    read recharge refill register remove renew repair replace reply repot request research reserve reset restock return
+    review revise ring rinse run scan schedule scrub sell send service set sew sharpen ship shovel shred sign soak sort
+    start submit swap sweep take tell test text thank thaw tidy top transfer trim try turn unload unpack update upload
+    vacuum verify visit walk wash watch weed wipe wrap write`,
   past: `went got had did took made spent paid bought sold drank ate ran came gave saw felt found met sat slept woke
     wrote told said thought left lost won kept sent brought caught drove rode swam taught built broke fell flew
     forgave grew heard held knew lent sang spoke stood threw wore began done gone taken`,
@@ -50,4 +60,4 @@ export function classOf(word: string): WordClass {
 
 /** Whether words of this class name things and doings, as "taxi" does and "for" does not. */
 export const isContent = (wordClass: WordClass): boolean =>
-  wordClass === 'open' || wordClass === 'plural' || wordClass === 'ing';
+  wordClass === 'open' || wordClass === 'verb' || wordClass === 'plural' || wordClass === 'ing';

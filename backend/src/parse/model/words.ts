@@ -19,11 +19,12 @@ export type Word = {
   gapId: number;
 };
 
-const PIECE = /[ap]\.m\b\.?|\p{Sc}?\d+(?:[.,:]\d+)*\p{L}*|[\p{L}\p{M}]+(?:['’][\p{L}]+)*|[.!?,;:\n…—。]/giu;
-const PAUSE = /^[.!?,;:\n…—。]$/;
+const PIECE =
+  /\b[ap]\. ?m\b\.?|\bso[ -]so\b|(?<=\p{L})-(?=\p{L})|\p{Sc}?\d+(?:[.,:]\d+)*\p{L}*|[\p{L}\p{M}]+(?:['’]\p{L}+|\.(?:com|org|net|io)\b)*|[.!?,;:\n…—。]/giu;
+const PAUSE = /^[.!?,;:\n…—。-]$/;
 const FILLER = /^(?:u+[mh]+|e+r+m*|a+h+|h+m+|mm+|oh+|ok|okay|yeah|yep)$/;
 const JOINER = /^(?:and|then|also|plus|but|so)$/;
-const ABBREVIATION = /^(?:mr|mrs|ms|dr|st|prof|mt|rs|p|a)$/;
+const ABBREVIATION = /^(?:mr|mrs|ms|dr|st|prof|mt|rs)$/;
 const MAX_GAP_PIECES = 3;
 
 /** FNV-1a. */
@@ -46,7 +47,7 @@ const shapeOf = (piece: string): string =>
 
 function spellingOf(piece: string): string {
   if (/^[A-Za-z]+$/.test(piece)) return piece.toLowerCase();
-  return /\d/.test(piece) ? shapeOf(piece.toLowerCase()) : foldText(piece).replace(/['.]/g, '');
+  return /\d/.test(piece) ? shapeOf(piece.toLowerCase()) : foldText(piece).replace(/['. -]/g, '');
 }
 
 /** `offset` is where `source` begins in the transcript. */
@@ -55,7 +56,7 @@ export function wordsOf(source: string, offset = 0): Word[] {
   let pieces: string[] = [];
   for (const { 0: piece, index: start } of source.matchAll(PIECE)) {
     const isPause = PAUSE.test(piece);
-    const text = isPause ? (/[,:]/.test(piece) ? piece : '.') : spellingOf(piece);
+    const text = isPause ? (/[,:-]/.test(piece) ? piece : '.') : spellingOf(piece);
     if (isPause || JOINER.test(text) || (FILLER.test(text) && !describesSpeaker(words, pieces, text))) {
       const closesAbbreviation = piece === '.' && ABBREVIATION.test(words.at(-1)?.text ?? '');
       const name = FILLER.test(text) ? 'um' : text;

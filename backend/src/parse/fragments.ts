@@ -1,0 +1,58 @@
+import { spansIn, type Speech } from '@voice-planner/language';
+
+import { rangeBetween } from './clause';
+import type { Run } from './model/chain';
+import type { Word } from './model/words';
+
+/** Words that can ask for a record, or be polite about it, but cannot say what it is about. */
+const GLUE = new Set(
+  `a about actually more like add added all an as at be by calendar can could due event following for from goes have i in is it its just
+   later list make me my need no now of on one out please put remind reminder reminders repeat right said schedule see send
+   set should starting sure thank thanks that thats the them there these this those to too up update well will with would
+   yes you am im paid`.split(/\s+/),
+);
+const LEADS_ON = /\.|and|then|also|plus/;
+
+function isFragment(speech: Speech, words: Word[]): boolean {
+  const spans = spansIn(speech, rangeBetween(speech, words[0]!.start, words.at(-1)!.end));
+  const asides = spans.filter(({ kind }) => kind !== 'amount');
+  return words.every(
+    ({ text, start }) => GLUE.has(text) || asides.some((span) => span.start <= start && start < span.end),
+  );
+}
+
+/** In "add this and that to my work list", the verb and the list belong together. */
+function finishesListing(speech: Speech, words: Word[], opening: Run, next: Run): boolean {
+  const namesList = ({ from, to }: Run): boolean =>
+    spansIn(speech, rangeBetween(speech, words[from]!.start, words[to - 1]!.end)).some(({ kind }) => kind === 'list');
+  const adds = ({ from }: Run): boolean => words[from]!.text === 'add' || words[from]!.text === 'put';
+  return (
+    words[opening.from]!.text === 'add' &&
+    !adds(next) &&
+    !words[next.from]!.gap.includes('.') &&
+    namesList(next) &&
+    !namesList(opening)
+  );
+}
+
+/** Joins what cannot be a record alone, such as "on Monday" or "please remind me", to the record that it is about. */
+export function withFragmentsJoined(speech: Speech, words: Word[], runs: Run[]): Run[] {
+  if (runs.length === 1) return runs;
+  const joined: Run[] = [];
+  let waiting: number | undefined;
+  for (const { from, to } of runs) {
+    const before = joined.at(-1);
+    const isLast = to === words.length;
+    if (before && finishesListing(speech, words, before, { from, to })) {
+      before.to = to;
+      waiting = undefined;
+    } else if ((isLast && !before) || !isFragment(speech, words.slice(from, to))) {
+      joined.push({ from: waiting ?? from, to });
+      waiting = undefined;
+    } else if (before && (isLast || !LEADS_ON.test(words[from]!.gap) || words[to]!.gap.includes('.'))) {
+      before.to = to;
+      waiting = undefined;
+    } else waiting ??= from;
+  }
+  return joined;
+}

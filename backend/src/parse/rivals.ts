@@ -1,0 +1,39 @@
+import { spansIn, type Span, type Speech } from '@voice-planner/language';
+
+import { indexAt, rangeBetween } from './clause';
+import type { Run } from './model/chain';
+import type { Word } from './model/words';
+
+const FAINT = 0.02;
+/** Enough where the speaker also paused or said "and". */
+const FAINTEST = 0.0005;
+
+/** What `span` gives that a record has only one of. */
+function soleFieldsOf(span: Span, { tokens }: Speech): string[] {
+  if (span.kind === 'amount' || span.kind === 'list') return [span.kind];
+  if (span.kind === 'number') return /^(?:on|for)$/.test(tokens[span.to]?.word ?? '') ? ['amount'] : [];
+  if (span.kind !== 'when' || !span.rank) return [];
+  return [...(span.parts.day ? ['day'] : []), ...(span.parts.clock ? ['clock'] : [])];
+}
+
+/** Between two days, times, prices or lists, a faint chance of a cut is enough to make one. */
+export function withRivalsParted(speech: Speech, words: Word[], run: Run, cuts: number[]): Run[] {
+  const starts = [run.from];
+  const earlier = new Map<string, Span>();
+  for (const span of spansIn(speech, rangeBetween(speech, words[run.from]!.start, words[run.to - 1]!.end))) {
+    if (span.kind === 'correction') earlier.clear();
+    const fields = soleFieldsOf(span, speech);
+    const rival = fields.map((field) => earlier.get(field)).find(Boolean);
+    let best: number | undefined;
+    for (let i = rival ? indexAt(words, rival.end) : run.to; i < run.to && words[i]!.start <= span.start; i++) {
+      const isEnough = cuts[i]! >= (/,|and|then/.test(words[i]!.gap) ? FAINTEST : FAINT);
+      if (isEnough && i > starts.at(-1)! && cuts[i]! > (best ? cuts[best]! : 0)) best = i;
+    }
+    if (best) {
+      starts.push(best);
+      earlier.clear();
+    }
+    for (const field of fields) earlier.set(field, span);
+  }
+  return starts.map((from, i) => ({ from, to: starts[i + 1] ?? run.to }));
+}
