@@ -58,7 +58,11 @@ export function segmentsOf(model: Model, speech: Speech, start: number, end: num
   const chain = scoreChain(model, chainEvidence(words));
   discourageCuts(chain, speech, words);
   const cuts = chancesIn(chain).begin.map((row) => row.reduce((sum, chance) => sum + chance));
-  const runs = bestRuns(chain).flatMap((run) => withRivalsParted(speech, words, run, cuts));
+  // A reading that is likelier than all others together needs no search.
+  const isOneRecord = cuts.reduce((sum, chance) => sum + chance) < 1.5;
+  const runs = (isOneRecord ? [{ from: 0, to: words.length }] : bestRuns(chain)).flatMap((run) =>
+    withRivalsParted(speech, words, run, cuts),
+  );
   return withFragmentsJoined(speech, words, runs).map((run) => {
     const own = words.slice(run.from, run.to);
     const { chances } = decide(model, 'type', own);

@@ -54,7 +54,7 @@ export function withStoriesJoined(parts: Part[]): Part[] {
   const stories: Part[][] = [];
   const lastDiary = parts.findLastIndex(isDiary);
   for (const [index, part] of parts.entries()) {
- const isInside = isRamble && index < lastDiary;
+    const isInside = isRamble && index < lastDiary;
     const story = stories.at(-1);
     const before = story?.findLast(isTelling) ?? story?.at(-1);
     const continues =
@@ -62,7 +62,8 @@ export function withStoriesJoined(parts: Part[]): Part[] {
       !hasHeading(part.segment) &&
       (isUnread(before) || isUnread(part)
         ? isUnread(before) && isUnread(part)
-        : belongsTo(before, part, isRamble, isInside) || (!hasHeading(before.segment) && belongsTo(part, before, isRamble)));
+        : belongsTo(before, part, isRamble, isInside) ||
+          (!hasHeading(before.segment) && belongsTo(part, before, isRamble)));
     if (continues) story!.push(part);
     else stories.push([part]);
   }

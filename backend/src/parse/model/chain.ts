@@ -67,6 +67,14 @@ export function bestRuns({ inside, begin, end, follow }: Chain): Run[] {
   return runs.reverse();
 }
 
+function odds(rows: number[][]): number[][] {
+  return rows.map((row) => {
+    const result = row.slice();
+    for (let i = 0; i < row.length; i++) result[i] = Math.exp(row[i]!);
+    return result;
+  });
+}
+
 function normalise(values: number[]): number {
   const total = values.reduce((sum, value) => sum + value, 0);
   for (let i = 0; i < values.length; i++) values[i]! /= total;
@@ -75,7 +83,6 @@ function normalise(values: number[]): number {
 
 /** The chance of each thing that `chain` scores, over all readings, by the forward-backward method. */
 export function chancesIn(chain: Chain): Chain {
-  const odds = (rows: number[][]): number[][] => rows.map((row) => row.map(Math.exp));
   const [inside, begin, end, follow] = [odds(chain.inside), odds(chain.begin), odds(chain.end), odds(chain.follow)];
   const last = inside.length - 1;
   const forward: number[][] = [];

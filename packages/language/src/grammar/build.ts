@@ -1,7 +1,7 @@
 import { dayOf, type Time } from '../day';
 import type { ItemOf } from '../parse-contract';
 import { MAX_TITLE_LENGTH } from '../record-rules';
-import { capitalise } from '../text';
+import { capitalise, visibleLength } from '../text';
 import { REMINDING } from './carriers';
 import { Cursor } from './cursor';
 import { resolveWhen, type When } from './resolve-when';
@@ -44,9 +44,12 @@ function defined<T extends object>(fields: T): T {
   return kept as T;
 }
 
+const isTooLong = (title: string): boolean =>
+  title.length > MAX_TITLE_LENGTH && visibleLength(title) > MAX_TITLE_LENGTH;
+
 /** Cuts at a space if there is one, and never inside a surrogate pair. */
 function shorten(title: string): string {
-  if (title.length <= MAX_TITLE_LENGTH) return title;
+  if (!isTooLong(title)) return title;
   const head = title.slice(0, MAX_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '');
   const space = head.lastIndexOf(' ');
   return `${space > MAX_TITLE_LENGTH / 2 ? head.slice(0, space) : head}…`;
@@ -109,7 +112,7 @@ export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] 
   const { title, ...rest } = describe(speech, range, { skip, lifted, when });
   const fields = defined({
     title: shorten(title),
-    notes: title.length > MAX_TITLE_LENGTH ? title : undefined,
+    notes: isTooLong(title) ? title : undefined,
     date: when?.date,
     time: when?.time,
     list: nameOf('list'),

@@ -12,7 +12,9 @@ export const OPENERS = clue(`
   while i remember|(can|could|would|will) you`);
 
 /** Openers that are such only before another opener or a carrier: "right so", but not "right shoe". */
-export const WEAK_OPENERS = clue('right|well|now|like');
+export const WEAK_OPENERS = clue(
+  'right|well|now|like|shoot|damn|crap|shit|oops|whoops|ugh|argh|man|gosh|god|bugger|yikes',
+);
 
 export const REMINDING = clue(`
   (remind|ping|nudge|alert|notify) (me|us)|(don't|do not) let me forget|reminded|reminder`);

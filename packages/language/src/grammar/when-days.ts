@@ -100,7 +100,8 @@ function readLoneMonthDay(cursor: Cursor, { lead, first, corrects }: Place): Day
 }
 
 function readVagueMonth(cursor: Cursor): DayReading | undefined {
-  return cursor.take(IN_MONTH) || cursor.sees(STEPPED_MONTH) ? readWholeMonth(cursor) : undefined;
+  const isDeadline = /^(?:by|before)$/.test(cursor.word(-1)) && MONTHS.has(cursor.word());
+  return isDeadline || cursor.take(IN_MONTH) || cursor.sees(STEPPED_MONTH) ? readWholeMonth(cursor) : undefined;
 }
 
 /** A date in the month of `other`, for the bare end of "March 3 to 5" or the bare start of "3 to 5 March". */

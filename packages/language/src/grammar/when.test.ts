@@ -37,6 +37,7 @@ describe('on Wednesday 6 January 2027 at 10:00', () => {
         '24.03.2027',
         '24Mar2027',
       ],
+      '2027-10-01': ['by October', 'before october'],
       '2027-03-26': ['on Good Friday', 'two days before Easter'],
       '2027-11-25': ['on Thanksgiving', 'the fourth thursday in november'],
       '2027-12-24': ['on christmas eve', 'the day before xmas'],
