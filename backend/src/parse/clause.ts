@@ -43,6 +43,10 @@ export function indexAt(things: { start: number }[], offset: number): number {
   return low;
 }
 
+/** Whether `word` lies in one of `spans`, which are in order. */
+export const liesIn = (spans: { start: number; end: number }[], { start }: Word): boolean =>
+  start < (spans[indexAt(spans, start + 1) - 1]?.end ?? 0);
+
 const JOINING = /^(?:[,;:\n-]|and|then|also|plus|but|so|oh|ok|okay|um+|uh+|er|erm)$/;
 
 /** The tokens from `start` up to `end`, without the words that only join them to what follows. */

@@ -1,6 +1,6 @@
 import { findHabits, spansIn } from '@voice-planner/language';
 
-import { flagged, type Clause, type Draft } from './clause';
+import { flagged, liesIn, type Clause, type Draft } from './clause';
 
 const DATING = new Set(['day', 'month', 'coming', 'today', 'gone', 'clock', 'span', 'ordinal']);
 const REFERRING = /^(?:it|them|that|those)$/;
@@ -10,9 +10,8 @@ const OTHER_RECORD = /^(?:mood|moods|feeling|remind|spent|paid)$/;
 /** Signs that the words hold more than the item does. The calibration learns what each one costs. */
 export function doubtsAbout({ type }: Draft, { speech, range, words }: Clause, hasNeighbours: boolean): string[] {
   const spans = spansIn(speech, range);
-  const unread = words.filter(
-    ({ start }) => !spans.some((span) => span.kind !== 'number' && span.start <= start && start < span.end),
-  );
+  const read = spans.filter(({ kind }) => kind !== 'number');
+  const unread = words.filter((word) => !liesIn(read, word));
   const isProse = type === 'journal' || type === 'mood';
   const numbers = spans.filter(({ kind }) => kind === 'number' || kind === 'amount').length;
   const corrected = spans.some(({ kind }) => kind === 'correction');

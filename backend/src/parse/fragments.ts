@@ -1,6 +1,6 @@
 import { spansIn, type Speech } from '@voice-planner/language';
 
-import { rangeBetween } from './clause';
+import { liesIn, rangeBetween } from './clause';
 import type { Run } from './model/chain';
 import type { Word } from './model/words';
 
@@ -16,9 +16,7 @@ const LEADS_ON = /\.|and|then|also|plus/;
 function isFragment(speech: Speech, words: Word[]): boolean {
   const spans = spansIn(speech, rangeBetween(speech, words[0]!.start, words.at(-1)!.end));
   const asides = spans.filter(({ kind }) => kind !== 'amount');
-  return words.every(
-    ({ text, start }) => GLUE.has(text) || asides.some((span) => span.start <= start && start < span.end),
-  );
+  return words.every((word) => GLUE.has(word.text) || liesIn(asides, word));
 }
 
 /** In "add this and that to my work list", the verb and the list belong together. */

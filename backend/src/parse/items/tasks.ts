@@ -10,7 +10,7 @@ import {
   type TokenRange,
 } from '@voice-planner/language';
 
-import { flagged, rangeBetween, spelled, type Clause, type Draft } from '../clause';
+import { flagged, liesIn, rangeBetween, spelled, type Clause, type Draft } from '../clause';
 import type { Run } from '../model/chain';
 import { itemEvidence } from '../model/evidence';
 import { softmax } from '../model/layer';
@@ -67,9 +67,8 @@ function itemsIn({ model, speech }: Clause, words: Word[]): { ranges: TokenRange
 
 /** The longest stretch of words that are not about which list or when, less its "add" and "please". */
 function listBody(words: Word[], spans: Span[]): Word[] | undefined {
-  const isAside = words.map(({ start }) =>
-    spans.some((span) => /list|when|repeat|reminder|goal/.test(span.kind) && span.start <= start && start < span.end),
-  );
+  const asides = spans.filter(({ kind }) => /list|when|repeat|reminder|goal/.test(kind));
+  const isAside = words.map((word) => liesIn(asides, word));
   let isList = spans.some(({ kind }) => kind === 'list');
   for (let i = 0; i < words.length && !isList; i++) {
     const named = ANY_LIST.exec(spelled(words.slice(i, i + 5)));
