@@ -87,9 +87,12 @@ test.each([
   await expectToWait(draftOf('words'));
 });
 
-test('never with words of self-harm', async () => {
-  fakeParser({ 'I want to kill myself': [task({}, 1)] });
-  await expectToWait(draftOf('I want to kill myself'));
+test('never with words of self-harm, which are offered as a note and not as a task', async () => {
+  const text = 'I want to kill myself';
+  fakeParser({ [text]: [task({}, 1)] });
+  const draft = draftOf(text);
+  await expectToWait(draft);
+  expect(await stored(draft)).toMatchObject({ proposal: [{ type: 'journal', fields: { kind: 'note', text } }] });
 });
 
 test('never when the answer comes from a retry', async () => {

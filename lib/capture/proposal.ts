@@ -9,6 +9,7 @@ import {
 
 import type { Db } from '@/lib/db';
 import { newId } from '@/lib/device/ids';
+import { mentionsSelfHarm } from '@/lib/mood/crisis';
 import { findOpenTasks } from '@/lib/tasks/match';
 
 import type { Capture } from './drafts';
@@ -43,8 +44,15 @@ function asPresetType(item: CardItem, type: ItemType | undefined, setting: Setti
   return converted.unsure?.length ? { ...converted, confidence: item.confidence } : converted;
 }
 
+/** Words of self-harm are kept as they were said, and are never offered as something to do. */
+function withoutHarmfulPlan(item: CardItem): CardItem {
+  const words = item.heard?.text ?? '';
+  return item.type !== 'journal' && item.type !== 'mood' && mentionsSelfHarm(words) ? noteOf(words) : item;
+}
+
 /** A card from the phone's grammar alone. It cannot tell the type, so the user picks that. */
 export function draftProposal(capture: Capture, setting: Setting): CardItem[] {
+  if (mentionsSelfHarm(capture.transcript)) return withEarlierEdits([noteOf(capture.transcript)], capture);
   const type = presetType(capture);
   const item = retype(noteOf(capture.transcript), type ?? 'task', setting);
   return withEarlierEdits([inPresetList({ ...item, confidence: type ? REVIEW_BELOW : DOUBTFUL }, capture)], capture);
@@ -85,5 +93,5 @@ export async function proposalFrom(
   const items: CardItem[] = [];
   for (const item of heardItems)
     items.push(inPresetList(await orNewTask(db, asPresetType(item, type, setting), setting), capture));
-  return withEarlierEdits(items, capture);
+  return withEarlierEdits(items.map(withoutHarmfulPlan), capture);
 }

@@ -3,7 +3,7 @@ import { foldText } from './text';
 /** Fixed, so that it is the same offline and no model can reword it. */
 export const CRISIS_MESSAGE =
   'If you might hurt yourself or are in danger, call your local emergency number now, such as 911, 112 or 999. ' +
-  'You can also talk to someone at any hour: call or text 988 in the US and Canada, call 116 123 in the UK and ' +
+  'You can also talk to someone at any hour: call or text 988 in the US and Canada, call 116\u00a0123 in the UK and ' +
   'Ireland, or find a crisis line near you at findahelpline.com.';
 
 const MYSELF = 'my ?self';
