@@ -39,19 +39,22 @@ test('a failed write is shown, and what was typed or spoken is kept for another 
 test('a crash in a screen shows a way back', async ({ page, user }) => {
   await user.openSignedIn();
   await user.speakAndSave('spent 12.50 on lunch');
-  await user.button('Settings').click();
+  await expect(user.text('$12.50')).toBeVisible();
+  // Money is the only screen here that shows a zero amount.
   await page.evaluate(() => {
-    const { map } = Array.prototype;
-    // Only the currency screen walks a list of codes.
-    Array.prototype.map = function (...args) {
-      if (this[0] === 'USD') throw new Error('Broken on purpose');
-      return map.apply(this, args);
-    };
+    const { get } = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        return (amount) => {
+          if (amount === 0) throw new Error('Broken on purpose');
+          return get.call(this)(amount);
+        };
+      },
+    });
   });
-  await user.button(/^Currency/).click();
+  await user.button('Money').click();
   await expect(user.text('This screen ran into a problem')).toBeVisible();
   await user.button('Go back').click();
-  await user.button('Back').click();
   await expect(user.text('$12.50')).toBeVisible();
 });
 
