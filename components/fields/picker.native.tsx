@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
@@ -20,10 +20,20 @@ export function Picker({ label, mode, value, onChange }: PickerProps): ReactNode
   const offered = value ?? (isDay ? today : FIRST_TIME_OFFERED);
   const shown = value ? (isDay ? formatDay(value, today) : formatTime(value)) : 'Choose';
 
+  const picker = {
+    mode,
+    timeZoneName: 'UTC',
+    value: new Date(isDay ? `${offered}T12:00:00Z` : `${today}T${offered}:00Z`),
+    onValueChange: (_: unknown, picked: Date) =>
+      onChange(isDay ? picked.toISOString().slice(0, 10) : picked.toISOString().slice(11, 16)),
+  };
+
   function toggle(): void {
     Keyboard.dismiss();
+    // As a component, Android's dialog would go back to `value` whenever the form around it is drawn again.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(picker);
     // iOS reports only changes, so what it shows at first has to count as chosen.
-    if (!open && !value && Platform.OS === 'ios') onChange(offered);
+    if (!open && !value) onChange(offered);
     setOpen(!open);
   }
 
@@ -38,17 +48,10 @@ export function Picker({ label, mode, value, onChange }: PickerProps): ReactNode
       />
       {open && (
         <DateTimePicker
-          mode={mode}
-          display={Platform.OS === 'ios' ? (isDay ? 'inline' : 'spinner') : 'default'}
-          timeZoneName="UTC"
-          value={new Date(isDay ? `${offered}T12:00:00Z` : `${today}T${offered}:00Z`)}
+          {...picker}
+          display={isDay ? 'inline' : 'spinner'}
           accentColor={colors.accent}
           themeVariant={dark ? 'dark' : 'light'}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, picked) => {
-            if (Platform.OS === 'android') setOpen(false);
-            onChange(isDay ? picked.toISOString().slice(0, 10) : picked.toISOString().slice(11, 16));
-          }}
         />
       )}
     </>
