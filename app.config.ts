@@ -27,9 +27,14 @@ const config: ExpoConfig = {
   version,
   scheme: links.scheme,
   orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, associatedDomains, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    // Android's theme follows the system by itself.
+    userInterfaceStyle: 'automatic',
+    associatedDomains,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     blockedPermissions: UNUSED_PERMISSIONS,
