@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { startCapture } from '@/lib/capture/listening';
 import { formatCalendar, formatDay } from '@/lib/common/format';
-import type { TabRoutes } from '@/lib/common/navigation';
+import { openScreen, type TabRoutes } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
 import { useChosenDay } from '@/lib/today/chosen-day';
@@ -36,7 +36,12 @@ export function TodayPage(): ReactNode {
     <Page
       title={near ? formatDay(day, today) : formatCalendar(day, { weekday: 'long' })}
       subtitle={formatCalendar(day, { weekday: near ? 'long' : undefined, month: 'long', day: 'numeric' })}
-      actions={<IconButton label="Type a capture" icon="keyboard" onPress={() => startCapture({ origin: 'typed' })} />}
+      actions={
+        <>
+          <IconButton label="Type a capture" icon="keyboard" onPress={() => startCapture({ origin: 'typed' })} />
+          <IconButton label="Settings" icon="settings" onPress={() => openScreen('Settings')} />
+        </>
+      }
     >
       <DaySwitcher day={day} onChoose={choose} />
       <SignedOutBanner />
