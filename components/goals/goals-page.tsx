@@ -33,10 +33,12 @@ function GoalCard({ goal }: { goal: GoalProgress }): ReactNode {
     <RowCard>
       <Column style={styles.summary} gap="none">
         <Tap style={styles.name} onPress={open}>
-          <Inline spread>
-            <Txt kind="strong" numberOfLines={3}>
-              {goal.name}
-            </Txt>
+          <Inline>
+            <Column grow>
+              <Txt kind="strong" numberOfLines={3}>
+                {goal.name}
+              </Txt>
+            </Column>
             <Icon name="chevron-right" color="outline" />
           </Inline>
         </Tap>
