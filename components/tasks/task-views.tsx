@@ -45,11 +45,15 @@ export function CompletedPage(): ReactNode {
 
 export function SearchPage(): ReactNode {
   const [text, setText] = useState('');
+  const pages = useTaskPages(searchTasks, text);
+  // An empty answer to earlier words says nothing about these.
+  const [answered, setAnswered] = useState(text);
+  if (pages.current && answered !== text) setAnswered(text);
   useEffect(() => void read(prepareSearch).catch(showError), []);
   return (
     <TaskBrowser
       title="Search"
-      pages={useTaskPages(searchTasks, text)}
+      pages={pages}
       top={
         <TextField
           label="Search tasks"
@@ -64,7 +68,7 @@ export function SearchPage(): ReactNode {
         />
       }
       empty={
-        text.trim() ? (
+        answered.trim() ? (
           <EmptyState icon="search-off" title="No task has those words" text="Try fewer words, or part of one." />
         ) : (
           <EmptyState icon="search" title="Search every list" text="Open tasks come first, then completed ones." />

@@ -11,6 +11,8 @@ export type TaskPages = {
   tasks: Task[] | undefined;
   /** Tells which arguments `tasks` answer. */
   key: string | undefined;
+  /** Whether they are the present arguments. */
+  current: boolean;
   loadMore: () => void;
 };
 
@@ -44,5 +46,5 @@ export function useTaskPages<Args extends string[]>(
     if (loaded.key === key && loaded.tasks?.length === limit)
       setReach({ key, limit: limit + Math.max(PAGE_SIZE, Math.round(limit / 2)) });
   }
-  return { tasks: loaded.tasks, key: loaded.key, loadMore };
+  return { tasks: loaded.tasks, key: loaded.key, current: loaded.key === key, loadMore };
 }
