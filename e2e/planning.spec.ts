@@ -174,3 +174,64 @@ test('Today holds the whole day, and turns at midnight and on resume', async ({ 
   await expect(today).toContainText('Friday, January 8');
   await expect(meditate).not.toBeChecked();
 });
+
+test('a plan and a goal read typed dates as quick add does, and let them be taken back', async ({ page, user }) => {
+  await page.goto('/');
+  await user.button(/^Plan my day/).click();
+  const field = user.field('Add or find a task');
+  await field.fill('dentist fri 3pm');
+  await expect(user.button(/^Remove .*3:00/)).toBeVisible();
+  await field.press('Enter');
+  await field.fill('watch Friday Night Lights on saturday');
+  await user.button(/^Remove /).click();
+  await field.press('Enter');
+  await expect(user.button('Options for Watch Friday Night Lights on saturday')).toBeVisible();
+  await user.button('Done').click();
+  await expect(user.screen('Today')).toContainText(/0 of 2 done.*Dentist.*3:00/);
+  await user.button('Settings').first().click();
+  await expect(user.screen('Settings')).toBeVisible();
+
+  await page.goto('/goals');
+  await user.button('Set a goal').click();
+  await user.field('Name').fill('Run a marathon');
+  await user.button('Save').dblclick();
+  await user.button(/No next step/).click();
+  await user.field('Add a step or link a task').fill('buy shoes tomorrow');
+  await user.button('Add as new').click();
+  await expect(user.screen('Goal')).toContainText(/Buy shoes.*Tomorrow/);
+});
+
+test.describe('travelling', () => {
+  // A zone that Playwright has set cannot be changed.
+  test.use({ timezoneId: '' });
+
+  test('a repeat keeps its hour through a clock change and a flight, offline', async ({ page, context, user }) => {
+    const browser = await context.newCDPSession(page);
+    const flyTo = (timezoneId) => browser.send('Emulation.setTimezoneOverride', { timezoneId });
+    await flyTo('America/New_York');
+    await page.goto('/tasks');
+    await resumeAt(page, '2027-03-13T07:00');
+    await user.field('Add a task').fill('take pills every day at 9am');
+    await user.field('Add a task').press('Enter');
+    await expect(user.screen('Tasks').getByRole('checkbox', { name: 'Take pills' })).toBeVisible();
+    await user.tab('Today');
+    await context.setOffline(true);
+    const today = user.screen('Today');
+    const open = today.getByRole('checkbox', { name: 'Take pills', checked: false });
+    await open.click();
+    await expect(open).toHaveCount(0);
+
+    await resumeAt(page, '2027-03-14T06:00');
+    await expect(today).toContainText(/Sunday, March 14.*Due.*Take pills.*9:00/);
+    // A week is missed, and only one is waiting.
+    await resumeAt(page, '2027-03-21T06:00');
+    await expect(today).toContainText(/Sunday, March 21.*Overdue.*Take pills/);
+    await open.click();
+    await expect(today).not.toContainText('Overdue');
+
+    await flyTo('Asia/Tokyo');
+    await resumeAt(page, '2027-03-21T17:00');
+    await expect(today).toContainText(/Monday, March 22.*Take pills.*9:00/);
+    await expect(open).toHaveCount(1);
+  });
+});

@@ -90,7 +90,7 @@ export function GoalPage({ id }: { id: string }): ReactNode {
               verb="Link"
               has={({ goalId }) => goalId === id}
               onChoose={(task) => commitLink(goal, task)}
-              onCreate={(titles) => commitNewSteps(goal, titles)}
+              onCreate={(steps) => commitNewSteps(goal, steps)}
             />
           )}
         </Section>

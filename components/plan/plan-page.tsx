@@ -86,7 +86,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
                 verb="Plan"
                 has={(task) => tasks.some(({ id }) => id === task.id)}
                 onChoose={(task) => commitPlan([task], day)}
-                onCreate={(titles) => commitNewPlanned(titles, day)}
+                onCreate={(added) => commitNewPlanned(added, day)}
               />
               <Suggestions day={day} />
             </Column>

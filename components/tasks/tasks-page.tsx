@@ -42,7 +42,7 @@ export function TasksPage(): ReactNode {
             currentId={listId}
             onChoose={(id) => navigation.setParams({ listId: id })}
           />
-          <QuickAdd listId={listId} lists={lists ?? []} />
+          <QuickAdd listId={listId} />
         </>
       }
       empty={

@@ -1,6 +1,6 @@
 import { commit } from '@/lib/common/commit';
 import { nameOf } from '@/lib/tasks/actions';
-import { createTask, updateTask, type Task } from '@/lib/tasks/tasks';
+import { createTask, updateTask, type NewTask, type Task } from '@/lib/tasks/tasks';
 
 import { deleteGoal, setGoalAchieved, type Goal } from './goals';
 
@@ -10,13 +10,13 @@ export const commitAchieved = ({ id, name }: Goal, achieved: boolean): Promise<b
 export const commitDeleteGoal = ({ id, name }: Goal): Promise<boolean> =>
   commit((tx) => deleteGoal(tx, id), `Deleted “${name}”. Its tasks stay in their lists.`);
 
-/** The new tasks go to Inbox. */
-export const commitNewSteps = (goal: Goal, titles: string[]): Promise<boolean> =>
+/** The new tasks go to Inbox and to this goal, unless they name another. */
+export const commitNewSteps = (goal: Goal, steps: NewTask[]): Promise<boolean> =>
   commit(
     async (tx) => {
-      for (const title of titles) await createTask(tx, { title, goalId: goal.id });
+      for (const step of steps) await createTask(tx, { ...step, goalId: step.goalId ?? goal.id });
     },
-    `Added ${nameOf(titles.map((title) => ({ title })))}`,
+    `Added ${nameOf(steps)}`,
   );
 
 export const commitLink = (goal: Goal, task: Task): Promise<boolean> =>

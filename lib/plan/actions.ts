@@ -4,7 +4,7 @@ import { commit } from '@/lib/common/commit';
 import { countOf, formatDay } from '@/lib/common/format';
 import { today } from '@/lib/device/clock';
 import { nameOf } from '@/lib/tasks/actions';
-import { createTask } from '@/lib/tasks/tasks';
+import { createTask, type NewTask } from '@/lib/tasks/tasks';
 
 import { carryOver, placeInPlan, planTask } from './entries';
 
@@ -19,11 +19,11 @@ export function commitRestToNextDay(day: Day): Promise<boolean> {
 export const commitPlaceInPlan = (day: Day, id: string, afterId: string | null): Promise<boolean> =>
   commit((tx) => placeInPlan(tx, day, id, afterId));
 
-/** The new tasks go to Inbox. */
-export const commitNewPlanned = (titles: string[], day: Day): Promise<boolean> =>
+/** The new tasks go to Inbox, unless they name a list. */
+export const commitNewPlanned = (tasks: NewTask[], day: Day): Promise<boolean> =>
   commit(
     async (tx) => {
-      for (const title of titles) await planTask(tx, await createTask(tx, { title }), day);
+      for (const task of tasks) await planTask(tx, await createTask(tx, task), day);
     },
-    `Planned ${nameOf(titles.map((title) => ({ title })))} for ${formatDay(day, today())}`,
+    `Planned ${nameOf(tasks)} for ${formatDay(day, today())}`,
   );

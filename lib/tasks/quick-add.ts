@@ -24,6 +24,8 @@ export type Known = { setting: Setting; lists: Named[]; goals: Named[] };
 const idNamed = (rows: Named[], name: string | undefined): string | undefined =>
   name && rows.find((row) => foldText(row.name) === foldText(name))?.id;
 
+export const nameIn = (rows: Named[], id: unknown): string => rows.find((row) => row.id === id)?.name ?? '';
+
 /** Letters that mean nothing to the grammar. */
 const standIn = (index: number): string => `Zqx${'q'.repeat(index)}xqz`;
 const STAND_IN = /zqx(q*)xqz/gi;
