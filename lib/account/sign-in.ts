@@ -1,7 +1,7 @@
 import { codeProofSchema, codeRequestSchema, type Session } from '@voice-planner/language';
 
 import { authClient } from '@/lib/api/auth-client';
-import { keepSession } from '@/lib/api/session';
+import { currentSession, keepSession } from '@/lib/api/session';
 import { exportThenErase } from '@/lib/backup/delete-all';
 import { hasRecords } from '@/lib/backup/tables';
 import { ask } from '@/lib/common/ask';
@@ -32,7 +32,9 @@ export async function admit(session: Session): Promise<boolean> {
     return false;
   }
   await write((tx) => setOwner(tx, session.user.email));
+  const replaced = await currentSession();
   await keepSession(session);
+  if (replaced) await revokeTokens(replaced.token);
   return true;
 }
 

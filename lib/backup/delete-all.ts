@@ -3,9 +3,10 @@ import { currentSession } from '@/lib/api/session';
 import { ask, confirmDanger } from '@/lib/common/ask';
 import { errorText } from '@/lib/common/errors';
 import { countOf } from '@/lib/common/format';
-import { hideToast } from '@/lib/common/toast';
-import { read, write } from '@/lib/db';
-import { eraseRecords } from '@/lib/db/erase';
+import { setPreferences } from '@/lib/common/preferences';
+import { hideToast, showToast } from '@/lib/common/toast';
+import { read } from '@/lib/db';
+import { eraseRecords, scrubFile } from '@/lib/db/erase';
 import { countMirroredItems, removeMirroredItems } from '@/lib/device-sync/mirrored';
 import { files } from '@/lib/device/files';
 import { clearSymptoms } from '@/lib/health/symptoms';
@@ -16,7 +17,7 @@ const deleteAnyway = (error: unknown): Promise<boolean> =>
   confirmDanger('Some synced items had to stay', errorText(error), 'Delete anyway');
 
 /** Answers false if the user backs out at the question about synced items. */
-async function eraseEverything(): Promise<boolean> {
+async function eraseEverything(owner?: string): Promise<boolean> {
   const mirrored = await read(countMirroredItems);
   if (mirrored) {
     const choice = await ask({
@@ -31,20 +32,27 @@ async function eraseEverything(): Promise<boolean> {
     if (choice === 'remove' && !(await removeMirroredItems().then(() => true, deleteAnyway))) return false;
   }
   hideToast();
-  await eraseRecords();
-  await clearSymptoms();
+  await eraseRecords(owner ? (tx) => setOwner(tx, owner) : undefined);
+  setPreferences({ lastExportAt: null });
+  const cleanUps = await Promise.allSettled([scrubFile(), clearSymptoms()]);
+  if (cleanUps.some(({ status }) => status === 'rejected')) {
+    showToast({
+      message:
+        'Your records are erased, but traces may remain on the device. Free some space and delete all data again.',
+      tone: 'error',
+    });
+  }
   return true;
 }
 
 export async function deleteAllData(): Promise<boolean> {
+  // What a signed-in user makes next is theirs too.
+  const owner = (await currentSession())?.user.email;
   const message =
     'Every task, event, entry, habit, transaction, mood and capture on this device is erased. This cannot be undone.';
-  if (!(await confirmDanger('Delete all data?', message, 'Delete everything')) || !(await eraseEverything()))
+  if (!(await confirmDanger('Delete all data?', message, 'Delete everything')) || !(await eraseEverything(owner)))
     return false;
   files.clearShared();
-  // What a signed-in user makes next is theirs too.
-  const session = await currentSession();
-  if (session) await write((tx) => setOwner(tx, session.user.email));
   return true;
 }
 

@@ -4,6 +4,7 @@ import { errorText } from '@/lib/common/errors';
 import { read, write } from '@/lib/db';
 import { eraseRecords } from '@/lib/db/erase';
 import * as schema from '@/lib/db/schema';
+import { planTask } from '@/lib/plan/entries';
 import { createTask } from '@/lib/tasks/tasks';
 import { exportedRecords, fileOf, restoreFrom } from '@/test/backup';
 import { history } from '@/test/history';
@@ -110,4 +111,43 @@ test('a full disk fails the restore whole', async () => {
   await limitPages(1_000_000);
   expect(errorText(error)).toMatch(/out of space/);
   expect(await read(hasRecords)).toBe(false);
+});
+
+test('a list, habit or category that was made again by name is not doubled', async () => {
+  const { records } = sample();
+  await write(async (tx) => {
+    await tx.insert(schema.taskLists).values({ id: 'list', name: 'work', sortOrder: 1 });
+    await tx.insert(schema.habits).values({ ...records.habits[0], id: 'habit' });
+    await tx.insert(schema.categories).values({ id: 'category', name: 'PETS', direction: 'expense' });
+  });
+  const added = await restoreFrom(sample());
+  expect([added.taskLists, added.habits, added.categories, added.tasks]).toEqual([2, 2, undefined, 30]);
+  expect((await rowsIn(schema.habitLogs)).filter(({ habitId }) => habitId === 'habit')).toHaveLength(5);
+  expect((await rowsIn(schema.tasks)).map(({ listId }) => listId)).toContain('list');
+  expect(await restoreFrom(sample())).toEqual({});
+});
+
+test.each([
+  ['deleted', { deletedAt: '2027-01-06T15:00:00.000Z' }, { parentId: null }],
+  ['completed', { done: true }, { parentId: null }],
+  ['moved', { listId: 'other' }, { parentId: expect.any(String), listId: 'other' }],
+])('a subtask comes back in sight when its parent has been %s since', async (_, change, expected) => {
+  await write((tx) => createTask(tx, { title: 'Parent', subtasks: ['Child'] }));
+  const text = await read(exportText);
+  await write(async (tx) => {
+    await tx.insert(schema.taskLists).values({ id: 'other', name: 'Other', sortOrder: 1 });
+    await tx.delete(schema.tasks).where(sql`title = 'Child'`);
+    await tx.update(schema.tasks).set(change);
+  });
+  await restoreFrom(text);
+  expect((await rowsIn(schema.tasks))[1]).toMatchObject({ title: 'Child', deletedAt: null, ...expected });
+});
+
+test('a task that was planned for another day since stays there alone', async () => {
+  const id = await write((tx) => createTask(tx, { title: 'Slides' }));
+  await write((tx) => planTask(tx, id, '2027-01-07'));
+  const text = await read(exportText);
+  await write((tx) => planTask(tx, id, '2027-01-08'));
+  await restoreFrom(text);
+  expect(await rowsIn(schema.planEntries)).toMatchObject([{ day: '2027-01-08' }]);
 });

@@ -6,6 +6,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { RuleError } from '@/lib/common/errors';
 import { forgetUndo, write, type Tx } from '@/lib/db';
 
+import { fitIn, mendSubtasks } from './fit-in';
 import type { Records } from './read-export';
 import { recordTables, type RecordKey } from './tables';
 
@@ -34,7 +35,8 @@ async function insertMissing(tx: Tx, table: SQLiteTable, records: Record<string,
   return changed?.[0] ?? 0;
 }
 
-async function addMissing(tx: Tx, records: Records, onProgress?: OnProgress): Promise<Added> {
+async function addMissing(tx: Tx, exported: Records, onProgress?: OnProgress): Promise<Added> {
+  const records = await fitIn(tx, exported);
   const total = Object.values(records).reduce((sum, rows) => sum + rows.length, 0);
   const added: Added = {};
   let done = 0;
@@ -56,6 +58,7 @@ async function addMissing(tx: Tx, records: Records, onProgress?: OnProgress): Pr
         ' ',
       ),
     );
+  await mendSubtasks(tx);
   return added;
 }
 

@@ -30,7 +30,10 @@ export const RECORD_TABLES = {
   transactions: { table: schema.transactions, names: ['transaction'] },
   moneyGoals: { table: schema.moneyGoals, names: ['money goal'] },
   moodLogs: { table: schema.moodLogs, names: ['mood'] },
-  pendingCaptures: { table: schema.pendingCaptures, names: ['capture to review', 'captures to review'] },
+  pendingCaptures: {
+    table: schema.pendingCaptures,
+    names: ['capture that was waiting for review at the time', 'captures that were waiting for review at the time'],
+  },
 } satisfies Record<string, RecordTable>;
 
 export type RecordKey = keyof typeof RECORD_TABLES;

@@ -1,21 +1,18 @@
 import { z } from 'zod';
 
 import { ApiError } from '@/lib/api/api-error';
+import { isFullDisk } from '@/lib/db/failures';
 
 import { showToast } from './toast';
 
 /** A broken rule, with a message that is fit to show. */
 export class RuleError extends Error {}
 
-const fullText = (error: unknown): string =>
-  error instanceof Error ? `${error.message} ${fullText(error.cause)}` : '';
-
 /** The one place where an error becomes words for the user. */
 export function errorText(error: unknown): string {
   if (error instanceof ApiError || error instanceof RuleError) return error.message;
   if (error instanceof z.ZodError) return error.issues[0]?.message ?? 'Check what you entered.';
-  if (/disk is full|quota/i.test(fullText(error)))
-    return 'Not saved: this device is out of space. Free some, then try again.';
+  if (isFullDisk(error)) return 'Not saved: this device is out of space. Free some, then try again.';
   return 'That did not work, and nothing was changed. Try again.';
 }
 

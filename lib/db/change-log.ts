@@ -14,10 +14,12 @@ function triggersFor(table: string, columns: string[]): string {
     (name) => `iif(old."${name}" IS new."${name}", '', ', "${name}" = ' || quote(old."${name}"))`,
   );
   const oldValues = columns.map((name) => `quote(old."${name}")`).join(` || ',' || `);
+  // Some lists are in rowid order, so a row goes back to its place unless that has been taken.
+  const oldPlace = `printf('(SELECT %d WHERE NOT EXISTS (SELECT 1 FROM ${table} WHERE rowid = %d))', old.rowid, old.rowid)`;
   const inverses = {
     INSERT: `'DELETE FROM ${table}' || ${byId('new')}`,
     UPDATE: `'UPDATE ${table} SET id = id' || ${changedColumns.join(' || ')} || ${byId('old')}`,
-    DELETE: `'INSERT INTO ${table} ("${columns.join('","')}") VALUES (' || ${oldValues} || ')'`,
+    DELETE: `'INSERT INTO ${table} (rowid, "${columns.join('","')}") VALUES (' || ${oldPlace} || ',' || ${oldValues} || ')'`,
   };
   return Object.entries(inverses)
     .map(

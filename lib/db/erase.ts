@@ -2,10 +2,10 @@ import { sql } from 'drizzle-orm';
 
 import { enqueue } from './queue';
 import { ensureStructure } from './structure';
-import { forgetUndo, write } from './write';
+import { forgetUndo, write, type Tx } from './write';
 
-/** Empties every table, then rewrites the file so that nothing can be read back out of it. */
-export async function eraseRecords(): Promise<void> {
+/** Empties every table. `keep` may write something back in the same transaction. */
+export async function eraseRecords(keep?: (tx: Tx) => Promise<void>): Promise<void> {
   await write(async (tx) => {
     await tx.run(sql`PRAGMA defer_foreign_keys = ON`);
     // Deleting a record can queue work for the device, so those tables are emptied last.
@@ -14,7 +14,11 @@ export async function eraseRecords(): Promise<void> {
     );
     for (const [name] of names) await tx.run(sql`DELETE FROM ${sql.identifier(name)}`);
     await ensureStructure(tx);
+    await keep?.(tx);
   });
   forgetUndo();
-  await enqueue(({ file }) => file.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
 }
+
+/** Rewrites the file and empties its log, so that nothing deleted can be read back out of either. */
+export const scrubFile = (): Promise<void> =>
+  enqueue(({ file }) => file.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));

@@ -61,6 +61,19 @@ test('erasing leaves nothing readable in the file', async () => {
       .join();
   await backup().restoreFrom(formatOne);
   expect(onDisk()).toMatch(/marathon/);
-  await jest.requireActual('./erase').eraseRecords();
+  const { eraseRecords, scrubFile } = jest.requireActual('./erase');
+  await eraseRecords();
+  await scrubFile();
   expect(onDisk()).not.toMatch(/marathon|boiler|Meditate|Pets/i);
+});
+
+test('damage deep in the file stops all writing once a query meets it', async () => {
+  copyFileSync(`${FIXTURE}.db`, path);
+  const intact = new Database(path);
+  const page = intact.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'journal_entries'").pluck().get();
+  intact.close();
+  writeFileSync(path, readFileSync(path).fill(7, (page - 1) * 4096, page * 4096));
+  await expect(backup().exportedRecords()).rejects.toBeDefined();
+  expect(db().useDatabaseStatus.getState().status).toBe('unreadable');
+  await expect(db().write(async () => {})).rejects.toThrow(/damaged/);
 });

@@ -52,3 +52,18 @@ test('a watched query runs again only for the tables that it reads', async () =>
   stop();
   expect(seen).toEqual([0, 1]);
 });
+
+test('Undo of a write that changed nothing leaves the one before it alone', async () => {
+  await write(async (tx) => tx.insert(habits).values(habit), { undoable: true });
+  await write(async (tx) => tx.delete(habitLogs), { undoable: true });
+  await undo();
+  expect(await rowsIn(habits)).toHaveLength(1);
+});
+
+test('Undo puts a deleted row back in its place, or last if that has been taken', async () => {
+  const add = (id) => write(async (tx) => tx.insert(habits).values({ ...habit, id }));
+  const remove = (id) => write(async (tx) => tx.delete(habits).where(eq(habits.id, id)), { undoable: true });
+  for (const step of [() => add('a'), () => add('b'), () => remove('a'), undo, () => remove('b'), () => add('c'), undo])
+    await step();
+  expect((await rowsIn(habits)).map(({ id }) => id)).toEqual(['a', 'c', 'b']);
+});

@@ -35,10 +35,9 @@ async function transact<T>({ file, run, db }: Connection, work: (tx: Tx) => Prom
     if (await file.isInTransactionAsync()) await file.execAsync('ROLLBACK');
     throw error;
   }
-  if (changes.tables.length) {
-    if (undoable) undoScript = changes.inverse;
-    for (const listener of [...listeners]) listener(changes.tables);
-  }
+  // Also when nothing changed, or this write's Undo would take back an earlier one.
+  if (undoable) undoScript = changes.inverse;
+  if (changes.tables.length) for (const listener of [...listeners]) listener(changes.tables);
   return result;
 }
 
