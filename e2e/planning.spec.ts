@@ -176,7 +176,8 @@ test('Today holds the whole day, and turns at midnight and on resume', async ({ 
 });
 
 test('a plan and a goal read typed dates as quick add does, and let them be taken back', async ({ page, user }) => {
-  await page.goto('/plan');
+  await page.goto('/');
+  await user.button(/^Plan my day/).click();
   const field = user.field('Add or find a task');
   await field.fill('dentist fri 3pm');
   await expect(user.button(/^Remove .*3:00/)).toBeVisible();

@@ -44,13 +44,12 @@ function PastRow({ entry: { done, task } }: { entry: PastEntry }): ReactNode {
 }
 
 export function PlanSection({ overview }: { overview: Overview }): ReactNode {
-  const { day, tally, plan, past, leftOver, anyOpen } = overview;
+  const { day, tally, plan, past, leftOver } = overview;
   const today = useToday();
   const title = planTitle(day, today);
   const openPlan = (): void => openScreen('Plan', { day });
   if (!tally.planned) {
     if (day < today) return <Txt kind="detail">Nothing was planned for this day.</Txt>;
-    if (day === today && !anyOpen) return null;
     const detail = leftOver ? 'Pick up what you left unfinished' : 'Choose what you mean to get done';
     return (
       <RowCard>
