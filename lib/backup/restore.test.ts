@@ -2,7 +2,7 @@ import { getTableName, is, sql, Table } from 'drizzle-orm';
 
 import { errorText } from '@/lib/common/errors';
 import { read, write } from '@/lib/db';
-import { eraseRecords } from '@/lib/db/erase';
+import { eraseRecords, scrubFile } from '@/lib/db/erase';
 import * as schema from '@/lib/db/schema';
 import { planTask } from '@/lib/plan/entries';
 import { createTask } from '@/lib/tasks/tasks';
@@ -106,6 +106,7 @@ test('an oversized file is refused unread', async () => {
 
 test('a full disk fails the restore whole', async () => {
   const limitPages = (pages) => read((db) => db.run(sql.raw(`PRAGMA max_page_count = ${pages}`)));
+  await scrubFile();
   await limitPages(100);
   const error = await restoreFrom(history({ days: 300, tasks: 3000 })).catch((failure) => failure);
   await limitPages(1_000_000);

@@ -5,7 +5,7 @@ import { DATABASE_NAME, useDatabaseStatus } from './status';
 const RELOADS_KEY = 'database-reloads';
 const MAX_RELOADS = 4;
 const RELOAD_PAUSE_MS = 1000;
-const OTHER_TAB_NOTICE_MS = 500;
+const OTHER_TAB_NOTICE_MS = 1000;
 
 /** This page has the file to itself, which spares each query a check on it. A WAL would be replayed at every load. */
 export const JOURNAL_PRAGMAS = 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE';
@@ -22,6 +22,7 @@ async function takeTurn(): Promise<void> {
     });
   });
   clearTimeout(notice);
+  useDatabaseStatus.setState({ status: 'opening' });
 }
 
 export async function openFile(): Promise<SQLiteDatabase> {

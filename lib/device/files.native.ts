@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Files } from './files';
 
@@ -13,7 +14,15 @@ export const files: Files = {
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
   // Any type, since mail and cloud apps often label JSON as something else.
-  pick: async () => (await File.pickFileAsync({ mimeTypes: '*/*' })).result ?? undefined,
+  async pick() {
+    const { result } = await File.pickFileAsync({ mimeTypes: '*/*' });
+    // iOS hands over a copy, which must go when the exports do. On Android this is the user's own file.
+    if (result && Platform.OS === 'ios') {
+      sharedFolder().create({ idempotent: true });
+      await result.move(new File(sharedFolder(), 'picked.json'), { overwrite: true });
+    }
+    return result ?? undefined;
+  },
   clearShared() {
     if (sharedFolder().exists) sharedFolder().delete();
   },

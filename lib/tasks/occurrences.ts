@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { RuleError } from '@/lib/common/errors';
 import type { Tx } from '@/lib/db';
 import { planEntries, tasks } from '@/lib/db/schema';
-import { today } from '@/lib/device/clock';
+import { today, wallNow } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
 import { unplanTask } from '@/lib/plan/entries';
 
@@ -13,11 +13,13 @@ import { changeTasks, findTask, requireTask, subtasksOf, type Task } from './row
 
 type Step = { repeat: Task['repeat']; days: number };
 
-/** The next occurrence is never today or earlier, so missed ones do not pile up. */
+/** The next occurrence is never in the past, so missed ones do not pile up. Today's counts until its time comes. */
 function stepFrom({ repeat, dueAt }: Task): Step | undefined {
   if (!repeat || !dueAt) return undefined;
   const due = dayOf(dueAt);
-  const next = occurrenceAfter(repeat, due, due > today() ? due : today());
+  const todaysIsAhead = joinDayAndTime(today(), timeOf(dueAt)) > wallNow();
+  const lastMissed = todaysIsAhead ? addDays(today(), -1) : today();
+  const next = occurrenceAfter(repeat, due, due > lastMissed ? due : lastMissed);
   return { repeat: keepingDate(repeat, due), days: daysBetween(due, next) };
 }
 

@@ -126,3 +126,10 @@ test.each([
   [{ every: 'month', interval: 3, monthDay: 22 }, 'Every 3 months on the 22nd'],
   [{ every: 'month', interval: 1, monthDay: -1 }, 'Every month on the last day'],
 ])('%j is described as %s', (repeat, words) => expect(describeRepeat(repeat)).toBe(words));
+
+test.each([
+  ['11:00', '2027-01-06T11:00'],
+  ['09:00', '2027-01-07T09:00'],
+])('ticking a missed daily task for %s at 10:00 leads to %s', async (time, next) => {
+  expect(await nextDates(`2027-01-03T${time}`, daily, 1)).toEqual([next]);
+});
