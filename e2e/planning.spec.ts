@@ -228,6 +228,9 @@ test.describe('travelling', () => {
     await expect(today).toContainText(/Sunday, March 21.*Overdue.*Take pills/);
     await open.click();
     await expect(today).not.toContainText('Overdue');
+    await expect(today).toContainText(/Due.*Take pills.*Today, 9:00/);
+    await open.click();
+    await expect(today).not.toContainText('Take pills');
 
     await flyTo('Asia/Tokyo');
     await resumeAt(page, '2027-03-21T17:00');

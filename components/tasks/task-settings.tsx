@@ -143,4 +143,4 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '58%', textAlign: 'right' } });
+const styles = StyleSheet.create({ value: { maxWidth: '48%', textAlign: 'right' } });

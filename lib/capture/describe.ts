@@ -7,6 +7,7 @@ import type { Capture } from './drafts';
 import { keptItems, TYPE_NAMES, wordsOf, type CardItem } from './items';
 
 const MOST_CHARACTERS = 40;
+const CHANGE_VERBS = { complete: 'Completed', reschedule: 'Moved', plan: 'Planned' };
 
 function nameOf(item: CardItem): string {
   const { amountMinor = 0, currency = '', category, level = 1 } = item.fields;
@@ -25,9 +26,11 @@ export function savedMessage(items: CardItem[], today: Day): string {
   const kept = keptItems(items);
   const [item] = kept;
   if (!item || kept.length > 1) return `Saved ${countOf(kept.length, 'item')}: ${kept.map(nameOf).join(' · ')}`;
-  const { date, time } = item.fields;
-  const when = date && (item.type === 'task' || item.type === 'event') && formatWhen(joinDayAndTime(date, time), today);
-  return `Saved ${kindOf(item)}: ${nameOf(item)}${when ? ` · ${when}` : ''}`;
+  const { date, time, action = 'complete' } = item.fields;
+  const dated = item.type === 'task' || item.type === 'event' || item.type === 'task_change';
+  const when = date && dated && formatWhen(joinDayAndTime(date, time), today);
+  const what = item.type === 'task_change' ? CHANGE_VERBS[action] : `Saved ${kindOf(item)}:`;
+  return `${what} ${nameOf(item)}${when ? ` · ${when}` : ''}`;
 }
 
 export type Stage = 'unfinished' | 'signed-out' | 'offline' | 'reading' | 'retrying' | 'failed' | 'ready';

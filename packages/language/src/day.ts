@@ -50,9 +50,6 @@ export function addMonths(day: Day, count: number, date: number = partsOf(day).d
   return date < partsOf(last).date ? dayFrom(year, month + count, date) : last;
 }
 
-export const timeFrom = (hour: number, minute: number): Time =>
-  `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
-
 export const dayOf = (when: Day | WallTime): Day => when.slice(0, 10);
 
 export const timeOf = (when: Day | WallTime): Time | undefined => when.slice(11, 16) || undefined;
