@@ -10,16 +10,18 @@ function takeBack(): void {
 
 /**
  * A write that the user asked for. It answers whether it was saved, and shows the failure if not.
- * With `undoMessage`, it also says what happened and offers Undo.
+ * With `undoMessage`, it also says what happened and offers Undo, if anything changed.
  */
 export async function commit<T>(
   work: (tx: Tx) => Promise<T>,
   undoMessage?: string | ((result: T) => string),
 ): Promise<boolean> {
+  function onUndoReady(result: T): void {
+    const message = typeof undoMessage === 'function' ? undoMessage(result) : (undoMessage ?? '');
+    showToast({ message, action: { label: 'Undo', run: takeBack } });
+  }
   try {
-    const result = await write(work, { undoable: undoMessage !== undefined });
-    const message = typeof undoMessage === 'function' ? undoMessage(result) : undoMessage;
-    if (message !== undefined) showToast({ message, action: { label: 'Undo', run: takeBack } });
+    await write(work, { undoable: undoMessage !== undefined, onUndoReady });
     return true;
   } catch (error) {
     showError(error);

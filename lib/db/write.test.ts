@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 
+import { commit } from '@/lib/common/commit';
+import { hideToast, useToast } from '@/lib/common/toast';
 import { freshPlanner, rowsIn, settle } from '@/test/planner';
 
 import { undo, watch, write } from '.';
@@ -53,11 +55,11 @@ test('a watched query runs again only for the tables that it reads', async () =>
   expect(seen).toEqual([0, 1]);
 });
 
-test('Undo of a write that changed nothing leaves the one before it alone', async () => {
-  await write(async (tx) => tx.insert(habits).values(habit), { undoable: true });
-  await write(async (tx) => tx.delete(habitLogs), { undoable: true });
-  await undo();
-  expect(await rowsIn(habits)).toHaveLength(1);
+test('a write that changed nothing offers no Undo, which would take back the one before it', async () => {
+  await commit(async (tx) => tx.insert(habits).values(habit), 'Added');
+  hideToast();
+  expect(await commit(async (tx) => tx.delete(habitLogs), 'Cleared')).toBe(true);
+  expect(useToast.getState().toast).toBeNull();
 });
 
 test('Undo puts a deleted row back in its place, or last if that has been taken', async () => {

@@ -23,7 +23,17 @@ export function onChange(tables: Table[], listener: () => void): () => void {
   return onCommit((changed) => changed.some((name) => names.includes(name)) && listener());
 }
 
-async function transact<T>({ file, run, db }: Connection, work: (tx: Tx) => Promise<T>, undoable: boolean): Promise<T> {
+type Options<T> = {
+  undoable?: boolean;
+  /** Called only if this write is now the one that Undo takes back, which one that changed nothing is not. */
+  onUndoReady?: (result: T) => void;
+};
+
+async function transact<T>(
+  { file, run, db }: Connection,
+  work: (tx: Tx) => Promise<T>,
+  { undoable = false, onUndoReady }: Options<T> = {},
+): Promise<T> {
   let result: T;
   let changes: Changes;
   try {
@@ -35,22 +45,24 @@ async function transact<T>({ file, run, db }: Connection, work: (tx: Tx) => Prom
     if (await file.isInTransactionAsync()) await file.execAsync('ROLLBACK');
     throw error;
   }
-  // Also when nothing changed, or this write's Undo would take back an earlier one.
-  if (undoable) undoScript = changes.inverse;
+  if (changes.inverse) {
+    undoScript = changes.inverse;
+    onUndoReady?.(result);
+  }
   if (changes.tables.length) for (const listener of [...listeners]) listener(changes.tables);
   return result;
 }
 
 /** The one way to write: queued, in one transaction, and announced once it has committed. */
-export const write = <T>(work: (tx: Tx) => Promise<T>, { undoable = false } = {}): Promise<T> =>
-  enqueue((connection) => transact(connection, work, undoable));
+export const write = <T>(work: (tx: Tx) => Promise<T>, options?: Options<T>): Promise<T> =>
+  enqueue((connection) => transact(connection, work, options));
 
 /** Takes back the latest undoable write. Columns that it did not change keep their later values. */
 export const undo = (): Promise<void> =>
   enqueue(async (connection) => {
     const script = undoScript;
     if (!script) return;
-    await transact(connection, () => connection.file.execAsync(`PRAGMA defer_foreign_keys = ON; ${script}`), false);
+    await transact(connection, () => connection.file.execAsync(`PRAGMA defer_foreign_keys = ON; ${script}`));
     undoScript = null;
   });
 
