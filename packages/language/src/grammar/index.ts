@@ -7,6 +7,7 @@ export { resolveAmount, type Amount } from './resolve-amount';
 export { resolveWhen, type When } from './resolve-when';
 export { spansIn } from './spans';
 export { readSpeech } from './speech';
+export { stemOf } from './stems';
 export { cleanTitle } from './title';
 export { textOf, tokenize } from './tokens';
 export * from './types';

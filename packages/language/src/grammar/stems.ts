@@ -1,28 +1,23 @@
-import { wordMap, wordSet } from './cursor';
+import { wordSet } from './cursor';
 import { tokenize } from './tokens';
 
-const IRREGULAR = wordMap([
-  ['ran', 'run'],
-  ['swam', 'swim'],
-  ['drank drunk', 'drink'],
-  ['slept', 'sleep'],
-  ['wrote written', 'write'],
-  ['ate eaten', 'eat'],
-  ['rode', 'ride'],
-  ['drew', 'draw'],
-  ['sang', 'sing'],
-  ['woke', 'wake'],
-  ['made', 'make'],
-  ['took taken', 'take'],
-  ['practise practised practising', 'practice'],
-]);
+const IRREGULAR = new Map(
+  `ran:run swam:swim drank:drink drunk:drink slept:sleep wrote:write written:write ate:eat eaten:eat rode:ride drew:draw
+   sang:sing woke:wake made:make took:take taken:take bought:buy paid:pay sent:send got:get did:do rang:ring fed:feed
+   met:meet gave:give practise:practice practised:practice practising:practice`
+    .split(/\s+/)
+    .map((pair) => pair.split(':') as [string, string]),
+);
 const SLIGHT_WORDS = wordSet(
   'a an the my our to of for and in on at with some up do go get be take more no & list goal',
 );
 const INFLECTED = /(?:s|e|ed|ing|ion|(.)\1)$/;
 const MOST_NAME_WORDS = 12;
 
-/** Enough of a word for its forms to match: "meditated", "meditation" and "meditate" have one stem. */
+/**
+ * Enough of a folded word for its forms to match: "meditated", "meditation" and "meditate" have one stem.
+ * Regular forms begin with their stem, but for its last "y", as in "groceries".
+ */
 export function stemOf(word: string): string {
   const base = IRREGULAR.get(word) ?? word;
   if (base.length <= 3 || !INFLECTED.test(base)) return base;
