@@ -7,7 +7,7 @@ import { freshPlanner, rowsIn, setClock } from '@/test/planner';
 
 import { describeSchedule } from './describe';
 import { addToHabit, createHabit, deleteHabit, findHabit, setHabitArchived, setHabitDay, updateHabit } from './habits';
-import { habitProgress, habitsOn, isComplete, recentHabits } from './progress';
+import { habitActivity, habitProgress, habitsOn, isComplete, recentHabits } from './progress';
 
 beforeEach(freshPlanner);
 
@@ -133,3 +133,13 @@ test.each([
   [[0, 6], 'Weekends'],
   [[0, 1, 3], 'Mon, Wed, Sun'],
 ])('describes the days %j', (weekdays, text) => expect(describeSchedule({ weekdays })).toBe(text));
+
+test('Undo of a cleared day works after the day was ticked again', async () => {
+  const id = await habitDone(['2027-01-06']);
+  const activity = () => read((db) => habitActivity(db, id, 10));
+  await write((tx) => setHabitDay(tx, id, '2027-01-06', 0), { undoable: true });
+  expect(await activity()).toEqual([]);
+  await write((tx) => setHabitDay(tx, id, '2027-01-06', 1));
+  await undo();
+  expect(await activity()).toMatchObject([{ date: '2027-01-06', value: 1 }]);
+});

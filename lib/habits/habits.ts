@@ -1,5 +1,5 @@
 import { fieldSchemas, foldText, type Day, type FieldsOf } from '@voice-planner/language';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { RuleError } from '@/lib/common/errors';
@@ -64,19 +64,20 @@ export async function deleteHabit(tx: Tx, id: string): Promise<void> {
   await tx.delete(habits).where(eq(habits.id, id));
 }
 
-/** Adds to what the day already holds. */
-export async function addToHabit(tx: Tx, habitId: string, date: Day, value: number): Promise<void> {
+async function logDay(tx: Tx, habitId: string, date: Day, value: number, ifLogged: number | SQL): Promise<void> {
   await tx
     .insert(habitLogs)
     .values({ id: newId(), habitId, date, value })
-    .onConflictDoUpdate({
-      target: [habitLogs.habitId, habitLogs.date],
-      set: { value: sql`${habitLogs.value} + ${value}` },
-    });
+    .onConflictDoUpdate({ target: [habitLogs.habitId, habitLogs.date], set: { value: ifLogged } });
 }
 
-/** Replaces what the day holds. Zero leaves no log, so a mistaken tick does not move the habit's start. */
-export async function setHabitDay(tx: Tx, habitId: string, date: Day, value: number): Promise<void> {
-  await tx.delete(habitLogs).where(and(eq(habitLogs.habitId, habitId), eq(habitLogs.date, date)));
-  if (value > 0) await addToHabit(tx, habitId, date, value);
-}
+/** Adds to what the day already holds. */
+export const addToHabit = (tx: Tx, habitId: string, date: Day, value: number): Promise<void> =>
+  logDay(tx, habitId, date, value, sql`${habitLogs.value} + ${value}`);
+
+/**
+ * Replaces what the day holds. A cleared day keeps its row, at zero, so that Undo still finds it after a later
+ * tick and Restore does not tick it again.
+ */
+export const setHabitDay = (tx: Tx, habitId: string, date: Day, value: number): Promise<void> =>
+  logDay(tx, habitId, date, value, value);

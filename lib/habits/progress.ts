@@ -1,5 +1,5 @@
 import { addDays, daysFrom, startOfWeek, weekdayOf, type Day } from '@voice-planner/language';
-import { and, between, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
 import { habitLogs, habits } from '@/lib/db/schema';
@@ -28,11 +28,14 @@ export function weekPercent(habit: TrackedHabit, day: Day, today: Day): number |
   return due.length ? Math.round((due.filter((one) => isComplete(habit, one)).length * 100) / due.length) : null;
 }
 
+/** A day that was cleared holds zero, and counts as never logged. */
+const isLogged = gt(habitLogs.value, 0);
+
 async function track(db: Db, which: SQL, first: Day, last: Day): Promise<TrackedHabit[]> {
   const firstLog = db
     .select({ date: sql`min(${habitLogs.date})` })
     .from(habitLogs)
-    .where(eq(habitLogs.habitId, habits.id));
+    .where(and(eq(habitLogs.habitId, habits.id), isLogged));
   const rows = await db
     .select({ ...getTableColumns(habits), startsOn: sql<Day>`min(${habits.createdOn}, ifnull(${firstLog}, '9999'))` })
     .from(habits)
@@ -91,4 +94,9 @@ export async function habitProgress(db: Db, id: string, today: Day): Promise<Hab
 }
 
 export const habitActivity = (db: Db, id: string, limit: number): Promise<(typeof habitLogs.$inferSelect)[]> =>
-  db.select().from(habitLogs).where(eq(habitLogs.habitId, id)).orderBy(desc(habitLogs.date)).limit(limit);
+  db
+    .select()
+    .from(habitLogs)
+    .where(and(eq(habitLogs.habitId, id), isLogged))
+    .orderBy(desc(habitLogs.date))
+    .limit(limit);
