@@ -8,21 +8,22 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Txt } from '@/components/ui/txt';
 import { useAction } from '@/components/ui/use-action';
 import { MAX_FILE_MB } from '@/lib/backup/format';
-import { readExport, type Records } from '@/lib/backup/read-export';
-import { previewRestore, restore, type Added } from '@/lib/backup/restore';
+import { readExport, type Export } from '@/lib/backup/read-export';
+import { previewRestore, restore, totalOf, type Added } from '@/lib/backup/restore';
 import { recordTables } from '@/lib/backup/tables';
 import { countOf } from '@/lib/common/format';
 import { openTab } from '@/lib/common/navigation';
 import { showToast } from '@/lib/common/toast';
 import { files } from '@/lib/device/files';
 
-const totalOf = (added: Added): number => Object.values(added).reduce((sum, count) => sum + count, 0);
-
 export function RestorePage(): ReactNode {
-  const [preview, setPreview] = useState<{ records: Records; added: Added }>();
+  const [preview, setPreview] = useState<{ exported: Export; added: Added }>();
   const [progress, setProgress] = useState<{ label: string; done: number; total: number }>();
   const { busy, error, run } = useAction();
-  const showProgress = (label: string) => (done: number, total: number) => setProgress({ label, done, total });
+  const showProgress = (label: string) => (done: number, total: number) => {
+    setProgress({ label, done, total });
+    return new Promise<void>((resume) => setTimeout(resume));
+  };
 
   async function choose(): Promise<void> {
     setProgress(undefined);
@@ -30,13 +31,13 @@ export function RestorePage(): ReactNode {
     if (!file) return;
     setPreview(undefined);
     const onProgress = showProgress('Checking the file…');
-    onProgress(0, 1);
-    const records = await readExport(file);
-    setPreview({ records, added: await previewRestore(records, onProgress) });
+    await onProgress(0, 1);
+    const exported = await readExport(file, onProgress);
+    setPreview({ exported, added: await previewRestore(exported) });
   }
 
-  async function confirm(records: Records): Promise<void> {
-    const added = await restore(records, showProgress('Restoring…'));
+  async function confirm(exported: Export): Promise<void> {
+    const added = await restore(exported, showProgress('Restoring…'));
     showToast({ message: `Restored ${countOf(totalOf(added), 'record')}.` });
     openTab('Today');
   }
@@ -45,7 +46,7 @@ export function RestorePage(): ReactNode {
   return (
     <Page
       title="Restore"
-      footer={ready && <Button label="Restore" disabled={busy} onPress={() => run(() => confirm(ready.records))} />}
+      footer={ready && <Button label="Restore" disabled={busy} onPress={() => run(() => confirm(ready.exported))} />}
     >
       <Txt color="textSoft">
         Restoring adds the records that this device lacks, and changes none that it has. A file may be up to{' '}

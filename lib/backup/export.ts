@@ -1,46 +1,53 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { setPreferences } from '@/lib/common/preferences';
-import { read, type Db } from '@/lib/db';
+import { read, write, type Db } from '@/lib/db';
 import { now, today } from '@/lib/device/clock';
 import { files } from '@/lib/device/files';
 
 import { APP_NAME, FORMAT } from './format';
-import { LOCAL_COLUMNS, recordTables } from './tables';
+import { noteWaitingCaptures, settledCaptures } from './settled-captures';
+import { exportedColumns, recordTables } from './tables';
 
 const PAGE_ROWS = 5000;
 
-async function linesOf(db: Db, table: SQLiteTable): Promise<string[]> {
-  const columns = Object.fromEntries(
-    Object.entries(getTableColumns(table)).filter(([name]) => !LOCAL_COLUMNS.has(name)),
+function jsonOf(column: Column): SQL {
+  if (column.dataType === 'json') return sql`${column}`;
+  if (column.dataType === 'boolean') return sql`iif(${column}, 'true', 'false')`;
+  // json_quote would round a position to 15 digits.
+  return column.dataType === 'number' ? sql`quote(${column})` : sql`json_quote(${column})`;
+}
+
+/** SQLite writes the JSON itself, since handing over each value costs several times more than a page of text. */
+async function linesOf(db: Db, table: SQLiteTable): Promise<string> {
+  const fields = exportedColumns(table).map(
+    ([name, column]) => sql`iif(${column} is null, null, ${`"${name}":`} || ${jsonOf(column)})`,
   );
-  const lines: string[] = [];
-  for (let after = 0, more = true; more;) {
-    const page = await db
-      .select({ ...columns, rowid: sql<number>`rowid` })
-      .from(table)
-      .where(sql`rowid > ${after}`)
-      .orderBy(sql`rowid`)
-      .limit(PAGE_ROWS);
-    for (const { rowid, ...record } of page) {
-      after = rowid;
-      lines.push(JSON.stringify(Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null))));
-    }
-    more = page.length === PAGE_ROWS;
+  const line = sql`'{' || concat_ws(',', ${sql.join(fields, sql`, `)}) || '}'`;
+  const pages: string[] = [];
+  for (let after = 0; ;) {
+    const [page, last] = await db.get<[string | null, number]>(sql`
+      select group_concat(line, ${',\n'}), max(place)
+      from (select ${line} as line, rowid as place from ${table} where rowid > ${after} order by rowid limit ${PAGE_ROWS})`);
+    if (page === null) return pages.join(',\n');
+    pages.push(page);
+    after = last;
   }
-  return lines;
 }
 
 /** Every record as JSON, one to a line, with empty fields left out. */
 export async function exportText(db: Db): Promise<string> {
   const sections: string[] = [];
-  for (const [key, { table }] of recordTables)
-    sections.push(`"${key}": [\n${(await linesOf(db, table)).join(',\n')}\n]`);
-  return `{"app": "${APP_NAME}", "format": ${FORMAT}, "exportedAt": "${now()}", "records": {\n${sections.join(',\n')}\n}}\n`;
+  for (const [key, { table }] of recordTables) sections.push(`"${key}": [\n${await linesOf(db, table)}\n]`);
+  const settled = JSON.stringify(await settledCaptures(db));
+  const header = `"app": "${APP_NAME}", "format": ${FORMAT}, "exportedAt": "${now()}", "settledCaptures": ${settled}`;
+  return `{${header}, "records": {\n${sections.join(',\n')}\n}}\n`;
 }
 
 export async function exportRecords(): Promise<void> {
-  await files.share(`voice-planner-${today()}.json`, await read(exportText));
+  // A full disk is the very time to export, so a note that cannot be kept must not stop it.
+  const [, text] = await Promise.all([write(noteWaitingCaptures).catch(() => undefined), read(exportText)]);
+  await files.share(`voice-planner-${today()}.json`, text);
   setPreferences({ lastExportAt: now() });
 }

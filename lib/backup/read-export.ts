@@ -4,14 +4,17 @@ import { RuleError } from '@/lib/common/errors';
 import type { PickedFile } from '@/lib/device/files';
 
 import { APP_NAME, FORMAT, MAX_FILE_MB } from './format';
-import { recordSchemaOf } from './record-schemas';
-import { recordTables, type RecordKey } from './tables';
+import { recordReader } from './record-schemas';
+import { recordTables, type Records } from './tables';
 
-export type Records = Record<RecordKey, Record<string, unknown>[]>;
+export type Export = { records: Records; settledCaptures: string[] };
+/** Work that would otherwise never pause waits for what this answers, so that the screen can be drawn. */
+export type OnProgress = (done: number, total: number) => Promise<void>;
 
 const headerSchema = z.object({
   app: z.literal(APP_NAME),
   format: z.int().min(1),
+  settledCaptures: z.array(z.string()).catch([]),
   records: z.record(z.string(), z.unknown()),
 });
 const NOT_OURS = 'This is not a Voice Planner export.';
@@ -33,7 +36,7 @@ function jsonOf(bytes: ArrayBuffer): unknown {
 }
 
 /** Checks a whole file before anything is written, and names the first thing that is wrong with it. */
-export async function readExport(file: PickedFile): Promise<Records> {
+export async function readExport(file: PickedFile, onProgress?: OnProgress): Promise<Export> {
   if (file.size > MAX_FILE_MB * 1_000_000)
     throw new RuleError(`This file is larger than the limit of ${MAX_FILE_MB} MB.`);
   const { data: header } = headerSchema.safeParse(jsonOf(await file.arrayBuffer()));
@@ -41,18 +44,17 @@ export async function readExport(file: PickedFile): Promise<Records> {
   if (header.format > FORMAT)
     throw new RuleError('This export comes from a newer Voice Planner. Update the app to restore it.');
 
-  const sections = recordTables.map(([key, { table }]) => {
-    const rows = header.records[key];
-    if (!Array.isArray(rows)) throw new RuleError(`This export is damaged: “${key}” is missing.`);
-    const schema = recordSchemaOf(table);
-    const records = rows.map((row, index) => {
-      const { data, error } = schema.safeParse(row);
-      if (data) return data;
-      throw new RuleError(
-        `This export is damaged: record ${index + 1} of “${key}” has a bad “${String(error.issues[0]?.path[0] ?? 'shape')}”.`,
-      );
+  const records = {} as Records;
+  for (const [place, [key, { table }]] of recordTables.entries()) {
+    const section = header.records[key];
+    if (!Array.isArray(section)) throw new RuleError(`This export is damaged: “${key}” is missing.`);
+    const readRecord = recordReader(table);
+    records[key] = section.map((record, index) => {
+      const { row, badField } = readRecord(record);
+      if (row) return row;
+      throw new RuleError(`This export is damaged: record ${index + 1} of “${key}” has a bad “${badField}”.`);
     });
-    return [key, records];
-  });
-  return Object.fromEntries(sections) as Records;
+    await onProgress?.(place + 1, recordTables.length);
+  }
+  return { records, settledCaptures: header.settledCaptures };
 }

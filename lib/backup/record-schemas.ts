@@ -9,13 +9,17 @@ import {
   repeatSchema,
   weekdaysSchema,
 } from '@voice-planner/language';
-import { getTableColumns, type Column } from 'drizzle-orm';
+import { type Column } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 
-import { LOCAL_COLUMNS } from './tables';
+import { exportedColumns, type Row } from './tables';
 
-const instant = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
+const USUAL_INSTANT = /\.\d{3}Z$/;
+/** Stored instants are compared as text, so one that is written another way is put into the usual form. */
+const instant = z.iso
+  .datetime({ offset: true })
+  .overwrite((text) => (USUAL_INSTANT.test(text) ? text : (new Date(text).toJSON() ?? text)));
 const wallTime = z.iso.datetime({ local: true, precision: -1 }).length(16);
 const filled = z.string().min(1);
 
@@ -58,15 +62,24 @@ function schemaOf(name: string, { dataType, enumValues }: Column): z.ZodType {
   return dataType === 'number' ? z.number() : dataType === 'json' ? z.json() : z.string();
 }
 
-/** What one exported record of this table must look like. */
-export function recordSchemaOf(table: SQLiteTable): z.ZodType<Record<string, unknown>> {
-  const columns = Object.entries(getTableColumns(table)).filter(([name]) => !LOCAL_COLUMNS.has(name));
-  return z.object(
-    Object.fromEntries(
-      columns.map(([name, column]) => [
-        name,
-        column.notNull && !column.hasDefault ? schemaOf(name, column) : schemaOf(name, column).nullish(),
-      ]),
-    ),
-  );
+export type Reading = { row: Row; badField?: undefined } | { row?: undefined; badField: string };
+
+/** Checks one exported record of this table. Most fields are empty, and `z.object` would visit those too. */
+export function recordReader(table: SQLiteTable): (record: unknown) => Reading {
+  const fields = exportedColumns(table).map(([name, column]) => ({
+    name,
+    schema: schemaOf(name, column),
+    required: column.notNull && !column.hasDefault,
+  }));
+  return (record) => {
+    const row: Row = {};
+    for (const { name, schema, required } of fields) {
+      const value = (record as Row | null)?.[name] ?? undefined;
+      if (value === undefined && !required) continue;
+      const { success, data } = schema.safeParse(value);
+      if (!success) return { badField: name };
+      row[name] = data;
+    }
+    return { row };
+  };
 }

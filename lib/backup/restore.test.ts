@@ -94,7 +94,9 @@ test.each([
     /record 2 of “transactions” has a bad “amountMinor”/,
   ],
   ['with an impossible day', edited(({ tasks }) => (tasks[0].dueAt = '2027-02-30')), /“dueAt”/],
-  ['with an orphan', edited((records) => (records.habits = [])), /habit logs belongs to one of habits that is missing/],
+  ['with an impossible instant', edited(({ tasks }) => (tasks[0].createdAt = '2027-02-30T10:00:00Z')), /“createdAt”/],
+  ['with a null for a record', edited(({ tasks }) => (tasks[2] = null)), /record 3 of “tasks” has a bad “id”/],
+  ['with an orphan', edited((records) => (records.habits = [])), /a habit log belongs to a habit that is missing/],
 ])('a file that is %s is refused with the cause, and changes nothing', async (_, content, cause) => {
   await expect(restoreFrom(content)).rejects.toThrow(cause);
   expect(await read(hasRecords)).toBe(false);
@@ -151,4 +153,31 @@ test('a task that was planned for another day since stays there alone', async ()
   await write((tx) => planTask(tx, id, '2027-01-08'));
   await restoreFrom(text);
   expect(await rowsIn(schema.planEntries)).toMatchObject([{ day: '2027-01-08' }]);
+});
+
+test('a transaction comes back under the name that its category has here', async () => {
+  const file = edited(({ transactions }) => (transactions[0].category = 'Pets'));
+  await write(async (tx) => tx.insert(schema.categories).values({ ...file.records.categories[0], name: 'Animals' }));
+  await restoreFrom(file);
+  expect((await rowsIn(schema.transactions))[0].category).toBe('Animals');
+});
+
+test('a record that is in the file twice, or a habit’s day that is here under another id, is counted once', async () => {
+  const file = edited(({ tasks }) => tasks.push(tasks[0]));
+  await write(async (tx) => {
+    await tx.insert(schema.habits).values(file.records.habits[0]);
+    await tx.insert(schema.habitLogs).values({ ...file.records.habitLogs[0], id: 'again', value: 3 });
+  });
+  const preview = await previewRestore(await readExport(fileOf(file)));
+  expect(preview).toMatchObject({ tasks: 30, habits: 2, habitLogs: 14 });
+  expect(await restoreFrom(file)).toEqual(preview);
+  expect(await rowsIn(schema.habitLogs)).toHaveLength(15);
+});
+
+test('a position keeps every digit, and an instant with an offset is stored in UTC', async () => {
+  const sortOrder = 1 + 2 ** -50;
+  await restoreFrom(
+    edited(({ tasks }) => Object.assign(tasks[0], { sortOrder, createdAt: '2027-01-02T09:00:00-05:00' })),
+  );
+  expect((await exportedRecords()).tasks[0]).toMatchObject({ sortOrder, createdAt: '2027-01-02T14:00:00.000Z' });
 });

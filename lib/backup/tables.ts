@@ -1,4 +1,4 @@
-import { eq, ne, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, ne, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from '@/lib/db';
@@ -12,8 +12,8 @@ type RecordTable = {
   own?: SQL;
 };
 
-/** Every table of records, by its key in an export. */
-export const RECORD_TABLES = {
+/** Every table of records, by its key in an export. A table comes after those that its rows belong to. */
+const RECORD_TABLES = {
   taskLists: { table: schema.taskLists, names: ['list'], own: ne(schema.taskLists.id, schema.INBOX_ID) },
   goals: { table: schema.goals, names: ['goal'] },
   tasks: { table: schema.tasks, names: ['task'] },
@@ -30,17 +30,20 @@ export const RECORD_TABLES = {
   transactions: { table: schema.transactions, names: ['transaction'] },
   moneyGoals: { table: schema.moneyGoals, names: ['money goal'] },
   moodLogs: { table: schema.moodLogs, names: ['mood'] },
-  pendingCaptures: {
-    table: schema.pendingCaptures,
-    names: ['capture that was waiting for review at the time', 'captures that were waiting for review at the time'],
-  },
+  pendingCaptures: { table: schema.pendingCaptures, names: ['capture to review', 'captures to review'] },
 } satisfies Record<string, RecordTable>;
 
 export type RecordKey = keyof typeof RECORD_TABLES;
+export type Row = Record<string, unknown>;
+export type Records = Record<RecordKey, Row[]>;
+
 export const recordTables = Object.entries(RECORD_TABLES) as [RecordKey, RecordTable][];
 
 /** Columns that stay out of an export: another phone's ids mean nothing here, and search text is derived. */
-export const LOCAL_COLUMNS = new Set(['deviceEventId', 'deviceReminderId', 'syncToDevice', 'searchText']);
+const LOCAL_COLUMNS = new Set(['deviceEventId', 'deviceReminderId', 'syncToDevice', 'searchText']);
+
+export const exportedColumns = (table: SQLiteTable): [field: string, column: Column][] =>
+  Object.entries(getTableColumns(table)).filter(([field]) => !LOCAL_COLUMNS.has(field));
 
 export async function hasRecords(db: Db): Promise<boolean> {
   const checks = recordTables.map(
