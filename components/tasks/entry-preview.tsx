@@ -6,7 +6,8 @@ import type { IconName } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/stack';
 import { countOf, formatReminder, formatWhen } from '@/lib/common/format';
 import { useToday } from '@/lib/device/clock';
-import { nameIn, readingsOf, type Known, type Reading } from '@/lib/tasks/quick-add';
+import { nameIn } from '@/lib/tasks/names';
+import { readingsOf, type Known, type Reading } from '@/lib/tasks/quick-add';
 import { describeRepeat } from '@/lib/tasks/repeat';
 import type { NewTask } from '@/lib/tasks/tasks';
 

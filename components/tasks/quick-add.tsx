@@ -8,7 +8,8 @@ import { Column, Inline } from '@/components/ui/stack';
 import { commit } from '@/lib/common/commit';
 import { openScreen } from '@/lib/common/navigation';
 import { nameOf } from '@/lib/tasks/actions';
-import { addAtTop, nameIn } from '@/lib/tasks/quick-add';
+import { nameIn } from '@/lib/tasks/names';
+import { addAtTop } from '@/lib/tasks/quick-add';
 
 import { EntryPreview } from './entry-preview';
 import { LineInput } from './line-input';

@@ -18,6 +18,7 @@ import { useToday } from '@/lib/device/clock';
 import { DAY_ONLY_TIME } from '@/lib/reminders/implied';
 import { goalChoices, withDue, withRepeat, type TaskForm } from '@/lib/tasks/form';
 import { allLists } from '@/lib/tasks/lists';
+import { nameIn } from '@/lib/tasks/names';
 import { describeRepeat } from '@/lib/tasks/repeat';
 
 import { DaySheet, OptionSheet } from './choice-sheets';
@@ -78,8 +79,8 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
       </RowCard>
       {reminder !== null && <NotificationsOffNotice />}
       <RowCard>
-        {!parent && row('list', lists.find((list) => list.id === form.listId)?.name ?? '')}
-        {row('goal', goals.find((goal) => goal.id === form.goalId)?.name)}
+        {!parent && row('list', nameIn(lists, form.listId) ?? '')}
+        {row('goal', nameIn(goals, form.goalId))}
         {!form.subtasks.length && !repeat && row('parent', parent?.title)}
       </RowCard>
       <SyncToggle kind="task" value={form.syncToDevice} onChange={(syncToDevice) => onChange({ syncToDevice })} />

@@ -1,8 +1,10 @@
 import { addDays, daysFrom, type Day } from '@voice-planner/language';
-import { between, count, sql } from 'drizzle-orm';
+import { and, between, count, not, sql } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
 import { planEntries } from '@/lib/db/schema';
+
+import { isShelved } from './entries';
 
 /** `carried` counts what was put off, dropped or done late. It stays part of `planned`. */
 export type DayTally = { day: Day; planned: number; done: number; carried: number };
@@ -18,7 +20,7 @@ export async function dayTallies(db: Db, first: Day, dayCount: number): Promise<
       carried: sql<number>`sum(${planEntries.outcome} is 'carried')`,
     })
     .from(planEntries)
-    .where(between(planEntries.day, first, addDays(first, dayCount - 1)))
+    .where(and(between(planEntries.day, first, addDays(first, dayCount - 1)), not(isShelved)))
     .groupBy(planEntries.day);
   return daysFrom(first, dayCount).map(
     (day) => rows.find((row) => row.day === day) ?? { day, planned: 0, done: 0, carried: 0 },

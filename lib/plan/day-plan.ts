@@ -1,11 +1,11 @@
 import type { Day } from '@voice-planner/language';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
 import { planEntries, tasks } from '@/lib/db/schema';
 import { isOpen, notDeleted, type Task } from '@/lib/tasks/rows';
 
-import { isWaiting } from './entries';
+import { isShelved, isWaiting } from './entries';
 
 /** True of a task that is waiting in a plan: that day's, or any day's. */
 export const isPlanned = (day?: Day): SQL =>
@@ -47,6 +47,6 @@ export const pastPlan = (db: Db, limit: number, day: Day): Promise<PastEntry[]> 
     })
     .from(planEntries)
     .leftJoin(tasks, and(eq(tasks.id, planEntries.taskId), notDeleted))
-    .where(eq(planEntries.day, day))
+    .where(and(eq(planEntries.day, day), not(isShelved)))
     .orderBy(planEntries.position)
     .limit(limit);

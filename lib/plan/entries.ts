@@ -1,5 +1,5 @@
 import { daySchema, type Day } from '@voice-planner/language';
-import { and, eq, gt, gte, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import { RuleError } from '@/lib/common/errors';
 import type { Db, Tx } from '@/lib/db';
@@ -11,6 +11,10 @@ import { newId } from '@/lib/device/ids';
 // an entry of a day that is over, so that day's figures never change.
 
 export const isWaiting = isNull(planEntries.outcome);
+
+/** A deleted task keeps its place in case it is restored. Until then, that entry is no part of any plan. */
+export const isShelved = sql`(${isWaiting} and exists
+  (select 1 from ${tasks} owner where owner.id = plan_entries.task_id and owner.deleted_at is not null))`;
 
 const ofTask = (taskId: string): SQL => eq(planEntries.taskId, taskId);
 
@@ -45,6 +49,19 @@ export async function unplanTask(tx: Tx, taskId: string): Promise<void> {
   const waiting = and(ofTask(taskId), isWaiting);
   await tx.delete(planEntries).where(and(waiting, gte(planEntries.day, today())));
   await tx.update(planEntries).set({ outcome: 'carried' }).where(waiting);
+}
+
+const waitingInPast = (taskIds: string[]): SQL | undefined =>
+  and(inArray(planEntries.taskId, taskIds), isWaiting, lt(planEntries.day, today()));
+
+/** For tasks that are being deleted: a day that is over keeps them as unfinished. */
+export async function shelveEntries(tx: Tx, taskIds: string[]): Promise<void> {
+  await tx.update(planEntries).set({ outcome: 'carried' }).where(waitingInPast(taskIds));
+}
+
+/** For tasks that are being restored: a day that ended without them stays so. */
+export async function unshelveEntries(tx: Tx, taskIds: string[]): Promise<void> {
+  await tx.delete(planEntries).where(waitingInPast(taskIds));
 }
 
 /** Done on its day, or ahead of it, counts. Done late does not. */

@@ -3,7 +3,6 @@ import {
   dayOf,
   draftTask,
   findHighlights,
-  foldText,
   joinDayAndTime,
   type FieldsOf,
   type Setting,
@@ -13,18 +12,13 @@ import type { Tx } from '@/lib/db';
 
 import { titleError } from './form';
 import { MAX_LINES } from './lines';
+import { idNamed, type Named } from './names';
 import { createTask, type NewTask } from './tasks';
 
 /** Something that typed words can say besides the title. */
 export type Reading = 'when' | 'repeat' | 'reminder' | 'list' | 'goal' | 'details';
 
-type Named = { id: string; name: string };
 export type Known = { setting: Setting; lists: Named[]; goals: Named[] };
-
-const idNamed = (rows: Named[], name: string | undefined): string | undefined =>
-  name && rows.find((row) => foldText(row.name) === foldText(name))?.id;
-
-export const nameIn = (rows: Named[], id: unknown): string => rows.find((row) => row.id === id)?.name ?? '';
 
 /** Letters that mean nothing to the grammar. */
 const standIn = (index: number): string => `Zqx${'q'.repeat(index)}xqz`;

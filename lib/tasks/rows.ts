@@ -1,3 +1,4 @@
+import { foldText } from '@voice-planner/language';
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { RuleError } from '@/lib/common/errors';
@@ -12,6 +13,9 @@ export const notDeleted = isNull(tasks.deletedAt);
 export const isOpen = and(eq(tasks.done, false), notDeleted);
 
 export const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+
+export const taskSearchText = ({ title, notes }: { title: string; notes?: string | null }): string =>
+  foldText(`${title} ${notes ?? ''}`);
 
 /** A deleted task is not found. */
 export async function findTask(db: Db, id: string): Promise<Task | null> {

@@ -1,7 +1,6 @@
 import {
   dayOf,
   daySchema,
-  foldText,
   reminderSchema,
   repeatSchema,
   timeOf,
@@ -19,7 +18,7 @@ import { recordCompletion } from '@/lib/plan/entries';
 
 import { makeSuccessor, withdrawSuccessor } from './occurrences';
 import { firstOccurrence } from './repeat';
-import { changeTasks, findTask, idsOf, orderAt, requireTask, subtasksOf, type Task } from './rows';
+import { changeTasks, findTask, idsOf, orderAt, requireTask, subtasksOf, taskSearchText, type Task } from './rows';
 
 export { findTask, type Task } from './rows';
 
@@ -58,7 +57,7 @@ function applied(before: Content, change: TaskChange): Content & Pick<Task, 'sea
   return {
     title,
     notes,
-    searchText: foldText(`${title} ${notes ?? ''}`),
+    searchText: taskSearchText({ title, notes }),
     dueAt: dueAt && checkedDue(dueAt),
     reminderMinutesBefore: dueAt ? reminder : null,
     repeat: dueAt ? repeatSchema.nullable().parse(latest('repeat')) : null,

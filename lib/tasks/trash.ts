@@ -1,10 +1,10 @@
 import type { Instant } from '@voice-planner/language';
-import { and, desc, eq, gte, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Db, Tx } from '@/lib/db';
-import { tasks } from '@/lib/db/schema';
+import { planEntries, tasks } from '@/lib/db/schema';
 import { now } from '@/lib/device/clock';
-import { unplanTask } from '@/lib/plan/entries';
+import { isWaiting, shelveEntries, unshelveEntries } from '@/lib/plan/entries';
 
 import { changeTasks, findTask, idsOf, orderAt, subtasksOf, type Task } from './rows';
 
@@ -18,9 +18,9 @@ export async function deleteTasks(tx: Tx, ids: string[]): Promise<void> {
   for (const id of ids) {
     const task = await findTask(tx, id);
     if (!task) continue;
-    const family = [task, ...(await subtasksOf(tx, id))];
-    for (const member of family) if (!member.done) await unplanTask(tx, member.id);
-    await changeTasks(tx, idsOf(family), { deletedAt, snoozedUntil: null });
+    const family = idsOf([task, ...(await subtasksOf(tx, id))]);
+    await shelveEntries(tx, family);
+    await changeTasks(tx, family, { deletedAt, snoozedUntil: null });
   }
 }
 
@@ -37,7 +37,9 @@ export async function restoreTask(tx: Tx, id: string): Promise<void> {
     .select()
     .from(tasks)
     .where(and(eq(tasks.parentId, id), eq(tasks.deletedAt, task.deletedAt)));
-  await changeTasks(tx, idsOf([task, ...subtasks]), { deletedAt: null });
+  const family = idsOf([task, ...subtasks]);
+  await unshelveEntries(tx, family);
+  await changeTasks(tx, family, { deletedAt: null });
 }
 
 /** Latest first. Subtasks that went with their parent are not listed apart from it. */
@@ -54,10 +56,12 @@ export const deletedTasks = (db: Db, limit: number): Promise<Task[]> =>
     .orderBy(desc(tasks.deletedAt))
     .limit(limit);
 
-export async function purgeExpiredTasks(tx: Tx): Promise<void> {
-  await tx.delete(tasks).where(lt(tasks.deletedAt, oldestKept()));
+async function eraseDeleted(tx: Tx, filter: SQL): Promise<void> {
+  const erased = tx.select({ id: tasks.id }).from(tasks).where(filter);
+  await tx.delete(planEntries).where(and(inArray(planEntries.taskId, erased), isWaiting));
+  await tx.delete(tasks).where(filter);
 }
 
-export async function emptyTrash(tx: Tx): Promise<void> {
-  await tx.delete(tasks).where(isNotNull(tasks.deletedAt));
-}
+export const purgeExpiredTasks = (tx: Tx): Promise<void> => eraseDeleted(tx, lt(tasks.deletedAt, oldestKept()));
+
+export const emptyTrash = (tx: Tx): Promise<void> => eraseDeleted(tx, isNotNull(tasks.deletedAt));
