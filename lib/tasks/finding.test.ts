@@ -36,13 +36,14 @@ test.each([
   ['bought milk', ['Buy milk']],
   ['write the annual report', ['Write the quarterly reports']],
   ['slide', ['Prepare slides']],
+  ['ordered the battery', ['Order batteries']],
   ['the sofa', []],
   ['call the dentist', []],
   ['pay rent', []],
 ])('the words "%s" name %j', async (words, expected) => {
   await tick(await add('Pay rent'));
   const titles =
-    'Call the bank|Call the bank about the loan|Call mum|Expense report|Write the quarterly reports|Buy milk|Prepare slides';
+    'Call the bank|Call the bank about the loan|Call mum|Expense report|Write the quarterly reports|Buy milk|Prepare slides|Order batteries';
   for (const title of titles.split('|')) await add(title);
   expect(titlesOf(await read((db) => findOpenTasks(db, words)))).toEqual(expected);
 });

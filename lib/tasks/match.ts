@@ -1,4 +1,4 @@
-import { foldText } from '@voice-planner/language';
+import { foldText, stemOf } from '@voice-planner/language';
 import { and, desc, or, sql } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
@@ -13,18 +13,6 @@ const MAX_MATCHES = 8;
 const SMALL_WORDS = new Set(
   'a an the my our your his her their that this to of for with and at on in about up task todo reminder'.split(' '),
 );
-/** People report a task in the past tense. */
-const PRESENT_OF = new Map(
-  'bought:buy paid:pay sent:send wrote:write took:take made:make got:get did:do rang:ring fed:feed met:meet gave:give'
-    .split(' ')
-    .map((pair) => pair.split(':') as [string, string]),
-);
-
-/** A beginning that a word's forms share: "booking", "booked" and "books" all give "book". */
-const stemOf = (word: string): string =>
-  (PRESENT_OF.get(word) ?? word)
-    .replace(/(?<=.{3})(?:ing|ie[sd]|ed|es|(?<!s)s|e|y)$/, '')
-    .replace(/(?<=.{2})(\p{L})\1$/u, '$1');
 
 function stemsIn(text: string): string[] {
   const words = foldText(text)
@@ -46,7 +34,8 @@ function fitOf(said: string[], title: string[]): number {
 export async function findOpenTasks(db: Db, words: string): Promise<Task[]> {
   const said = stemsIn(words).slice(0, MAX_WORDS);
   if (!said.length) return [];
-  const hits = said.map(mentions);
+  // Without its last "y", "battery" is also the start of "batteries".
+  const hits = said.map((stem) => mentions(stem.replace(/(?<=..)y$/, '')));
   const candidates = await db
     .select()
     .from(tasks)
