@@ -18,7 +18,28 @@ const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // expo-secure-store can ask for a fingerprint.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // expo-notifications brings push, the install referrer and each launcher's icon badge.
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 const config: ExpoConfig = {
@@ -33,6 +54,8 @@ const config: ExpoConfig = {
     // Android's theme follows the system by itself.
     userInterfaceStyle: 'automatic',
     associatedDomains,
+    // The passkey library asks whether Face ID is there before every prompt.
+    infoPlist: { NSFaceIDUsageDescription: 'Voice Planner signs you in with your passkey.' },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -64,11 +87,18 @@ const config: ExpoConfig = {
         speechRecognitionPermission: 'Voice Planner turns what you say into text that you can review.',
       },
     ],
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: false } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect needs Android 8.
+        android: { minSdkVersion: 26, usesCleartextTraffic: false },
+        // Built with Xcode 27, an app without scenes stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       './plugins/shortcut',
-      { appIntent: true, androidShortcut: true, androidAssistant: true, androidLaunchFilter: true },
+      { appIntent: true, iosHaptics: true, androidShortcut: true, androidAssistant: true, androidLaunchFilter: true },
     ],
     './plugins/backup-rules',
     './plugins/device-stores',

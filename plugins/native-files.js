@@ -13,6 +13,7 @@ const links = require('../constants/links.json');
 const nativeSource = (name, androidPackage = '') =>
   readFileSync(path.join(__dirname, 'native', name), 'utf8')
     .replaceAll('{{capture}}', links.capture)
+    .replaceAll('{{health}}', `${links.scheme}://health`)
     .replaceAll('{{opened}}', links.opened)
     .replaceAll('{{package}}', androidPackage);
 

@@ -2,6 +2,7 @@ import {
   AndroidConfig,
   IOSConfig,
   withAndroidManifest,
+  withAppDelegate,
   withMainActivity,
   withPlugins,
   withStringsXml,
@@ -11,10 +12,17 @@ import {
 import { nativeSource, withAndroidFiles } from './native-files';
 
 /** Each piece can be turned off, should it fail to build. Run `expo prebuild --clean` after a change. */
-type Pieces = { appIntent: boolean; androidShortcut: boolean; androidAssistant: boolean; androidLaunchFilter: boolean };
+type Pieces = {
+  appIntent: boolean;
+  iosHaptics: boolean;
+  androidShortcut: boolean;
+  androidAssistant: boolean;
+  androidLaunchFilter: boolean;
+};
 
 const CAPTURE_ACTIVITY = '.CaptureActivity';
 const SHORTCUTS = 'android.app.shortcuts';
+const SUPER_DID_LAUNCH = 'return super.application(application, didFinishLaunchingWithOptions';
 const SUPER_ON_CREATE = 'super.onCreate(null)';
 const ACTIVITY_START = /class MainActivity : ReactActivity\(\) \{\n/;
 const ON_NEW_INTENT = `  override fun onNewIntent(intent: android.content.Intent) {
@@ -26,12 +34,22 @@ const ON_NEW_INTENT = `  override fun onNewIntent(intent: android.content.Intent
 
 const named = (name: string): { $: { 'android:name': string } } => ({ $: { 'android:name': name } });
 
-/** iOS finds an intent only if it is compiled in the app's own target. */
-const withAppIntent: ConfigPlugin = (config) =>
+/** In the app's own target, the only place where iOS finds an intent. */
+const withSwiftFile: ConfigPlugin<string> = (config, name) =>
   IOSConfig.XcodeProjectFile.withBuildSourceFile(config, {
-    filePath: 'CaptureIntent.swift',
-    contents: nativeSource('CaptureIntent.swift'),
+    filePath: name,
+    contents: nativeSource(name),
     overwrite: true,
+  });
+
+const withListeningHaptics: ConfigPlugin = (config) =>
+  withAppDelegate(withSwiftFile(config, 'ListeningHaptics.swift'), (delegate) => {
+    const { contents } = delegate.modResults;
+    if (contents.includes('allowHapticsWhileListening')) return delegate;
+    if (!contents.includes(SUPER_DID_LAUNCH))
+      throw new Error('AppDelegate has changed shape: update plugins/shortcut.ts.');
+    delegate.modResults.contents = contents.replace(SUPER_DID_LAUNCH, 'allowHapticsWhileListening()\n    $&');
+    return delegate;
   });
 
 const withCaptureActivity: ConfigPlugin<{ assistant: boolean }> = (config, { assistant }) =>
@@ -84,10 +102,11 @@ const withLaunchFilter: ConfigPlugin = (config) =>
     return activity;
   });
 
-/** Lets the phone's buttons fire the capture link. */
+/** Lets the phone's buttons fire the capture link, and lets the hand feel that it is listening. */
 const withShortcut: ConfigPlugin<Pieces> = (config, pieces) => {
   const plugins: Parameters<typeof withPlugins>[1] = [];
-  if (pieces.appIntent) plugins.push(withAppIntent);
+  if (pieces.appIntent) plugins.push([withSwiftFile, 'CaptureIntent.swift']);
+  if (pieces.iosHaptics) plugins.push(withListeningHaptics);
   if (pieces.androidShortcut || pieces.androidAssistant)
     plugins.push([withCaptureActivity, { assistant: pieces.androidAssistant }]);
   if (pieces.androidShortcut) plugins.push(withStaticShortcut);
