@@ -21,6 +21,8 @@ const initial = () => ({
   /** Runs before each save, and may throw or wait. */
   beforeSave: async (_details) => {},
   lastId: 0,
+  /** The zero of the script in which Android writes dates. */
+  zero: '0',
 });
 
 export const phoneCalendar = initial();
@@ -32,6 +34,29 @@ const needs =
     phoneCalendar.permission[type] === 'granted'
       ? call(...args)
       : fail(ios ? 'ERR_MISSION_PERMISSIONS' : 'E_MISSING_PERMISSIONS');
+
+let datesInUse = 0;
+
+/** Android's module shares one date formatter between threads. */
+const formatsDates =
+  (call) =>
+  async (...args) => {
+    const overlapped = datesInUse++ > 0;
+    try {
+      const result = await call(...args);
+      return overlapped && !ios ? await fail('E_GARBLED_DATES') : result;
+    } finally {
+      datesInUse -= 1;
+    }
+  };
+
+const inLocalDigits = (text) =>
+  ios ? text : text.replace(/\d/g, (digit) => String.fromCharCode(phoneCalendar.zero.charCodeAt(0) + Number(digit)));
+const reported = (event) => ({
+  ...event,
+  startDate: inLocalDigits(event.startDate),
+  endDate: inLocalDigits(event.endDate),
+});
 
 const permission = async (type) => ({
   status: phoneCalendar.permission[type],
@@ -62,19 +87,30 @@ const eventCalls = {
     (id) => phoneCalendar.events.get(id) ?? fail(ios ? 'ERR_EVENT_NOT_FOUND' : 'E_EVENT_NOT_FOUND'),
   ),
   getEventsAsync: needs('event', (from, until) =>
-    [...phoneCalendar.events.values()].filter(({ startDate, endDate }) =>
-      ios ? startDate < until && endDate >= from : startDate >= from && endDate <= until,
-    ),
+    [...phoneCalendar.events.values()]
+      .filter(({ startDate, endDate }) =>
+        ios ? startDate < until && endDate >= from : startDate >= from && endDate <= until,
+      )
+      .map(reported),
   ),
   saveEventAsync: needs('event', (details) => {
     if (details.id && !phoneCalendar.events.has(details.id)) return ios ? fail('ERR_EVENT_NOT_FOUND') : details.id;
     const target = phoneCalendar.calendars.find(({ id }) => id === details.calendarId);
     if (!details.id && !target?.allowsModifications) return fail('ERR_CALENDAR_ID_NOT_FOUND');
-    const erased = ios ? { title: '', notes: '', location: '', allDay: false } : { timeZone: 'local' };
-    return save(phoneCalendar.events, details, erased);
+    const erased = {
+      alarms: [],
+      ...(ios ? { title: '', notes: '', location: '', allDay: false } : { timeZone: 'local' }),
+    };
+    // iOS sets the times first, and an event that is still all-day is taken to drop them.
+    const tooEarly = ios && phoneCalendar.events.get(details.id)?.allDay && !details.allDay;
+    const { startDate: _start, endDate: _end, ...timeless } = details;
+    return save(phoneCalendar.events, tooEarly ? timeless : details, erased);
   }),
   deleteEventAsync: needs('event', ({ id }) => phoneCalendar.events.delete(id) || ios || fail('E_EVENT_NOT_DELETED')),
 };
+
+for (const name of ['getEventByIdAsync', 'getEventsAsync', 'saveEventAsync'])
+  eventCalls[name] = formatsDates(eventCalls[name]);
 
 const noReminder = () => fail('ERR_REMINDER_NOT_FOUND');
 

@@ -60,14 +60,20 @@ test('check 5: a synced event appears in the device calendar, and goes when it i
   expect(await rowsIn(deviceOutbox)).toEqual([]);
 });
 
-test('an edit updates the same item and keeps notes added there; the toggle off removes it', async () => {
+test('an edit updates the same item and keeps notes and alerts added there; the toggle off removes it', async () => {
   const id = await add();
-  Object.assign(onPhone()[0], { notes: 'Bring the card', location: 'High Street' });
+  const theirs = { notes: 'Bring the card', location: 'High Street', alarms: [{ relativeOffset: -30 }] };
+  Object.assign(onPhone()[0], theirs);
   await edit(id, { title: 'Hygienist' });
-  expect(onPhone()).toMatchObject([{ id: '1', title: 'Hygienist', notes: 'Bring the card', location: 'High Street' }]);
+  expect(onPhone()).toMatchObject([{ id: '1', title: 'Hygienist', ...theirs }]);
   await edit(id, { syncToDevice: false });
   expect(onPhone()).toEqual([]);
   expect(await rowsIn(events)).toMatchObject([{ deviceEventId: null }]);
+});
+
+test('an all-day event that is given a time has that time and a zone', async () => {
+  await edit(await add({ allDay: true }));
+  expect(onPhone()).toMatchObject([{ allDay: false, startDate: '2027-01-08T20:00:00.000Z', timeZone: ZONE }]);
 });
 
 test('Undo of a delete brings the item back, and Undo of a create removes it', async () => {
@@ -191,6 +197,18 @@ test('a day shows the device’s events that span it, and not our own a second t
     { title: 'Trip', calendarName: 'Work' },
   ]);
 });
+
+test.each(['0', '٠', '۰', '०'])(
+  'two screens can read the calendar at once, on a phone whose zero is %s',
+  async (zero) => {
+    const lunch = { startDate: '2027-01-08T17:59:00.000Z', endDate: '2027-01-08T18:30:00.000Z', allDay: false };
+    phone.events.set('lunch', { id: 'lunch', ...lunch });
+    phone.zero = zero;
+    const day = () => deviceEventsBetween('2027-01-08', '2027-01-08', ZONE);
+    const found = [{ startAt: lunch.startDate, endAt: lunch.endDate }];
+    expect(await Promise.all([day(), day()])).toMatchObject([found, found]);
+  },
+);
 
 test('Delete all leaves the device’s items, unless they are removed first', async () => {
   await add();

@@ -20,7 +20,17 @@ const unlessMissing = <T>(lookup: Promise<T>): Promise<T | undefined> =>
     NOT_FOUND.includes(error.code ?? '') ? undefined : Promise.reject(error),
   );
 
-const findEvent = (id: string): Promise<Calendar.Event | undefined> => unlessMissing(Calendar.getEventAsync(id));
+let lastCall: Promise<unknown> = Promise.resolve();
+
+/** Android reads and writes every event's dates with one formatter, which calls that overlap would garble. */
+function alone<T>(call: () => Promise<T>): Promise<T> {
+  const result = lastCall.then(call);
+  lastCall = result.catch(() => undefined);
+  return result;
+}
+
+const findEvent = (id: string): Promise<Calendar.Event | undefined> =>
+  unlessMissing(alone(() => Calendar.getEventAsync(id)));
 const findReminder = (id: string): Promise<Calendar.Reminder | undefined> =>
   unlessMissing(Calendar.getReminderAsync(id));
 
@@ -45,14 +55,19 @@ export const deviceCalendar: DeviceCalendar = {
     const calendarId = targetId ?? (await deviceCalendar.targets())[0]?.id;
     if (!calendarId) throw new Error('No calendar takes new events.');
     // The app sends its own reminder, and an alarm here would be a second one.
-    return Calendar.createEventAsync(calendarId, { title: item.title, ...toDeviceSpan(item), alarms: [] });
+    return alone(() => Calendar.createEventAsync(calendarId, { title: item.title, ...toDeviceSpan(item), alarms: [] }));
   },
   async update(id, item) {
-    // Android reports success for an event that is gone, and iOS erases the fields that are left out.
+    // Android reports success for an event that is gone, and both erase fields that are left out.
     const found = await findEvent(id);
     if (!found) return 'missing';
-    const kept = { notes: found.notes ?? '', location: found.location ?? '', availability: found.availability };
-    await Calendar.updateEventAsync(id, { ...kept, title: item.title, ...toDeviceSpan(item), alarms: [] });
+    const { notes, location, availability, alarms } = found;
+    const kept = { notes: notes ?? '', location: location ?? '', availability, alarms: alarms ?? [] };
+    const save = (): Promise<string> =>
+      alone(() => Calendar.updateEventAsync(id, { ...kept, title: item.title, ...toDeviceSpan(item) }));
+    await save();
+    // iOS sets the times before the all-day flag, so the first save gave them to an event of the other kind.
+    if (Platform.OS === 'ios' && found.allDay !== item.allDay) await save();
     return 'updated';
   },
   async remove(id) {
@@ -63,7 +78,8 @@ export const deviceCalendar: DeviceCalendar = {
     if (!calendars.length) return [];
     const names = new Map(calendars.map(({ id, title }) => [id, title]));
     const from = localMidnight(addDays(first, -MARGIN_DAYS));
-    const found = await Calendar.getEventsAsync([...names.keys()], from, localMidnight(addDays(last, 1 + MARGIN_DAYS)));
+    const until = localMidnight(addDays(last, 1 + MARGIN_DAYS));
+    const found = await alone(() => Calendar.getEventsAsync([...names.keys()], from, until));
     return found
       .filter(({ status }) => status !== Calendar.EventStatus.CANCELED)
       .map((event) => ({
