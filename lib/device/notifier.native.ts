@@ -3,11 +3,9 @@ import { Linking, Platform } from 'react-native';
 
 import type { Access } from './access';
 import { SNOOZE_MINUTES, type Notifier, type Reply } from './notifier-types';
-import { smallStorage } from './small-storage';
 
 const CHANNEL = 'reminders';
 const WITH_BUTTONS = 'task';
-const LAST_REPLY_KEY = 'last-notification-reply';
 /** Android drops a date that has passed by the time it arrives, and iOS rejects it. */
 const SHORTEST_NOTICE_MS = 3000;
 
@@ -44,21 +42,19 @@ const accessOf = ({ status, canAskAgain }: Notifications.NotificationPermissions
   status === 'granted' ? 'granted' : canAskAgain ? 'unasked' : 'denied';
 
 function onReply(listener: (reply: Reply) => void): () => void {
-  // The response that starts the app can come both ways, and Android repeats it on a start from Recents.
-  let previous = smallStorage.getItem(LAST_REPLY_KEY).catch(() => null);
-  async function report({ notification, actionIdentifier: button }: Notifications.NotificationResponse): Promise<void> {
+  // The response that starts the app can come both ways.
+  let previous: string | undefined;
+  function report({ notification, actionIdentifier: button }: Notifications.NotificationResponse): void {
     const id = notification.request.identifier;
     const key = `${id} ${notification.date} ${button}`;
-    const before = previous;
-    previous = Promise.resolve(key);
     Notifications.clearLastNotificationResponse();
-    if ((await before) === key) return;
+    if (key === previous) return;
+    previous = key;
     listener({ id, action: button === 'done' || button === 'snooze' ? button : 'open' });
-    await smallStorage.setItem(LAST_REPLY_KEY, key).catch(() => undefined);
   }
   const subscription = Notifications.addNotificationResponseReceivedListener(report);
   const atStart = Notifications.getLastNotificationResponse();
-  if (atStart) void report(atStart);
+  if (atStart) report(atStart);
   return () => subscription.remove();
 }
 

@@ -17,11 +17,14 @@ const AFTER_FIRING_MS = 5000;
 const wording = ({ id, at, title, body }: Omit<Notice, 'withButtons'>): string => JSON.stringify([id, at, title, body]);
 
 let rearm = false;
+let mayPrompt = false;
 let topUp: ReturnType<typeof setTimeout> | undefined;
 
 const run = inTurn(async () => {
+  const prompts = mayPrompt && !notifier.inPage;
+  mayPrompt = false;
   // Asking the device first also lets the screens' queries into the queue ahead of ours.
-  if ((await refreshAccess()) === 'unasked' && !notifier.inPage && (await read(remindersAroundNow)).coming.length)
+  if ((await refreshAccess()) === 'unasked' && prompts && (await read(remindersAroundNow)).coming.length)
     await askForNotifications();
   const allowed = notifier.inPage || useReminderStatus.getState().access === 'granted';
   const [pending, delivered] = await Promise.all([notifier.pending(), notifier.delivered()]);
@@ -66,10 +69,16 @@ function reconcileAfresh(): void {
   void reconcile();
 }
 
+/** The prompt follows a save and never a launch, where it would end a capture that the shortcut had started. */
+function reconcileAfterWrite(): void {
+  mayPrompt = true;
+  void reconcile();
+}
+
 export function startReminders(): () => void {
   reconcileAfresh();
   const stops = [
-    onChange([tasks, events], reconcile),
+    onChange([tasks, events], reconcileAfterWrite),
     useClock.subscribe(reconcile),
     onForeground(reconcileAfresh),
     notifier.onReply(answerReminder),

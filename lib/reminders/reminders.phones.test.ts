@@ -165,7 +165,7 @@ test('a task snoozed days after it was due still reminds, until it is moved to a
   expect(pendingTimes()).toEqual([local('2027-01-07T08:00')]);
 });
 
-test('a button that starts the app acts once, even if the phone repeats it at a later start', async () => {
+test('a button that starts the app acts once, though it also comes as an event', async () => {
   const id = await addTask('2027-01-06T10:05');
   stop();
   await wait(6);
@@ -173,8 +173,8 @@ test('a button that starts the app acts once, even if the phone repeats it at a 
   await launch();
   expect(await rowsIn(tasks)).toMatchObject([{ done: true }]);
   await save((tx) => setTaskDone(tx, id, false));
+  phone.listeners.forEach((listener) => listener(response));
   stop();
-  phone.lastResponse = response;
   await launch();
   expect(await rowsIn(tasks)).toMatchObject([{ done: false }]);
 });
@@ -215,6 +215,18 @@ test('permission is asked for with the first reminder, once, and a later grant s
   phone.permission = 'granted';
   await returnToApp();
   expect([phone.pending.size, useReminderStatus.getState().access]).toEqual([2, 'granted']);
+});
+
+test('starting the app never prompts, since that would end a capture that the shortcut started', async () => {
+  await addTask('2027-01-07T09:00');
+  stop();
+  resetNotifications();
+  phone.permission = 'undetermined';
+  await launch();
+  await returnToApp();
+  expect(phone.prompts).toBe(0);
+  await addTask(null, null);
+  expect([phone.prompts, phone.pending.size]).toEqual([1, 1]);
 });
 
 test('deleting an event, or everything, cancels what is pending and clears what was delivered', async () => {
