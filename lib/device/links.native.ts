@@ -9,17 +9,19 @@ export const links: Links = {
   captureUrl: () => addresses.capture,
   open: openURL,
   watch({ wants, onLink, onOpened }) {
-    function take(url: string | null): void {
+    // The library holds each link before its event is sent. Taking it from there means that a press counts once,
+    // however late the event comes while the app is starting.
+    function take(): void {
+      const url = getLinkingURL();
       if (!url) return;
-      // The library would hand out the same link for ever.
       clearInitialURL();
       // Android's activity marks a launch from the icon, since JavaScript cannot tell it from Recents.
       if (url === addresses.opened) onOpened();
       else if (wants(url)) onLink(url);
     }
-    addEventListener('url', ({ url }) => take(url));
+    addEventListener('url', take);
     // Android can make a new activity for a running app, and its link then comes with no event.
-    onForeground(() => take(getLinkingURL()));
-    take(getLinkingURL());
+    onForeground(take);
+    take();
   },
 };

@@ -110,6 +110,15 @@ test.each(['', '?text=milk'])('one press delivered twice counts once (%s)', asyn
   expect([recogniser.live, (await captures()).length]).toEqual(query ? [false, 1] : [true, 0]);
 });
 
+test('the event of a launch link is no second press, however late it comes', async () => {
+  mockLinking.held = LINK;
+  watchShortcut();
+  await pass(2000);
+  mockLinking.listener({ url: LINK });
+  await pass();
+  expect([screens(), recogniser.live]).toEqual([['Tabs', 'Capture'], true]);
+});
+
 test('reopening from Recents leaves the microphone off, and the same link listens again', async () => {
   await press();
   closeCapture();

@@ -10,7 +10,7 @@ import { links } from '@/lib/device/links';
 import { isCaptureLink, readCaptureLink } from './capture-link';
 import { useLastPress } from './last-press';
 
-/** A phone can deliver one press both as the launch link and as an event. */
+/** A button that bounces, or an automation that fires twice. */
 const ECHO_MS = 500;
 /** Android pauses the app to deliver a link, so a second press interrupts listening just before it arrives. */
 const PAUSED_BY_PRESS_MS = 1500;
