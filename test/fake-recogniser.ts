@@ -21,6 +21,10 @@ export const recogniser = {
       segment: '',
       segments: 0,
       released: 0,
+      /** How long a run takes to open the microphone. */
+      setupMs: 20,
+      /** How long the list of languages takes. */
+      localesMs: 0,
       answersStop: true,
       failsToStart: undefined,
     });
@@ -54,7 +58,10 @@ const mockModule = {
   },
   getPermissionsAsync: async () => recogniser.permission,
   requestPermissionsAsync: async () => (recogniser.permission = { granted: recogniser.grants, canAskAgain: false }),
-  getSupportedLocales: async () => recogniser.locales,
+  async getSupportedLocales() {
+    if (recogniser.localesMs) await new Promise((resolve) => setTimeout(resolve, recogniser.localesMs));
+    return recogniser.locales;
+  },
   supportsOnDeviceRecognition: () => true,
   androidTriggerOfflineModelDownload: async () => ({ status: 'download_success' }),
   setAudioSessionActiveIOS: () => (recogniser.released += 1),
@@ -62,14 +69,15 @@ const mockModule = {
     if (recogniser.open) throw new Error('Started while running');
     const run = recogniser.starts.push(options);
     Object.assign(recogniser, { open: true, segment: '', segments: 0 });
-    soon(() => {
-      if (!recogniser.open || run !== recogniser.starts.length) return;
+    setTimeout(() => {
+      // iOS carries on with its set-up after a stop or an abort.
+      if (run !== recogniser.starts.length || (!recogniser.open && recogniser.dialect === 'Android')) return;
       const error = recogniser.failsToStart?.(options);
       if (error) return recogniser.fail(error);
-      recogniser.live = true;
+      recogniser.live = recogniser.open = true;
       for (const name of recogniser.dialect === 'Android' ? ['audiostart', 'start'] : ['start', 'audiostart'])
         emit(name);
-    });
+    }, recogniser.setupMs);
   },
   stop() {
     if (!recogniser.answersStop) return;

@@ -2,6 +2,7 @@ jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', currencyCode: 'USD', regionCode: 'US' }],
+  getCalendars: () => [{ uses24hourClock: false }],
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

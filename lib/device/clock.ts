@@ -1,6 +1,7 @@
 import { dayOf, instantIn, wallTimeIn, type Day, type Instant, type WallTime } from '@voice-planner/language';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
+
+import { onForeground } from './foreground';
 
 // Hermes keeps `Date`'s old offset after a change of zone, so local time always goes through Intl.
 const readZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
@@ -33,9 +34,9 @@ export function startClock(): () => void {
     timer = setTimeout(tick, 60_000 - (Date.now() % 60_000));
   }
   tick();
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && tick());
+  const unsubscribe = onForeground(tick);
   return () => {
     clearTimeout(timer);
-    subscription.remove();
+    unsubscribe();
   };
 }

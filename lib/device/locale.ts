@@ -1,7 +1,15 @@
 import { CURRENCIES, isCurrency } from '@voice-planner/language';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
-export const localeTag = (): string => getLocales()[0].languageTag;
+/** Android adds its regional preferences, as in `en-GB-u-fw-mon`, and no recogniser knows such a tag. */
+export const localeTag = (): string => getLocales()[0].languageTag.replace(/-u-.*/, '');
+
+/** A phone has a 24-hour switch that its language tag does not carry. A browser goes by the tag alone. */
+export function hourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+  if (Platform.OS === 'web') return undefined;
+  return getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
+}
 
 const EURO_REGIONS = 'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK';
 

@@ -2,23 +2,34 @@ import { ExpoSpeechRecognitionModule as Recogniser } from 'expo-speech-recogniti
 import { Platform } from 'react-native';
 
 import { localeTag } from './locale';
+import { smallStorage } from './small-storage';
 import type { Engine, SpeechSetup } from './speech-setup';
 
 type Locales = { locales: string[]; installedLocales: string[] };
 
 const FALLBACK_LANGUAGE = 'en-US';
+const LOCALES_KEY = 'speech-locales';
 const LOCALES_WAIT_MS = 400;
-let lastLocales: Locales = { locales: [], installedLocales: [] };
 
-/** Android asks another process, which may be slow or never answer. The first word is worth more. */
+async function askForLocales(): Promise<Locales | undefined> {
+  try {
+    const locales = await Recogniser.getSupportedLocales({});
+    await smallStorage.setItem(LOCALES_KEY, JSON.stringify(locales));
+    return locales;
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * Android asks another process, which is slowest from cold and may never answer. Without the answer the audio
+ * would leave a phone that has a model, so the last one is kept, and renewed once each run is over.
+ */
 async function supportedLocales(): Promise<Locales> {
-  const asked = Recogniser.getSupportedLocales({}).then(
-    (answer) => (lastLocales = answer),
-    () => undefined,
-  );
-  if (!lastLocales.locales.length)
-    await Promise.race([asked, new Promise((resolve) => setTimeout(resolve, LOCALES_WAIT_MS))]);
-  return lastLocales;
+  const kept = await smallStorage.getItem(LOCALES_KEY).catch(() => null);
+  if (kept) return JSON.parse(kept) as Locales;
+  const tooSlow = new Promise<undefined>((resolve) => setTimeout(resolve, LOCALES_WAIT_MS));
+  return (await Promise.race([askForLocales(), tooSlow])) ?? { locales: [], installedLocales: [] };
 }
 
 /** A phone set to English in Germany says `en-DE`, which no recogniser has. */
@@ -68,10 +79,11 @@ export const speechSetup: SpeechSetup = {
     ),
   async downloadModel(locale) {
     const { status } = await Recogniser.androidTriggerOfflineModelDownload({ locale });
-    lastLocales = { locales: [], installedLocales: [] };
+    await askForLocales();
     return status === 'download_success';
   },
-  releaseAudio() {
+  afterRun() {
+    void askForLocales();
     if (Platform.OS !== 'ios') return;
     try {
       // The library leaves the session active, which keeps other apps' music paused.

@@ -17,7 +17,8 @@ export type SpeechSetup = {
   askAccess(): Promise<boolean>;
   /** Answers whether the model is ready now; otherwise the phone fetches it in its own time. */
   downloadModel(lang: string): Promise<boolean>;
-  releaseAudio(): void;
+  /** Hands the audio back, and does what must not hold up the start of a run. */
+  afterRun(): void;
 };
 
 /** A browser asks for the microphone as recognition starts, and reports a refusal as an error. */
@@ -28,5 +29,5 @@ export const speechSetup: SpeechSetup = {
       : 'unavailable',
   askAccess: async () => true,
   downloadModel: async () => false,
-  releaseAudio: () => undefined,
+  afterRun: () => undefined,
 };

@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule as Recogniser } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 import { speechSetup, type Engine } from './speech-setup';
 
@@ -35,6 +36,9 @@ const ENDS: Record<string, SpeechEnd> = {
 /** Events do not say which run they belong to, so a new run waits until an aborted one has sent its last. */
 let draining: Promise<void> | undefined;
 
+/** iOS sets a run up in the background, so one that was stopped meanwhile still opens the microphone. */
+let lateStartGuard: { remove(): void } | undefined;
+
 function abort(): void {
   draining = new Promise((resolve) => {
     const subscription = Recogniser.addListener('end', drained);
@@ -45,7 +49,7 @@ function abort(): void {
       done = true;
       subscription.remove();
       clearTimeout(timer);
-      speechSetup.releaseAudio();
+      speechSetup.afterRun();
       draining = undefined;
       resolve();
     }
@@ -70,8 +74,9 @@ export function listen({ lang, onDevice }: Engine, hints: string[], listener: Sp
     clearTimeout(watchdog);
     for (const subscription of subscriptions) subscription.remove();
     if (!subscriptions.length) return;
+    if (Platform.OS === 'ios') lateStartGuard = Recogniser.addListener('start', abort);
     if (stillRunning) abort();
-    else speechSetup.releaseAudio();
+    else speechSetup.afterRun();
   }
 
   function finish(stillRunning: boolean): void {
@@ -100,6 +105,7 @@ export function listen({ lang, onDevice }: Engine, hints: string[], listener: Sp
 
   function start(): void {
     if (over) return;
+    lateStartGuard?.remove();
     // On the web a removed listener stays on its recogniser, so each one checks `over`.
     subscriptions = [
       Recogniser.addListener('start', () => over || listener.onStart()),
