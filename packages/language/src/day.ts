@@ -8,13 +8,22 @@ export type WallTime = string;
 export type Instant = string;
 
 const MS_PER_DAY = 86_400_000;
+export const MINUTES_PER_DAY = 1440;
+
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`);
 
 // UTC has no clock changes, so there, and only there, a day is always 24 hours.
-const utcMidnight = (day: Day): number => Date.parse(`${day}T00:00:00Z`);
+const utcMidnight = (day: Day): number => Date.parse(day);
+
+/** Several times quicker than `toISOString`, and the grammar steps days at every keystroke. */
+function dayAt(ms: number): Day {
+  const date = new Date(ms);
+  const year = String(date.getUTCFullYear()).padStart(4, '0');
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
 
 /** Months count from 1. A month or date past its range rolls over. */
-export const dayFrom = (year: number, month: number, date: number): Day =>
-  new Date(Date.UTC(year, month - 1, date)).toISOString().slice(0, 10);
+export const dayFrom = (year: number, month: number, date: number): Day => dayAt(Date.UTC(year, month - 1, date));
 
 export const partsOf = (day: Day): { year: number; month: number; date: number } => ({
   year: Number(day.slice(0, 4)),
@@ -22,8 +31,7 @@ export const partsOf = (day: Day): { year: number; month: number; date: number }
   date: Number(day.slice(8, 10)),
 });
 
-export const addDays = (day: Day, count: number): Day =>
-  new Date(utcMidnight(day) + count * MS_PER_DAY).toISOString().slice(0, 10);
+export const addDays = (day: Day, count: number): Day => (count ? dayAt(utcMidnight(day) + count * MS_PER_DAY) : day);
 
 export const daysBetween = (from: Day, to: Day): number => (utcMidnight(to) - utcMidnight(from)) / MS_PER_DAY;
 
@@ -56,5 +64,9 @@ export const timeOf = (when: Day | WallTime): Time | undefined => when.slice(11,
 
 export const joinDayAndTime = (day: Day, time?: Time | null): Day | WallTime => (time ? `${day}T${time}` : day);
 
-export const addMinutes = (wall: WallTime, minutes: number): WallTime =>
-  new Date(Date.parse(`${wall}:00Z`) + minutes * 60_000).toISOString().slice(0, 16);
+export function addMinutes(wall: WallTime, minutes: number): WallTime {
+  const total = Math.floor(Number(wall.slice(11, 13)) * 60 + Number(wall.slice(14, 16)) + minutes);
+  const days = Math.floor(total / MINUTES_PER_DAY);
+  const left = total - days * MINUTES_PER_DAY;
+  return `${addDays(dayOf(wall), days)}T${twoDigits(Math.floor(left / 60))}:${twoDigits(left % 60)}`;
+}

@@ -26,7 +26,9 @@ const NEEDS_CONTEXT = new Set<ItemType>(['goal', 'task_change', 'habit', 'money_
 /** `clause` as items of `type`; undefined if it lacks what they need, as an expense needs an amount. */
 export function draftsOf(type: ItemType, clause: Clause): Draft[] | undefined {
   if (NEEDS_CONTEXT.has(type) && !clause.speech.setting.context) return undefined;
-  return BUILDERS[type](clause)?.map((draft) => ({ heard: { text: textOf(clause.speech, clause.range) }, ...draft }));
+  const drafts = BUILDERS[type](clause);
+  for (const draft of drafts ?? []) draft.heard ??= { text: textOf(clause.speech, clause.range) };
+  return drafts;
 }
 
 /** For words that fit nothing, so that none are lost. */

@@ -25,12 +25,14 @@ const TAIL =
 const ANY_LIST =
   /^(?:(?:to|on|onto|in|for) )?(?:(?:my|the|our) )?(?:shopping|grocery|groceries|to do|todo|packing) list\b/;
 
+const SUBTASK_SIGNS = new Set('sub subtask subtasks substeps steps checklist break split'.split(' '));
 const REASON = /^(?:because|cause|cos|since|as)$/;
 
 const countWords = (text: string): number => text.trim().split(' ').length;
 
 /** Words such as "with subtasks" or "the steps are". */
 export function findSubtaskCue(words: Word[]): Run | undefined {
+  if (!words.some(({ text }) => SUBTASK_SIGNS.has(text))) return undefined;
   const at = (i: number): string => words[i]?.text ?? '';
   for (let i = 1; i < words.length - 1; i++) {
     const isParted = at(i) === 'sub' && /^(?:tasks?|steps)$/.test(at(i + 1));
@@ -67,9 +69,10 @@ function itemsIn({ model, speech }: Clause, words: Word[]): { ranges: TokenRange
 
 /** The longest stretch of words that are not about which list or when, less its "add" and "please". */
 function listBody(words: Word[], spans: Span[]): Word[] | undefined {
+  let isList = spans.some(({ kind }) => kind === 'list');
+  if (!isList && !words.some(({ text }) => text === 'list')) return undefined;
   const asides = spans.filter(({ kind }) => /list|when|repeat|reminder|goal/.test(kind));
   const isAside = words.map((word) => liesIn(asides, word));
-  let isList = spans.some(({ kind }) => kind === 'list');
   for (let i = 0; i < words.length && !isList; i++) {
     const named = ANY_LIST.exec(spelled(words.slice(i, i + 5)));
     if (!named) continue;
@@ -139,7 +142,8 @@ export function tasksOf(clause: Clause): Draft[] {
   if (items) return items;
   const task = buildTask(speech, range);
   const namesList = /\blist\b/i.test(textOf(speech, range)) && !task.fields.list;
-  return [{ ...task, doubts: [...task.doubts, ...flagged({ leftover: namesList })] }];
+  if (namesList) task.doubts.push('leftover');
+  return [task];
 }
 
 /** An appointment that repeats becomes a repeating task. */

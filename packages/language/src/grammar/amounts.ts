@@ -1,14 +1,15 @@
 import { MAX_AMOUNT_MINOR, minorDigits } from '../currency';
 import { readCurrency, readCurrencyPrefix, readHundredths, SPENT_ON } from './currency-words';
-import { clue, phrase, wordSet, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
 import { readLength } from './lengths';
-import { readAndFraction, readNumber, readOrdinal, readPair, readQuantity, readSmall } from './numbers';
+import { readAndFraction, readNumber, readOrdinal, readPair, readQuantity, readSmall, seesQuantity } from './numbers';
+import { clue, phrase, wordSet, type Pattern } from './pattern';
 import type { Money, SpanValue } from './types';
 
 /** Where small change is out of use, so that "two fifty" is 250. */
 const WHOLE_PRICES = wordSet('INR PKR LKR NPR BDT NGN KES PHP THB IDR HUF RUB TWD COP ARS');
 const POINT_IS_DECIMAL = wordSet('USD GBP CAD AUD NZD INR SGD');
-const NOTES: [RegExp, number][] = [
+const NOTES: [Pattern, number][] = [
   [phrase('[a] fiver'), 5],
   [phrase('[a] tenner'), 10],
   [phrase('a dime'), 0.1],
@@ -25,7 +26,9 @@ type Figure = { value: number; pair?: number };
 
 function moneyOf({ value, pair }: Figure, currency: string): Money | undefined {
   const scale = 10 ** minorDigits(currency);
-  const minor = (units: number): number => Math.round(Number((units * scale).toPrecision(15)));
+  // Fifteen digits drop the binary error that would round 1.005 down.
+  const minor = (units: number): number =>
+    Number.isInteger(units) ? units * scale : Math.round(Number((units * scale).toPrecision(15)));
   const readings = pair === undefined ? [value] : [value + pair / 100, ...(value < 100 ? [value * 100 + pair] : [])];
   if (scale === 1 || WHOLE_PRICES.has(currency)) readings.reverse();
   const [amountMinor = 0, otherMinor] = readings.map(minor);
@@ -112,6 +115,7 @@ function readPrefixed(cursor: Cursor): Money | undefined {
 function readSuffixed(cursor: Cursor): Money | undefined {
   const note = cursor.choose(NOTES);
   if (note) return moneyOf({ value: note }, cursor.setting.currency);
+  if (!seesQuantity(cursor) && cursor.word() !== '.') return undefined;
   const counted = cursor.read(readFigure);
   const figure = counted ?? { value: cursor.word() === 'another' ? 0 : (readQuantity(cursor) ?? 0) };
   // A sign belongs to the number that it touches: "2 $5 coffees".
@@ -141,6 +145,7 @@ export function readAmount(cursor: Cursor): SpanValue | undefined {
 
 /** Any other number, with what it would be as a price. */
 export function readBareNumber(cursor: Cursor): SpanValue | undefined {
+  if (!seesQuantity(cursor) && cursor.word() !== '.') return undefined;
   const inName = cursor.token()?.glued && cursor.token(-1)?.kind === 'word' && cursor.token()?.kind === 'number';
   if (inName || cursor.sees(PENSION_PLAN) || cursor.peek(readOrdinal)) return undefined;
   const figure = readFigure(cursor);

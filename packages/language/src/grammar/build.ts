@@ -6,7 +6,7 @@ import { REMINDING } from './carriers';
 import { Cursor } from './cursor';
 import { resolveWhen, type When } from './resolve-when';
 import { spansIn } from './spans';
-import { titleOf } from './title';
+import { titleOf, type TitleOptions } from './title';
 import { textOf } from './tokens';
 import type { Doubt, PartOfDay, Span, Speech, TokenRange } from './types';
 
@@ -44,6 +44,8 @@ function defined<T extends object>(fields: T): T {
   return kept as T;
 }
 
+const unique = <T>(values: T[]): T[] => (values.length > 1 ? [...new Set(values)] : values.slice());
+
 const isTooLong = (title: string): boolean =>
   title.length > MAX_TITLE_LENGTH && visibleLength(title) > MAX_TITLE_LENGTH;
 
@@ -55,42 +57,43 @@ function shorten(title: string): string {
   return `${space > MAX_TITLE_LENGTH / 2 ? head.slice(0, space) : head}…`;
 }
 
-function heardFields(speech: Speech, lifted: Span[]): Record<string, string> | undefined {
+function heardFields(speech: Speech, lifted: Span[]): Record<string, string> {
   const fields: Record<string, string> = {};
   for (const span of lifted) {
     const onlyTime = span.kind === 'when' && !span.parts.day && span.parts.clock;
     const field = FIELD_OF_SPAN[span.kind] ?? (onlyTime ? 'time' : 'date');
-    fields[field] = [fields[field], textOf(speech, span)].filter(Boolean).join(' ');
+    fields[field] = (fields[field] ? `${fields[field]} ` : '') + textOf(speech, span);
   }
-  return lifted.length ? fields : undefined;
+  return fields;
 }
+
+type Described = Pick<Built<'task'>, 'unsure' | 'heard' | 'doubts'> & { title: string };
 
 /** What tasks and events share: the title, the words behind the fields, and what was guessed. */
 function describe(
   speech: Speech,
   range: TokenRange,
-  options: { skip: TokenRange[]; lifted: Span[]; when?: When; event?: boolean; guessed?: string[] },
-): Pick<Built<'task'>, 'unsure' | 'heard' | 'doubts'> & { title: string } {
+  options: TitleOptions,
+  when: When | undefined,
+  guessed: string[] = [],
+): Described {
+  const { skip, lifted = [] } = options;
   const { title, reworded } = titleOf(speech, range, options);
   const text = textOf(speech, range);
-  const lifted = new Set(options.lifted);
-  const doubts = new Set(options.when?.doubts);
-  if (reworded) doubts.add('reworded');
-  if (!title) doubts.add('untitled');
-  if (
-    spansIn(speech, range, options.skip).some(
-      (span) => span.kind === 'when' && !span.parts.minutes && !lifted.has(span),
-    )
-  )
-    doubts.add('leftover');
-  const unsure = [
-    ...new Set([...[...doubts].flatMap((doubt) => DOUBTED_FIELD[doubt] ?? []), ...(options.guessed ?? [])]),
-  ];
+  const doubts = when ? unique(when.doubts) : [];
+  if (reworded) doubts.push('reworded');
+  if (!title) doubts.push('untitled');
+  const dates = spansIn(speech, range, skip).filter((span) => span.kind === 'when' && !span.parts.minutes);
+  if (dates.length > lifted.filter((span) => span.kind === 'when' && !span.parts.minutes).length)
+    doubts.push('leftover');
+  const unsure = unique([...doubts.map((doubt) => DOUBTED_FIELD[doubt]), ...guessed]).filter(
+    (field) => field !== undefined,
+  );
   return {
     title: title || capitalise(text.replace(/\s+/g, ' ').trim()) || 'Untitled',
-    doubts: [...doubts],
-    heard: defined({ text, fields: title ? heardFields(speech, options.lifted) : undefined }),
-    ...(unsure.length > 0 && { unsure }),
+    doubts,
+    heard: title && lifted.length ? { text, fields: heardFields(speech, lifted) } : { text },
+    unsure: unsure.length ? unsure : undefined,
   };
 }
 
@@ -101,26 +104,29 @@ function reminderOf(speech: Speech, range: TokenRange, spans: Span[], when: When
   return asked ? 0 : undefined;
 }
 
+function lastName(spans: Span[], kind: 'list' | 'goal'): string | undefined {
+  const span = spans.findLast((each) => each.kind === kind);
+  return span?.kind === kind ? span.name : undefined;
+}
+
 /** Reads `range` as one task. Tokens in `skip` count for nothing. */
 export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] = []): Built<'task'> {
   const when = resolveWhen(speech, range, 'future', { skip });
   const spans = spansIn(speech, range, skip);
-  const nameOf = (kind: 'list' | 'goal'): string | undefined =>
-    spans.flatMap((span) => (span.kind === kind ? [span.name] : [])).at(-1);
-  const dating = when?.spans ?? [];
-  const lifted = [...dating, ...spans.filter(({ kind }) => kind === 'list' || kind === 'goal' || kind === 'reminder')];
-  const { title, ...rest } = describe(speech, range, { skip, lifted, when });
+  const others = spans.filter(({ kind }) => kind === 'list' || kind === 'goal' || kind === 'reminder');
+  const lifted = when ? when.spans.concat(others) : others;
+  const { title, unsure, heard, doubts } = describe(speech, range, { skip, lifted }, when);
   const fields = defined({
     title: shorten(title),
     notes: isTooLong(title) ? title : undefined,
     date: when?.date,
     time: when?.time,
-    list: nameOf('list'),
-    goal: nameOf('goal'),
+    list: lastName(others, 'list'),
+    goal: lastName(others, 'goal'),
     reminderMinutesBefore: reminderOf(speech, range, spans, when),
     repeat: when?.repeat,
   });
-  return { type: 'task', fields, ...rest };
+  return { type: 'task', fields, unsure, heard, doubts };
 }
 
 /** Reads `range` as one event. Tokens in `skip` count for nothing. */
@@ -136,7 +142,7 @@ export function buildEvent(speech: Speech, range: TokenRange, skip: TokenRange[]
     ) ?? [];
   const lifted = [...dating, ...spans.filter(({ kind }) => kind === 'reminder')];
   const guessed = [...(when?.saidDay || when?.time ? [] : ['date']), ...(usualTime ? ['time'] : [])];
-  const { title, ...rest } = describe(speech, range, { skip, lifted, when, event: true, guessed });
+  const { title, unsure, heard, doubts } = describe(speech, range, { skip, lifted, event: true }, when, guessed);
   const fields = defined({
     title: shorten(title),
     date: when?.date ?? dayOf(speech.setting.now),
@@ -146,5 +152,5 @@ export function buildEvent(speech: Speech, range: TokenRange, skip: TokenRange[]
     endTime: when?.endTime,
     reminderMinutesBefore: reminderOf(speech, range, spans, when),
   });
-  return { type: 'event', fields, ...rest };
+  return { type: 'event', fields, unsure, heard, doubts };
 }

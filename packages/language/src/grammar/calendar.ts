@@ -1,5 +1,6 @@
 import { addDays, dayFrom, partsOf, weekdayOf, type Day } from '../day';
-import { wordMap, wordSet, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
+import { wordMap, wordSet } from './pattern';
 import type { DayReading, Doubt, Setting } from './types';
 
 const numbered = (names: string[], first: number): Map<string, number> =>
@@ -35,16 +36,21 @@ export const MONTHS = numbered(
   1,
 );
 
+/** "Friday" and "Fridays". */
+export const WEEKDAY_NAMES = new Set(
+  [...WEEKDAYS.keys()].flatMap((name) => (name.endsWith('day') ? [name, `${name}s`] : name)),
+);
+
 /** Short weekdays that are also everyday words. */
 export const HOMONYM_WEEKDAYS = wordSet('sun sat wed mon');
 
 /** Takes a weekday's or month's name, with the dot of "Feb." when more of the date follows. */
 export function readCalendarName(cursor: Cursor, names: Map<string, number>): number | undefined {
-  const short = cursor.word().length <= 4;
   const value = cursor.pick(names);
+  if (value === undefined || cursor.word(-1).length > 4 || cursor.word() !== '.') return value;
   const dateGoesOn =
     cursor.token(1)?.kind === 'number' || MONTHS.has(cursor.word(1)) || /^(?:,|at)$/.test(cursor.word(1));
-  if (value !== undefined && short && dateGoesOn) cursor.skip('.');
+  if (dateGoesOn) cursor.skip('.');
   return value;
 }
 

@@ -1,4 +1,4 @@
-import { clue } from './cursor';
+import { clue } from './pattern';
 
 const BOOK = `(calendar|calender|diary|schedule|agenda|planner|reminders?|[to do|todo|tasks?|reminders?] list|to do's?|todos?|tasks)`;
 const NOTE = `(reminder [alarm]|reminders|remainder|notification|alert|task|to do|todo|[calendar] (event|entry)|note to self)`;

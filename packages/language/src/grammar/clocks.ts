@@ -1,18 +1,19 @@
 import type { WallTime } from '../day';
 import { MONTHS } from './calendar';
-import { clue, phrase, wordMap, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
 import { seesCurrency } from './currency-words';
-import { readOrdinal, readPair, readSmall } from './numbers';
+import { readOrdinal, readPair, readSmall, seesQuantity } from './numbers';
+import { clue, firstsOf, phrase, wordMap, type Pattern } from './pattern';
 import type { Clock, PartOfDay } from './types';
 
 /** `marked` is set when the words can be nothing but a time, as "3pm" and "half past two" are. */
 export type ClockReading = Clock & { marked: boolean; hasMinutes: boolean };
 
-const NAMED_HOURS: [RegExp, number][] = [
+const NAMED_HOURS: [Pattern, number][] = [
   [phrase("[12|twelve|12:00] [o'clock] (noon|noonish|midday|mid day)|high noon"), 12],
   [phrase("[12|twelve|12:00] [o'clock] (midnight|mid night)"), 24],
 ];
-const MERIDIEMS: [RegExp, number][] = [
+const MERIDIEMS: [Pattern, number][] = [
   [phrase('[in the] (am|a m)'), 0],
   [phrase('[in the] (pm|p m)'), 12],
 ];
@@ -25,6 +26,7 @@ const OCLOCK = phrase("o'clock|o ['] clock");
 const HOURS = phrase('hours|hrs|h');
 const ON_THE_HOUR = phrase('hundred (hours|am|pm)');
 const LEADING_ZERO = phrase('oh|o|zero');
+const CLOCK_OPENERS = firstsOf([...NAMED_HOURS, LEADING_ZERO]);
 const LABELLED = clue('room|seat|flat|apartment|apt|gate|unit|class|form|platform|bus|row');
 const ROUGHLY = phrase('[-] ish|sharp|approximately|on the dot|or so');
 const MINUTES = phrase('minutes?|mins?');
@@ -146,6 +148,7 @@ function readRelativeClock(cursor: Cursor): ClockReading | undefined {
 
 /** A time of day. With `rangeFirst`, "10 to 12" is left to be read as two. */
 export function readClock(cursor: Cursor, rangeFirst: boolean): ClockReading | undefined {
+  if (!seesQuantity(cursor) && !CLOCK_OPENERS.has(cursor.word())) return undefined;
   const relative = cursor.read(() => {
     const clock = readRelativeClock(cursor);
     const couldBeRange = clock && !clock.marked && (clock.shift ?? 0) < 0 && (clock.shift ?? 0) >= -12;

@@ -1,5 +1,6 @@
 import { isCurrency } from '../currency';
-import { anyOf, clue, phrase, wordMap, wordSet, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
+import { firstsOf, clue, phrase, wordMap, wordSet, type Pattern } from './pattern';
 
 const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD JMD TTD BBD BSD BZD BMD FJD NAD XCD BND GYD';
 const PESOS = 'MXN PHP ARS CLP COP DOP UYU CUP';
@@ -66,8 +67,8 @@ const NATIONAL = Object.entries({
   'norwegian kroner?': 'NOK',
   'danish kroner?': 'DKK',
   'swedish (krona|kronor)': 'SEK',
-}).map(([pattern, code]): [RegExp, string] => [phrase(pattern), code]);
-const ANY_NATIONAL = anyOf(NATIONAL);
+}).map(([pattern, code]): [Pattern, string] => [phrase(pattern), code]);
+const NATIONS = firstsOf(NATIONAL);
 
 /** Codes that count in lower case too. Others, such as "all" and "cup", must be in capitals. */
 const PLAIN_CODE = phrase('usd|eur|gbp|inr|jpy|cad|aud|nzd|sgd|hkd|chf|cny|aed|zar|mxn|php|krw|sek|nok|dkk|ngn|kes');
@@ -88,7 +89,8 @@ const among = (codes: string[] | undefined, own: string): string | undefined =>
 
 export function readCurrency(cursor: Cursor): string | undefined {
   if (cursor.sees(EURO_CENTS)) return undefined;
-  if (cursor.sees(ANY_NATIONAL)) return cursor.choose(NATIONAL);
+  const national = NATIONS.has(cursor.word()) ? cursor.choose(NATIONAL) : undefined;
+  if (national) return national;
   const { currency } = cursor.setting;
   const token = cursor.token();
   // "Two pounds of mince" is a weight, except where pounds are the money.

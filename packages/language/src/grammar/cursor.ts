@@ -1,48 +1,7 @@
 import { isCurrency } from '../currency';
 import { dayOf, type Day } from '../day';
+import { VOCABULARY, wordSet, type Pattern } from './pattern';
 import type { Setting, Token, TokenLine } from './types';
-
-const SYNTAX = new Map(Object.entries({ '(': '(?:', '[': '(?:', ']': ')?', ')': ')', '|': '|', _: '[a-z][^ ]* ' }));
-
-/** Every word that a `phrase` or a `wordMap` holds, so that the scan can pass over all others at once. */
-const VOCABULARY = new Set<string>();
-
-function learn(word: string): void {
-  for (const form of [word.replace(/\?/g, ''), word.replace(/.\?/g, '')]) {
-    VOCABULARY.add(form).add(form.replace(/'/g, ''));
-  }
-}
-
-/**
- * Compiles a pattern of whole words: `(a|b c)` is a choice, `[a|b]` may be left out, `days?` has an optional letter,
- * and `_` is any one word. An apostrophe may be missing. The first choice that fits wins, so longer ones go first.
- * Nothing can repeat, which bounds the time that a match takes.
- */
-export function clue(pattern: string): RegExp {
-  const parts = pattern.match(/[()[\]|]|[^\s()[\]|]+/g) ?? [];
-  const source = parts.map((part) => SYNTAX.get(part) ?? `${part.replace(/[.$\\]/g, '\\$&').replace(/'/g, "'?")} `);
-  return new RegExp(`(?:${source.join('')})`, 'y');
-}
-
-/** A `clue` only tells what is around a value. A `phrase` is part of one, so its words are worth stopping at. */
-export function phrase(pattern: string): RegExp {
-  pattern.split(/[\s()[\]|]+/).forEach(learn);
-  return clue(pattern);
-}
-
-/** One pattern for all of `choices`, to rule them out in a single step. */
-export const anyOf = (choices: [RegExp, unknown][]): RegExp =>
-  new RegExp(choices.map(([pattern]) => pattern.source).join('|'), 'y');
-
-export const wordSet = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
-
-/** Maps each word of a group to the group's value. */
-export function wordMap<T>(groups: [words: string, value: T][]): Map<string, T> {
-  const values = new Map<string, T>();
-  for (const [words, value] of groups) for (const word of wordSet(words)) values.set(word, value);
-  values.forEach((_, word) => learn(word));
-  return values;
-}
 
 /** Words that cannot be what a number counts or a date describes, so that the phrase before them is complete. */
 const LINKING_WORDS = wordSet(`
@@ -53,6 +12,7 @@ const LINKING_WORDS = wordSet(`
 
 const LEADING_WORDS = wordSet('a an and at by for from i in is it me my of on that the to up with');
 const LONGEST_LEAD = 4;
+const LONGEST_PHRASE = 12;
 /** Forms that no pattern lists: "Fridays", "tomorrow's", and the R of rands. */
 const DERIVED_WORD = /(?:hour|day|week|month|year|tomorrow|night|morning)'?s$|^[rt]$/;
 
@@ -60,72 +20,92 @@ export type Reader<T> = (cursor: Cursor) => T | undefined;
 
 /** A place in a line of tokens. Readers move it forward, and `read` puts it back when one fails. */
 export class Cursor {
-  readonly today: Day;
-
   constructor(
     readonly source: TokenLine,
     readonly setting: Setting,
     public at = 0,
-  ) {
-    this.today = dayOf(setting.now);
+  ) {}
+
+  get today(): Day {
+    return dayOf(this.setting.now);
   }
 
   token(ahead = 0): Token | undefined {
-    return this.source.tokens[this.at + ahead];
+    const at = this.at + ahead;
+    return at < 0 ? undefined : this.source.tokens[at];
   }
 
   word(ahead = 0): string {
-    return this.token(ahead)?.word ?? '';
+    const at = this.at + ahead;
+    return at < 0 ? '' : (this.source.tokens[at]?.word ?? '');
   }
 
-  sees(pattern: RegExp, ahead = 0): boolean {
-    const offset = this.source.offsets[this.at + ahead];
-    if (offset === undefined) return false;
-    pattern.lastIndex = offset;
-    return pattern.test(this.source.line);
+  /** Where in the line a match of `pattern` from the token `at` ends, or −1. */
+  private endOf(pattern: Pattern, at: number): number {
+    const { tokens, line, offsets } = this.source;
+    if (at < 0 || at > tokens.length) return -1;
+    if (at < tokens.length && pattern.firsts?.has(tokens[at]!.word) !== false) return pattern.endIn(line, offsets[at]!);
+    return pattern.optional ? 0 : -1;
   }
 
-  /** Whether `pattern` starts within the last `reach` tokens. */
-  saw(pattern: RegExp, reach: number): boolean {
-    for (let back = 1; back <= reach; back++) if (this.sees(pattern, -back)) return true;
+  sees(pattern: Pattern, ahead = 0): boolean {
+    return this.endOf(pattern, this.at + ahead) >= 0;
+  }
+
+  /** Whether one of `words` is among the next few. A reader that needs such a word gives up at once without it. */
+  nears(words: { has(word: string): boolean }, reach = LONGEST_PHRASE): boolean {
+    const { tokens } = this.source;
+    const to = Math.min(this.at + reach, tokens.length);
+    for (let at = this.at; at < to; at++) if (words.has(tokens[at]!.word)) return true;
     return false;
   }
 
-  take(pattern: RegExp): boolean {
-    if (!this.sees(pattern)) return false;
-    while ((this.source.offsets[this.at] ?? Infinity) < pattern.lastIndex) this.at++;
-    return true;
+  /** Whether `pattern` starts within the last `reach` tokens. */
+  saw(pattern: Pattern, reach: number): boolean {
+    for (let back = 1; back <= reach && back <= this.at; back++) if (this.sees(pattern, -back)) return true;
+    return false;
+  }
+
+  take(pattern: Pattern): boolean {
+    const end = this.endOf(pattern, this.at);
+    while (end > 0 && this.source.offsets[this.at]! < end) this.at++;
+    return end >= 0;
   }
 
   skip(word: string): boolean {
-    if (this.word() !== word) return false;
+    if (this.source.tokens[this.at]?.word !== word) return false;
     this.at++;
     return true;
   }
 
   /** Takes the next word if `values` has it. */
   pick<T>(values: Map<string, T>): T | undefined {
-    const value = values.get(this.word());
+    const value = values.get(this.source.tokens[this.at]?.word ?? '');
     if (value !== undefined) this.at++;
     return value;
   }
 
   /** Takes the first of the phrases that fits. */
-  choose<T>(choices: [RegExp, T][]): T | undefined {
+  choose<T>(choices: [Pattern, T][]): T | undefined {
     for (const choice of choices) if (this.take(choice[0])) return choice[1];
     return undefined;
   }
 
-  read<T>(reader: Reader<T>): T | undefined {
+  read<T>(reader: Reader<T>): T | undefined;
+  read<T, G>(reader: (cursor: Cursor, given: G) => T | undefined, given: G): T | undefined;
+  read<T>(reader: (cursor: Cursor, given: unknown) => T | undefined, given?: unknown): T | undefined {
     const from = this.at;
-    const value = reader(this);
+    const value = reader(this, given);
     if (value === undefined) this.at = from;
     return value;
   }
 
   /** Reads `reader` after `pattern`, or neither. */
-  readAfter<T>(pattern: RegExp, reader: Reader<T>): T | undefined {
-    return this.sees(pattern) ? this.read(() => (this.take(pattern) ? reader(this) : undefined)) : undefined;
+  readAfter<T>(pattern: Pattern, reader: Reader<T>): T | undefined {
+    const from = this.at;
+    const value = this.take(pattern) ? reader(this) : undefined;
+    if (value === undefined) this.at = from;
+    return value;
   }
 
   peek<T>(reader: Reader<T>): T | undefined {

@@ -1,8 +1,9 @@
 import { dayFrom, partsOf, type Day } from '../day';
 import { fixedDay, MONTHS, nearest, nthWeekday, readCalendarName, realDay, regionOf, WEEKDAYS } from './calendar';
-import { clue, phrase, wordMap, wordSet, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
 import { readHolidayName } from './holidays';
 import { readDigits, readNumber, readOrdinal, readPair, readSmall } from './numbers';
+import { clue, phrase, wordMap, wordSet, type Pattern } from './pattern';
 import type { DayReading } from './types';
 
 /** A month, with its year if that is known. A month past 12 rolls over. */
@@ -14,6 +15,7 @@ const STEPS = wordMap([
   ['last previous past', -1],
 ]);
 const MONTH_FIRST_REGIONS = wordSet('US PH CA JP CN KR TW');
+const MONTH_WORDS = new Set([...MONTHS.keys(), 'month']);
 const THE_MONTH = phrase('the month');
 const SEPARATOR = phrase('/|-|.|,');
 const DATE_MARK = phrase('/|-|\\');
@@ -22,7 +24,7 @@ const BEFORE_MONTH = phrase('[day] [of|in|/|-|.|,] [the month of]');
 const THE_STEP = phrase('the (next|following|coming|upcoming|last|previous|current)');
 const CLOCK_FOLLOWS = clue("am|pm|o'clock|oclock|hours|hrs");
 const COUNTED = clue('%|dollars?|bucks|pounds?|quid|euros?|rupees|people|times|minutes|days|weeks');
-const MONTH_EDGES: [RegExp, number][] = [
+const MONTH_EDGES: [Pattern, number][] = [
   [phrase('[very] (end|last day)'), -1],
   [phrase('start|beginning'), 1],
   [phrase('middle|mid|ides'), 15],
@@ -212,8 +214,10 @@ export function readWholeMonth(cursor: Cursor): DayReading | undefined {
 
 /** A date that names its month, in words or figures. */
 export const readDate = (cursor: Cursor): DayReading | undefined =>
-  cursor.read(readMonthThenDate) ??
-  cursor.read(readDateThenMonth) ??
-  cursor.read(readFigures) ??
-  cursor.read(readPlaceInMonth) ??
-  cursor.read(readLargestFirst);
+  cursor.nears(MONTH_WORDS)
+    ? (cursor.read(readMonthThenDate) ??
+      cursor.read(readDateThenMonth) ??
+      cursor.read(readFigures) ??
+      cursor.read(readPlaceInMonth) ??
+      cursor.read(readLargestFirst))
+    : cursor.read(readFigures);

@@ -9,11 +9,12 @@ import {
   weekdayOf,
   type Day,
 } from '../day';
-import { fixedDay, onOrAfter, onOrBefore, pluralWeekday, readCalendarName, WEEKDAYS } from './calendar';
-import { phrase, wordMap, type Cursor } from './cursor';
+import { fixedDay, onOrAfter, onOrBefore, pluralWeekday, readCalendarName, WEEKDAY_NAMES, WEEKDAYS } from './calendar';
+import type { Cursor } from './cursor';
 import { monthDayReading, readDate, readHoliday, readStep } from './dates';
-import { DIRECTIONS, FROM_NOW, readLength, stepDay, WITHIN } from './lengths';
+import { DIRECTIONS, FROM_NOW, nearsLength, readLength, stepDay, WITHIN } from './lengths';
 import { readOrdinal, readQuantity, readSmall } from './numbers';
+import { phrase, wordMap, wordSet, type Pattern } from './pattern';
 import type { DayReading } from './types';
 
 const NEAR_DAYS = wordMap([
@@ -22,7 +23,7 @@ const NEAR_DAYS = wordMap([
   ['overmorrow', 2],
   ['yesterday yday', -1],
 ]);
-const NEAR_PHRASES: [RegExp, number][] = [
+const NEAR_PHRASES: [Pattern, number][] = [
   [phrase('[the] day after (tomorrow|tmrw|tmr|next)'), 2],
   [phrase('[the] day before (yesterday|last)'), -2],
   [phrase('the (next|following) day'), 1],
@@ -33,11 +34,12 @@ const COMING = phrase('[this|the] (coming|upcoming)');
 const JUST_GONE = phrase('this (past|last)|[the] (last|previous|past)');
 const NEXT = phrase('[the] (next|following)');
 const AFTER_NEXT = phrase('after next');
-const WEEK_EDGES: [RegExp, number][] = [
+const WEEK_EDGES: [Pattern, number][] = [
   [phrase('[the] end of|late|later'), 5],
   [phrase('[the] (start|beginning) of|early'), 1],
   [phrase('[the] middle of|mid'), 3],
 ];
+const PERIODS = wordSet('week weekend wkend month year eom eoy');
 const WEEKEND = phrase('weekend|week end|wkend');
 const YEAR_END = phrase('[the] (end|last day) of [the|this] year|year end|eoy');
 const MONTH_END = phrase('month end|eom');
@@ -83,6 +85,7 @@ function readMatchingNumber(cursor: Cursor, weekday: number): DayReading | undef
 }
 
 function readWeekday(cursor: Cursor): DayReading | undefined {
+  if (!cursor.nears(WEEKDAYS, 9)) return undefined;
   const { today } = cursor;
   const weekBefore = cursor.read(() => {
     const step = readWeek(cursor);
@@ -96,7 +99,7 @@ function readWeekday(cursor: Cursor): DayReading | undefined {
   const weekday = readCalendarName(cursor, WEEKDAYS);
   if (weekday === undefined) return undefined;
 
-  const date = cursor.read(() => readDateAfterWeekday(cursor, weekday));
+  const date = cursor.read(readDateAfterWeekday, weekday);
   if (date) return gone ? fixedDay(date.past) : date;
   const week = weekBefore ?? cursor.readAfter(OF, readWeek);
   if (week !== undefined) return fixedDay(inWeek(today, week, weekday));
@@ -115,6 +118,7 @@ function readWeekday(cursor: Cursor): DayReading | undefined {
 
 /** "next week", "the end of the week", "this weekend": a stretch of days, read as the likeliest one of them. */
 function readPeriod(cursor: Cursor): DayReading | undefined {
+  if (!cursor.nears(PERIODS, 6)) return undefined;
   const { today } = cursor;
   if (cursor.take(YEAR_END)) return fixedDay(dayFrom(partsOf(today).year, 12, 31));
   if (cursor.take(MONTH_END)) return fixedDay(endOfMonth(today));
@@ -166,6 +170,7 @@ const readBase = (cursor: Cursor): DayReading | undefined => cursor.read(readAnc
 
 /** "in a fortnight", "two days ago", "a week on Friday", "three days after Easter". */
 function readCountedDays(cursor: Cursor): DayReading | undefined {
+  if (!nearsLength(cursor)) return undefined;
   const within = cursor.take(WITHIN);
   const theDay = cursor.take(THE_DAY);
   const length = theDay ? { months: 0, days: 1, workdays: 0, minutes: 0 } : readLength(cursor);
@@ -188,6 +193,7 @@ function readCountedDays(cursor: Cursor): DayReading | undefined {
 
 /** "two Sundays from now", "the Friday after Christmas", "Tuesday in two weeks". */
 function readCountedWeekdays(cursor: Cursor): DayReading | undefined {
+  if (!cursor.nears(WEEKDAY_NAMES, 6)) return undefined;
   const within = cursor.skip('in');
   cursor.skip('the');
   const count = cursor.read(readOrdinal) ?? cursor.read(readQuantity) ?? 1;

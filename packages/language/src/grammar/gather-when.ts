@@ -57,8 +57,10 @@ function corrected(spans: Span[]): Gathered[] {
 
 /** Joins the phrases of one record. Of rivals, the firmest wins, and then the later. */
 export function gatherWhen(spans: Span[], useMentions: boolean): Gathered {
+  const phrases = corrected(spans);
+  if (phrases.length === 1 && (useMentions || phrases[0]!.rank > RANK.mention)) return phrases[0]!;
   const result: Gathered = { parts: {}, spans: [], doubts: [], rank: RANK.mention };
-  const firmestFirst = corrected(spans)
+  const firmestFirst = phrases
     .map((phrase, index) => ({ phrase, order: phrase.rank * spans.length + index }))
     .sort((one, other) => other.order - one.order);
   for (const { phrase } of firmestFirst) {

@@ -1,6 +1,7 @@
 import type { ParseContext } from '../parse-contract';
-import { Cursor, clue, wordMap } from './cursor';
+import { Cursor } from './cursor';
 import { readQuantity } from './numbers';
+import { clue, wordMap, wordSet } from './pattern';
 import { spansIn } from './spans';
 import { stemOf, stemsOfName } from './stems';
 import type { Span, Speech, TokenRange } from './types';
@@ -30,8 +31,10 @@ const ALIKE = [
   'medication meds medicine pill tablet',
   'water hydrate',
 ].map((words) => words.split(' ').map(stemOf));
+const GROUP_OF = new Map(ALIKE.flatMap((group) => group.map((stem) => [stem, group])));
 /** Units that say nothing of which habit is meant. */
 const COMMON_UNIT = /^(?:min|minut|hour|tim|rep|set|day|km|mil)$/;
+const PARTICLES = wordSet('up ups out outs');
 const TIMES = wordMap([
   ['once', 1],
   ['twice', 2],
@@ -46,17 +49,19 @@ const cueIndexes = new WeakMap<Habit[], Map<string, Cue>>();
 function cuesOf(habits: Habit[]): Map<string, Cue> {
   const cues = cueIndexes.get(habits) ?? new Map<string, Cue>();
   if (cueIndexes.has(habits)) return cues;
+  // Digits sort before "a", and a number is no cue.
   const add = (stem: string, habit: Habit, strength: number): void => {
-    if (strength > (cues.get(stem)?.strength ?? 0) && !/^\d/.test(stem)) cues.set(stem, { habit, strength });
+    if (stem >= 'a' && strength > (cues.get(stem)?.strength ?? 0)) cues.set(stem, { habit, strength });
   };
   for (const habit of habits) {
     const stems = stemsOfName(habit.name);
-    add(stemOf(habit.name.toLowerCase().replace(/[\s-]/g, '')), habit, STRENGTH.name);
+    if (/[\s-]/.test(habit.name)) add(stemOf(habit.name.toLowerCase().replace(/[\s-]/g, '')), habit, STRENGTH.name);
     for (const stem of stems) {
       if (!COMMON_UNIT.test(stem)) add(stem, habit, stems.length === 1 ? STRENGTH.name : STRENGTH.part);
-      for (const other of ALIKE.find((group) => group.includes(stem)) ?? []) add(other, habit, STRENGTH.alike);
+      for (const other of GROUP_OF.get(stem) ?? []) add(other, habit, STRENGTH.alike);
     }
-    for (const stem of stemsOfName(habit.unit ?? '')) if (!COMMON_UNIT.test(stem)) add(stem, habit, STRENGTH.unit);
+    for (const stem of habit.unit ? stemsOfName(habit.unit) : [])
+      if (!COMMON_UNIT.test(stem)) add(stem, habit, STRENGTH.unit);
   }
   cueIndexes.set(habits, cues);
   return cues;
@@ -95,7 +100,7 @@ function countFor(speech: Speech, within: TokenRange, mention: TokenRange, habit
     }
     const span = spans[next];
     const from = cursor.at;
-    const count = span && span.from <= from && dated(span) ? undefined : cursor.read(() => readCount(cursor, habit));
+    const count = span && span.from <= from && dated(span) ? undefined : cursor.read(readCount, habit);
     if (count === undefined || count < 0.5 || count > 1e6) {
       cursor.at = from + 1;
       continue;
@@ -117,12 +122,13 @@ export function findHabits(speech: Speech, range: TokenRange): HabitMention[] {
   for (let at = range.from; at < range.to; at++) {
     const word = speech.tokens[at]?.word ?? '';
     const following = at + 1 < range.to ? (speech.tokens[at + 1]?.word ?? '') : '';
-    const joined = /^(?:ups?|outs?)$/.test(following) ? cues.get(stemOf(word + following)) : undefined;
+    const joined = PARTICLES.has(following) ? cues.get(stemOf(word + following)) : undefined;
     const cue = joined ?? cues.get(stemOf(word));
     if (cue && cue.strength > (found.get(cue.habit)?.strength ?? 0)) {
       found.set(cue.habit, { from: at, to: at + (joined ? 2 : 1), strength: cue.strength });
     }
   }
+  if (!found.size) return [];
   const mentions = [...found].sort(([, one], [, other]) => one.from - other.from);
   return mentions.map(([habit, { from, to, strength }], index) => {
     const within = { from: mentions[index - 1]?.[1].to ?? range.from, to: mentions[index + 1]?.[1].from ?? range.to };

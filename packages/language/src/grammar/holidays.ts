@@ -1,6 +1,7 @@
 import { addDays, dayFrom, type Day } from '../day';
 import { nthWeekday, onOrBefore } from './calendar';
-import { anyOf, phrase, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
+import { firstsOf, phrase, type Pattern } from './pattern';
 
 export type Holiday = (year: number, region: string) => Day;
 
@@ -77,9 +78,9 @@ const HOLIDAYS = (
     ['easter [sunday|day]', easter(0)],
     ['pentecost|whit sunday', easter(49)],
   ] satisfies [string, Holiday][]
-).map(([pattern, holiday]): [RegExp, Holiday] => [phrase(pattern), holiday]);
+).map(([pattern, holiday]): [Pattern, Holiday] => [phrase(pattern), holiday]);
 
-const ANY_HOLIDAY = anyOf(HOLIDAYS);
+const FIRST_WORDS = firstsOf(HOLIDAYS);
 
 export const readHolidayName = (cursor: Cursor): Holiday | undefined =>
-  cursor.sees(ANY_HOLIDAY) ? cursor.choose(HOLIDAYS) : undefined;
+  FIRST_WORDS.has(cursor.word()) ? cursor.choose(HOLIDAYS) : undefined;

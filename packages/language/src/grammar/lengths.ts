@@ -1,11 +1,11 @@
-import { addDays, addMonths, weekdayOf, type Day } from '../day';
-import { phrase, wordMap, type Cursor } from './cursor';
+import { addDays, addMonths, MINUTES_PER_DAY, weekdayOf, type Day } from '../day';
+import type { Cursor } from './cursor';
 import { readAndFraction, readPair, readQuantity, readSmall } from './numbers';
+import { phrase, wordMap, type Pattern } from './pattern';
 
 /** A length of time. Months and days are kept apart from minutes because they are stepped on the calendar. */
 export type Length = { months: number; days: number; workdays: number; minutes: number };
 
-export const MINUTES_PER_DAY = 1440;
 const LONGEST_DAYS = 36_600;
 
 type Unit = [field: keyof Length, size: number];
@@ -29,6 +29,8 @@ const UNITS = wordMap<Unit>([
   ['year years yr yrs', ['months', 12]],
   ['decade decades', ['months', 120]],
 ]);
+// "A day's time".
+for (const [word, unit] of [...UNITS]) if (word.endsWith('s')) UNITS.set(`${word.slice(0, -1)}'s`, unit);
 const WORKDAYS = phrase('(business|working|work) days?');
 const MORE = phrase('more|full|whole|-');
 const JOINER = phrase('[,] [and]');
@@ -37,20 +39,22 @@ const OR_MORE = phrase('or (two|so)');
 
 export const WITHIN = phrase('(in|within|after) [about|around|roughly|like|exactly|just|the next|another]');
 /** What follows a length that counts from now, and which way. */
-export const FROM_NOW: [RegExp, number][] = [
+export const FROM_NOW: [Pattern, number][] = [
   [phrase('from [right] now|hence|later|time|in the future'), 1],
   [phrase('ago|back|earlier'), -1],
 ];
 /** What follows a length that counts from another day or time, and which way. */
-export const DIRECTIONS: [RegExp, number][] = [
+export const DIRECTIONS: [Pattern, number][] = [
   [phrase('after|from|following'), 1],
   [phrase('before|prior to|ahead of'), -1],
 ];
 
+export const nearsLength = (cursor: Cursor): boolean => cursor.nears(UNITS);
+
 function readUnit(cursor: Cursor): Unit | undefined {
   cursor.take(MORE);
   if (cursor.take(WORKDAYS)) return ['workdays', 1];
-  const word = cursor.word().replace(/'s$/, 's');
+  const word = cursor.word();
   // A lone letter is a unit only in "30m".
   const unit = word.length > 1 || cursor.token()?.glued ? UNITS.get(word) : undefined;
   if (unit) cursor.at++;
@@ -74,7 +78,7 @@ const sizeOf = ([field, size]: Unit): number => MINUTES_IN[field] * size;
 
 /** "20 minutes", "an hour and a half", "1h30", "two weeks and three days". */
 export function readLength(cursor: Cursor): Length | undefined {
-  let term = readTerm(cursor);
+  let term = nearsLength(cursor) ? readTerm(cursor) : undefined;
   if (!term) return undefined;
   const length = { months: 0, days: 0, workdays: 0, minutes: 0 };
   while (term) {

@@ -1,5 +1,6 @@
 import { DEFAULT_CATEGORIES, OTHER_CATEGORY, type Direction } from '../record-rules';
-import { clue, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
+import { clue, firstsOf, wordSet } from './pattern';
 import { closestName, indexOfNames, isSlight, stemOf } from './stems';
 import type { SpanValue, Speech, TokenRange } from './types';
 
@@ -7,15 +8,18 @@ const ADD = clue('add|put|pop|stick|chuck');
 const LIST_LEAD = clue('(to|on|onto|on to|in|into|for|under) [my|the|our]');
 const LIST_WORD = clue('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
 const LIST_NAMED = clue('list [called|named|:]');
-const HEADS_LIST = clue('_ [_] [_] [_] (list|checklist|tasks|to dos|todos|:|add)');
+const AFTER_LIST_NAME = wordSet('list checklist tasks dos todos : add');
 const OWNER = clue('my|the|our');
 const ADDING = clue('add|put|pop|stick|chuck|throw|file|save|move');
 const GOAL_LEAD = clue(`
   [(and|that's|it's|this is)] (for|towards?|under|to|as part of|part of|(link|linked|add|attach) [it|that|this] to|on) [my|the|our]`);
 const GOAL_NAMED = clue('goal [of|to|called|:]');
-const HEADS_GOAL = clue('_ [_] [_] [_] [_] goal');
+const AFTER_GOAL_NAME = wordSet('goal');
 const TOWARDS = clue('towards?');
 const HEADING = clue(':|[,] add');
+/** No list is named without one of these, and no goal without one of the next. */
+export const LIST_SIGNS = new Set([...AFTER_LIST_NAME, ...firstsOf([ADDING]), '#', 'under']);
+export const GOAL_SIGNS = wordSet('goal toward towards for under');
 const SHOPPING = ['shopping', 'grocery', 'supermarket', 'food'].map(stemOf);
 const LONGEST_NAME = 8;
 
@@ -56,7 +60,7 @@ export function readList(cursor: Cursor): SpanValue | undefined {
   const led = cursor.take(LIST_LEAD);
   if (!led) cursor.take(OWNER);
   const named = led && cursor.take(LIST_NAMED);
-  if (!led && !tagged && !cursor.sees(HEADS_LIST)) return undefined;
+  if (!led && !tagged && !cursor.nears(AFTER_LIST_NAME, 6)) return undefined;
   const from = cursor.at;
   const name = readName(cursor, names, (share) => {
     if (cursor.take(LIST_WORD)) return led || opens || tagged || !cursor.sees(OWNER, from - cursor.at - 1);
@@ -80,7 +84,7 @@ export function readGoal(cursor: Cursor): SpanValue | undefined {
   const opens = cursor.atOpening();
   const towards = cursor.sees(TOWARDS);
   const led = cursor.take(GOAL_LEAD);
-  if (!led && !(opens && cursor.sees(HEADS_GOAL))) return undefined;
+  if (!led && !(opens && cursor.nears(AFTER_GOAL_NAME, 6))) return undefined;
   const named = cursor.take(GOAL_NAMED);
   if (named && !led) return undefined;
   const from = cursor.at;

@@ -1,4 +1,5 @@
-import { clue, phrase, wordMap, wordSet, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
+import { phrase, wordMap, wordSet, type Pattern } from './pattern';
 
 const counted = (words: string, first: number, step = 1): [string, number][] =>
   words.split(' ').map((word, index) => [word, first + index * step]);
@@ -25,30 +26,31 @@ const SCALES = wordMap([
   ['crore crores cr', 1e7],
   ['billion bn', 1e9],
 ]);
-const FRACTIONS: [RegExp, number][] = [
+const FRACTIONS: [Pattern, number][] = [
   [phrase('[a|one] half|1 / 2|1⁄2'), 1 / 2],
   [phrase('three (quarters?|fourths)|3 / 4|3⁄4'), 3 / 4],
   [phrase('[a|one] quarter|(a|one) fourth|1 / 4|1⁄4'), 1 / 4],
 ];
-const ROUGH_COUNTS: [RegExp, number][] = [
+const ROUGH_COUNTS: [Pattern, number][] = [
   [phrase('[a] (couple|pair) [of]'), 2],
   [phrase('[a] few|several'), 3],
   [phrase('an?|another'), 1],
 ];
 const ORDINAL_SUFFIX = phrase('st|nd|rd|th');
-const SCALE_AHEAD = clue(`[_] [_] [_] [_] (${[...SCALES.keys()].join('|')})`);
 const OF_A = phrase('[of] [an?]');
 const POINT = phrase('point|dot');
 
-const QUANTITY_OPENERS = wordSet('a an another half quarter couple pair few several hundred thousand dozen point');
+const NUMBER_OPENERS = wordSet('a an another half quarter couple pair few several hundred thousand dozen point');
+for (const word of [...SMALL.keys(), ...TENS.keys()]) NUMBER_OPENERS.add(word);
 
 const startsNumber = (word: string): boolean => SMALL.has(word) || TENS.has(word);
 
-const seesQuantity = (cursor: Cursor): boolean =>
-  cursor.token()?.kind === 'number' ||
-  startsNumber(cursor.word()) ||
-  QUANTITY_OPENERS.has(cursor.word()) ||
-  cursor.word().includes('⁄');
+/** Whether a number or a count such as "a few" could start here. */
+export function seesQuantity(cursor: Cursor): boolean {
+  const token = cursor.token();
+  if (token?.kind === 'word') return NUMBER_OPENERS.has(token.word);
+  return token?.kind === 'number' || Boolean(token?.word.includes('⁄'));
+}
 
 /** The value of digits as written anywhere: "1,234.50", "1.234,50", "1,20,000", "12,50". */
 function valueOfDigits(text: string): number | undefined {
@@ -73,7 +75,8 @@ function readSmallWords(cursor: Cursor): number | undefined {
 
 /** Plain digits, of a length from `shortest` to `longest`. */
 export function readDigits(cursor: Cursor, shortest: number, longest: number): number | undefined {
-  const word = cursor.word();
+  const token = cursor.token();
+  const word = token?.kind === 'number' ? token.word : '';
   if (word.length < shortest || word.length > longest || !/^\d+$/.test(word)) return undefined;
   cursor.at++;
   return Number(word);
@@ -139,7 +142,7 @@ function readUnscaled(cursor: Cursor): number | undefined {
 
 /** What comes before the scale in "a hundred", "half a million" or just "hundred". */
 function readShareOfScale(cursor: Cursor): number | undefined {
-  if (!cursor.sees(SCALE_AHEAD)) return undefined;
+  if (!cursor.nears(SCALES, 5)) return undefined;
   const from = cursor.at;
   const share = readFraction(cursor) ?? cursor.choose(ROUGH_COUNTS);
   if (share) cursor.take(OF_A);
@@ -148,9 +151,17 @@ function readShareOfScale(cursor: Cursor): number | undefined {
   return standsAlone && SCALES.has(cursor.word()) ? (share ?? 1) : undefined;
 }
 
+/** The commonest number by far, and the quickest to read: digits that the next word does not continue. */
+function readLoneDigits(cursor: Cursor): number | undefined {
+  const next = cursor.word(1);
+  return SCALES.has(next) || /^(?:and|point|dot|\/|\d)/.test(next) ? undefined : readDigits(cursor, 1, 15);
+}
+
 /** Any number, in digits, words or both: "2k", "two thousand and six", "1.5 lakh", "nine point five". */
 export function readNumber(cursor: Cursor): number | undefined {
   if (!seesQuantity(cursor)) return undefined;
+  const lone = readLoneDigits(cursor);
+  if (lone !== undefined) return lone;
   let group = cursor.read(readShareOfScale) ?? readUnscaled(cursor);
   if (group === undefined) return undefined;
   let total = 0;
@@ -160,7 +171,7 @@ export function readNumber(cursor: Cursor): number | undefined {
     cursor.at++;
     group *= scale;
     if (scale > 100) [total, group, largest] = [total + group, 0, scale];
-    const rest = scale === 12 ? undefined : cursor.read(() => readRemainder(cursor, scale));
+    const rest = scale === 12 ? undefined : cursor.read(readRemainder, scale);
     if (rest === undefined && scale > 100) break;
     group += rest ?? 0;
   }
@@ -179,6 +190,8 @@ function readRemainder(cursor: Cursor, scale: number): number | undefined {
 /** How many of something: a number, or "a", "a couple of", "half a". */
 export function readQuantity(cursor: Cursor): number | undefined {
   if (!seesQuantity(cursor)) return undefined;
+  const lone = readLoneDigits(cursor);
+  if (lone !== undefined) return lone;
   const fraction = cursor.read(() => {
     const share = readFraction(cursor);
     cursor.take(OF_A);

@@ -1,4 +1,5 @@
-import { clue, phrase, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
+import { clue, phrase } from './pattern';
 import type { WhenParts } from './types';
 
 /** What is known of the words around one piece of a phrase such as "on Friday at 3". */

@@ -1,5 +1,7 @@
-import { phrase, type Cursor } from './cursor';
-import { MINUTES_PER_DAY, minutesIn, readLength } from './lengths';
+import { MINUTES_PER_DAY } from '../day';
+import type { Cursor } from './cursor';
+import { minutesIn, readLength } from './lengths';
+import { phrase, wordSet } from './pattern';
 import type { SpanValue } from './types';
 
 const LONGEST = 365 * MINUTES_PER_DAY;
@@ -16,6 +18,10 @@ const BEFORE = phrase(`
 const THE_DAY = phrase('the (day|night|evening)');
 const THE_WEEK = phrase('the week');
 const ON_TIME = phrase('at the time|on time|when it (starts|begins)');
+/** No reminder is asked for without one of these. */
+export const REMINDER_SIGNS = wordSet(
+  'remind reminder alert alarm ping notify notification notice warn warning nudge buzz tell know heads',
+);
 
 function readOffset(cursor: Cursor): number | undefined {
   if (cursor.take(THE_DAY)) return MINUTES_PER_DAY;

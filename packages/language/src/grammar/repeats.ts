@@ -1,10 +1,11 @@
 import { partsOf } from '../day';
 import type { Repeat } from '../record-rules';
-import { nearest, nthWeekday, pluralWeekday, WEEKDAYS } from './calendar';
+import { nearest, nthWeekday, pluralWeekday, WEEKDAY_NAMES, WEEKDAYS } from './calendar';
 import { PARTS_OF_DAY } from './clocks';
-import { clue, phrase, wordMap, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
 import { readDate } from './dates';
 import { readNumber, readOrdinal, readQuantity } from './numbers';
+import { clue, firstsOf, phrase, wordMap, wordSet, type Pattern } from './pattern';
 import type { SpanValue } from './types';
 
 type RepeatValue = Extract<SpanValue, { kind: 'repeat' }>;
@@ -19,7 +20,7 @@ const UNITS = wordMap([
   ['quarter', pace('month', 3)],
   ['year years', pace('year')],
 ]);
-const ADVERBS: [RegExp, Pace][] = [
+const ADVERBS: [Pattern, Pace][] = [
   [phrase('daily|nightly|everyday'), pace('day')],
   [phrase('fortnightly|biweekly|bi weekly'), pace('week', 2)],
   [phrase('weekly'), pace('week')],
@@ -28,7 +29,7 @@ const ADVERBS: [RegExp, Pace][] = [
   [phrase('yearly|annually'), pace('year')],
 ];
 const WORKING_WEEK = [1, 2, 3, 4, 5];
-const DAY_SETS: [RegExp, number[]][] = [
+const DAY_SETS: [Pattern, number[]][] = [
   [phrase('weekdays?|workdays?|(week|work|working|business) days?|weeknights?'), WORKING_WEEK],
   [phrase('weekends?'), [0, 6]],
 ];
@@ -47,6 +48,12 @@ const ON = phrase('[,] [on|every]');
 const ON_THE = phrase('[,] [on|by]');
 const EXCEPT = phrase('[,] (except|but|apart from) [on|for]');
 const DESCRIBING = clue('the|a|an|my|our|your|his|her|their|this|that|for');
+/** No repeat is said without one of these. */
+export const REPEAT_SIGNS = new Set([
+  ...firstsOf(ADVERBS),
+  ...[...WEEKDAY_NAMES].filter((name) => name.endsWith('days')),
+  ...wordSet('every each once alternate weekdays workdays weekends weeknights mornings afternoons evenings nights'),
+]);
 
 const repeating = (repeat: Repeat, rest?: Partial<RepeatValue>): RepeatValue => ({
   kind: 'repeat',
@@ -84,7 +91,7 @@ function readWeekdays(cursor: Cursor): number[] | undefined {
 }
 
 /** "the 1st", "the last day" or "the first Monday", followed by `ending`. */
-function readPlaceInMonth(cursor: Cursor, interval: number, ending?: RegExp): RepeatValue | undefined {
+function readPlaceInMonth(cursor: Cursor, interval: number, ending?: Pattern): RepeatValue | undefined {
   const lastDay = cursor.take(LAST_DAY);
   cursor.skip('the');
   const nth = lastDay || cursor.skip('last') ? -1 : readOrdinal(cursor);

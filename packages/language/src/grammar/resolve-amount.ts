@@ -1,6 +1,7 @@
 import { minorDigits } from '../currency';
 import { readBareNumber } from './amounts';
-import { Cursor, clue } from './cursor';
+import { Cursor } from './cursor';
+import { clue } from './pattern';
 import { spansIn } from './spans';
 import { offsetsOf } from './tokens';
 import type { Money, Span, Speech, TokenRange } from './types';

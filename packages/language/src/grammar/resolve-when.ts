@@ -1,10 +1,20 @@
-import { addDays, addMinutes, addMonths, dayOf, daysBetween, endOfMonth, timeOf, type Day, type Time } from '../day';
+import {
+  addDays,
+  addMinutes,
+  addMonths,
+  dayOf,
+  daysBetween,
+  endOfMonth,
+  MINUTES_PER_DAY,
+  timeOf,
+  type Day,
+  type Time,
+} from '../day';
 import type { Repeat } from '../record-rules';
 import { onOrAfter } from './calendar';
 import { clockAt } from './clocks';
-import { wordMap } from './cursor';
 import { gatherWhen } from './gather-when';
-import { MINUTES_PER_DAY } from './lengths';
+import { wordMap } from './pattern';
 import { spansIn } from './spans';
 import type { Clock, Doubt, PartOfDay, Span, Speech, TokenRange, WhenParts } from './types';
 
@@ -114,16 +124,17 @@ function daysOf(
   return { date, endDate: end > date ? end : undefined };
 }
 
-function withTimes(when: When, { endClock, minutes }: WhenParts, start: number): When {
+function setTimes(when: When, { endClock, minutes }: WhenParts, start: number): void {
   const begins = addMinutes(`${when.date}T00:00`, start);
-  const timed = { ...when, date: dayOf(begins), time: timeOf(begins) };
   let end = minutes ? start + minutes : undefined;
   if (endClock && !when.endDate) end = minutesAfter(endClock, start);
   else if (endClock) end = endClock.settled ? minutesOf(endClock) : guessMinutes(endClock, undefined, -1);
   const ends = end === undefined ? undefined : addMinutes(`${when.endDate ?? when.date}T00:00`, end);
   const endDate = ends ? dayOf(ends) : when.endDate;
-  const endTime = ends && ends > begins ? timeOf(ends) : undefined;
-  return { ...timed, endDate: endDate && endDate > timed.date ? endDate : undefined, endTime };
+  when.date = dayOf(begins);
+  when.time = timeOf(begins);
+  when.endDate = endDate && endDate > when.date ? endDate : undefined;
+  when.endTime = ends && ends > begins ? timeOf(ends) : undefined;
 }
 
 /** When the record in `range` is, or was. Mentions, such as "Friday's party", count only with `useMentions`. */
@@ -152,6 +163,16 @@ export function resolveWhen(
   const passed = start === undefined ? partOfDay === 'morning' && elapsed >= NOON : start < elapsed;
   const date = day?.[prefer] ?? (passed ? addDays(today, 1) : today);
   const days = repeat ? { date: firstOccurrence(repeat, date) } : daysOf(parts, date, prefer, today);
-  const when = { ...days, allDay, partOfDay, repeat, saidDay: Boolean(day), doubts, spans };
-  return start === undefined ? when : withTimes(when, parts, start);
+  const when: When = {
+    date: days.date,
+    endDate: days.endDate,
+    allDay,
+    partOfDay,
+    repeat,
+    saidDay: Boolean(day),
+    doubts,
+    spans,
+  };
+  if (start !== undefined) setTimes(when, parts, start);
+  return when;
 }

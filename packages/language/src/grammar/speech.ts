@@ -1,31 +1,33 @@
 import { readAmount, readBareNumber } from './amounts';
 import { fixedDay } from './calendar';
-import { Cursor, clue, phrase, wordSet } from './cursor';
-import { readGoal, readList } from './names';
-import { readCorrectedReminder, readReminder } from './reminders';
-import { readRepeat } from './repeats';
-import { lineUp, offsetsOf, tokenize } from './tokens';
-import type { Setting, Span, SpanValue, Speech, Token, WhenParts } from './types';
+import { Cursor, type Reader } from './cursor';
+import { GOAL_SIGNS, LIST_SIGNS, readGoal, readList } from './names';
+import { clue, firstsOf, wordSet } from './pattern';
+import { readCorrectedReminder, readReminder, REMINDER_SIGNS } from './reminders';
+import { readRepeat, REPEAT_SIGNS } from './repeats';
+import { lineUp, tokenize } from './tokens';
+import type { Setting, Span, SpanValue, Speech, Token } from './types';
 import './vocabulary';
 import { readWhen } from './when';
 
 const FILLERS = wordSet('um umm ummm uh uhh uhm er erm ah ahh hmm hm hmmm mm mmm');
-const RETRACTION = phrase(`
+const RETRACTION = clue(`
   [(actually|no|wait|oh) [,]] [(no|wait) [,]]
   ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
-const WEAK_RETRACTION = phrase('[(actually|no|wait|oh) [,]] [(no|wait) [,]] (forget|cancel|ignore|delete|drop) that');
+const WEAK_RETRACTION = clue('[(actually|no|wait|oh) [,]] [(no|wait) [,]] (forget|cancel|ignore|delete|drop) that');
 const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
 /** These take back what was said, whatever follows. */
-const CORRECTION = phrase(`
+const CORRECTION = clue(`
   [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i meant?|correction|or rather|no [,] not _ ,|[no [,]] tell a lie)
   [[,] (${REPLACING})]`);
 /** These do so only before another value of the kind just said. */
-const WEAK_CORRECTION = phrase(
+const WEAK_CORRECTION = clue(
   `[oh|or] (well [[,] actually]|actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|(make|change) (that|it) [to]`,
 );
+const SECOND_THOUGHTS = firstsOf([RETRACTION, WEAK_RETRACTION, CORRECTION, WEAK_CORRECTION]);
 const PAUSE = clue('[,|.|-|:] [um|uh|er|hmm] [,]');
 const REPORTING = clue('what|that|know');
-const APOLOGY = phrase('sorry|no');
+const APOLOGY = clue('sorry|no');
 const QUOTE_REACH = 16;
 const CORRECTION_REACH = 10;
 
@@ -39,14 +41,28 @@ function readReplacement(cursor: Cursor, earlier: Span): SpanValue | undefined {
   return cursor.read(readAmount) ?? readBareNumber(cursor);
 }
 
-function readValue(cursor: Cursor, said?: WhenParts): SpanValue | undefined {
-  return (
-    cursor.read(readReminder) ??
-    cursor.read(readRepeat) ??
-    cursor.read(readAmount) ??
-    cursor.read(() => readWhen(cursor, undefined, said)) ??
-    cursor.read(readBareNumber)
-  );
+/** The readers that need one of their `signs` to have been said, in the order in which they are tried. */
+const RARE_READERS: { signs: Set<string>; reader: Reader<SpanValue>; anywhere?: true }[] = [
+  { signs: LIST_SIGNS, reader: readList, anywhere: true },
+  { signs: GOAL_SIGNS, reader: readGoal, anywhere: true },
+  { signs: REMINDER_SIGNS, reader: readReminder },
+  { signs: REPEAT_SIGNS, reader: readRepeat },
+];
+
+/** A phrase of days and times. After a repeat, as after a day, a bare number is a time. */
+function readWhenAfter(cursor: Cursor, previous: Span | undefined): SpanValue | undefined {
+  const followsRepeat = previous?.kind === 'repeat' && previous.to === cursor.at;
+  return readWhen(cursor, undefined, followsRepeat ? { day: fixedDay(cursor.today) } : undefined);
+}
+
+function readValue(cursor: Cursor, rare: typeof RARE_READERS, previous: Span | undefined): SpanValue | undefined {
+  const mayStart = cursor.mayStartValue();
+  for (const { reader, anywhere } of rare) {
+    const value = mayStart || anywhere ? cursor.read(reader) : undefined;
+    if (value) return value;
+  }
+  if (!mayStart) return undefined;
+  return cursor.read(readAmount) ?? cursor.read(readWhenAfter, previous) ?? cursor.read(readBareNumber);
 }
 
 function isFiller(cursor: Cursor): boolean {
@@ -65,57 +81,51 @@ function quotationEnd(tokens: Token[], from: number): number | undefined {
   return length < 0 ? undefined : from + length + 2;
 }
 
+const spanOf = (value: SpanValue, { source: { tokens } }: Cursor, from: number, to: number): Span =>
+  Object.assign(value, { from, to, start: tokens[from]!.start, end: tokens[to - 1]!.end });
+
+/** Reads "no wait" and the like, with the value that replaces one of the earlier `spans`. */
+function readSecondThought(cursor: Cursor, spans: Span[]): Span[] | undefined {
+  const from = cursor.at;
+  const retracts =
+    cursor.take(RETRACTION) || Boolean(cursor.readAfter(WEAK_RETRACTION, () => cursor.atStop() || undefined));
+  const firm = retracts || (!cursor.sees(REPORTING, -1) && cursor.take(CORRECTION));
+  const paused = cursor.word(-1) === ',' && cursor.word(1) === ',' && cursor.sees(APOLOGY);
+  if (!firm && !cursor.take(WEAK_CORRECTION)) return undefined;
+  const to = cursor.at;
+  cursor.take(PAUSE);
+  if (retracts && cursor.take(WEAK_CORRECTION)) cursor.take(PAUSE);
+  const valueFrom = cursor.at;
+  const recent = spans.slice(-4).filter((span) => isValue(span) && span.to >= from - CORRECTION_REACH);
+  for (const earlier of recent.reverse()) {
+    const value = cursor.read(() => {
+      const found = readReplacement(cursor, earlier);
+      return retracts && !cursor.atStop() ? undefined : found;
+    });
+    if (value)
+      return [spanOf({ kind: 'correction' }, cursor, from, valueFrom), spanOf(value, cursor, valueFrom, cursor.at)];
+  }
+  cursor.at = to;
+  return firm || paused ? [spanOf({ kind: retracts ? 'retraction' : 'correction' }, cursor, from, to)] : undefined;
+}
+
 /** Reads `text` once, in time that grows with its length, and finds all that the grammar understands. */
 export function readSpeech(text: string, setting: Setting): Speech {
-  const speech: Speech = { text, setting, ...lineUp(tokenize(text)), spans: [] };
-  const { spans, tokens } = speech;
+  const { tokens, line, offsets } = lineUp(tokenize(text));
+  const spans: Span[] = [];
+  const speech: Speech = { tokens, line, offsets, text, setting, spans };
   const cursor = new Cursor(speech, setting);
-  const add = (value: SpanValue, from: number, to = cursor.at): void => {
-    spans.push({ ...value, from, to, ...offsetsOf(speech, { from, to }) });
-  };
-
-  /** Reads "no wait" and the like, with the value that replaces an earlier one. */
-  function readSecondThought(from: number): true | undefined {
-    const retracts =
-      cursor.take(RETRACTION) || Boolean(cursor.readAfter(WEAK_RETRACTION, () => cursor.atStop() || undefined));
-    const firm = retracts || (!cursor.sees(REPORTING, -1) && cursor.take(CORRECTION));
-    const paused = cursor.word(-1) === ',' && cursor.word(1) === ',' && cursor.sees(APOLOGY);
-    if (from === 0 || (!firm && !cursor.take(WEAK_CORRECTION))) return undefined;
-    const to = cursor.at;
-    cursor.take(PAUSE);
-    if (retracts && cursor.take(WEAK_CORRECTION)) cursor.take(PAUSE);
-    const valueFrom = cursor.at;
-    const recent = spans.slice(-4).filter((span) => isValue(span) && span.to >= from - CORRECTION_REACH);
-    for (const earlier of recent.reverse()) {
-      const value = cursor.read(() => {
-        const found = readReplacement(cursor, earlier);
-        return retracts && !cursor.atStop() ? undefined : found;
-      });
-      if (!value) continue;
-      add({ kind: 'correction' }, from, valueFrom);
-      add(value, valueFrom);
-      return true;
-    }
-    cursor.at = to;
-    if (!firm && !paused) return undefined;
-    add({ kind: retracts ? 'retraction' : 'correction' }, from);
-    return true;
-  }
-
+  const rare = RARE_READERS.filter(({ signs }) => cursor.nears(signs, tokens.length));
   while (cursor.at < tokens.length) {
     const from = cursor.at;
-    if (isFiller(cursor)) {
-      add({ kind: 'filler' }, from, ++cursor.at);
-      continue;
+    const thought = from > 0 && SECOND_THOUGHTS.has(cursor.word()) && cursor.read(readSecondThought, spans);
+    if (thought) spans.push(...thought);
+    else if (isFiller(cursor)) spans.push(spanOf({ kind: 'filler' }, cursor, from, ++cursor.at));
+    else {
+      const value = readValue(cursor, rare, spans.at(-1));
+      if (value) spans.push(spanOf(value, cursor, from, cursor.at));
+      else cursor.at = quotationEnd(tokens, from) ?? from + 1;
     }
-    const mayStart = cursor.mayStartValue();
-    if (mayStart && cursor.read(() => readSecondThought(from))) continue;
-    const previous = spans.at(-1);
-    // After a repeat, as after a day, a bare number is a time.
-    const said = previous?.kind === 'repeat' && previous.to === from ? { day: fixedDay(cursor.today) } : undefined;
-    const value = cursor.read(readList) ?? cursor.read(readGoal) ?? (mayStart ? readValue(cursor, said) : undefined);
-    if (value) add(value, from);
-    else cursor.at = quotationEnd(tokens, from) ?? from + 1;
   }
   return speech;
 }

@@ -1,4 +1,4 @@
-import { wordSet } from './cursor';
+import { wordSet } from './pattern';
 import { tokenize } from './tokens';
 
 const IRREGULAR = new Map(
@@ -11,7 +11,8 @@ const IRREGULAR = new Map(
 const SLIGHT_WORDS = wordSet(
   'a an the my our to of for and in on at with some up do go get be take more no & list goal',
 );
-const INFLECTED = /(?:s|e|ed|ing|ion|(.)\1)$/;
+const ENDINGS = ['ing', 'ion', 'ed', 'e'];
+const ONE_PLAIN_WORD = /^[A-Za-z]+$/;
 const MOST_NAME_WORDS = 12;
 
 /**
@@ -19,20 +20,25 @@ const MOST_NAME_WORDS = 12;
  * Regular forms begin with their stem, but for its last "y", as in "groceries".
  */
 export function stemOf(word: string): string {
-  const base = IRREGULAR.get(word) ?? word;
-  if (base.length <= 3 || !INFLECTED.test(base)) return base;
-  const singular = base
-    .replace(/'s$/, '')
-    .replace(/ies$/, 'y')
-    .replace(/([^s])s$/, '$1');
-  const root = singular.replace(/ied$/, 'y').replace(/^(.{3,}?)(?:ing|ion|ed|e)$/, '$1');
-  return root.replace(/([^aeiou])\1$/, '$1');
+  let stem = IRREGULAR.get(word) ?? word;
+  if (stem.length <= 3) return stem;
+  if (stem.endsWith("'s")) stem = stem.slice(0, -2);
+  if (stem.endsWith('ies') || stem.endsWith('ied')) return `${stem.slice(0, -3)}y`;
+  if (stem.endsWith('s') && !stem.endsWith('ss')) stem = stem.slice(0, -1);
+  for (const ending of ENDINGS) {
+    if (!stem.endsWith(ending) || stem.length < ending.length + 3) continue;
+    stem = stem.slice(0, -ending.length);
+    break;
+  }
+  const last = stem.charAt(stem.length - 1);
+  return last === stem.charAt(stem.length - 2) && !'aeiou'.includes(last) ? stem.slice(0, -1) : stem;
 }
 
 export const isSlight = (word: string): boolean => SLIGHT_WORDS.has(word);
 
 /** The stems of the words that tell a name from others. */
 export function stemsOfName(name: string): string[] {
+  if (ONE_PLAIN_WORD.test(name)) return [stemOf(name.toLowerCase())];
   const words = tokenize(name)
     .filter(({ kind }) => kind !== 'mark')
     .slice(0, MOST_NAME_WORDS)
@@ -52,7 +58,10 @@ export function indexOfNames(names: string[]): NameIndex {
     index = new Map();
     for (const name of names) {
       const stems = stemsOfName(name);
-      for (const stem of new Set(stems)) index.set(stem, [...(index.get(stem) ?? []), { name, stems }]);
+      for (const stem of new Set(stems)) {
+        if (!index.has(stem)) index.set(stem, []);
+        index.get(stem)!.push({ name, stems });
+      }
     }
     indexes.set(names, index);
   }

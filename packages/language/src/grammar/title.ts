@@ -11,7 +11,8 @@ import {
   PLACING,
   WEAK_OPENERS,
 } from './carriers';
-import { Cursor, clue, wordSet } from './cursor';
+import { Cursor } from './cursor';
+import { clue, wordSet, type Pattern } from './pattern';
 import { spansIn } from './spans';
 import { lineUp } from './tokens';
 import type { Setting, Span, Speech, Token, TokenLine, TokenRange } from './types';
@@ -25,7 +26,7 @@ export type TitleOptions = {
 };
 
 const RESTART_REACH = 6;
-const EDGE_MARK = /^[,.;:!?\n-]$/;
+const EDGE_MARKS = new Set(',.;:!?\n-');
 const LOOSE_MARK = clue(',|.|;|:|!|-|&');
 const LINK_TO_TITLE = clue('to|that|about|for|of');
 const ARTICLE = clue('an?');
@@ -48,9 +49,9 @@ function takeBack(kept: Token[], replacement: Token | undefined, following: Toke
 /** The tokens that are left for the title, and whether a correction changed them. */
 function keptTokens(speech: Speech, range: TokenRange, { skip = [], lifted = [] }: TitleOptions): [Token[], boolean] {
   const { tokens } = speech;
-  const dropped = new Uint8Array(Math.max(range.to - range.from, 0));
-  for (const { from, to } of [...skip, ...lifted])
-    dropped.fill(1, Math.max(from - range.from, 0), Math.max(to - range.from, 0));
+  const dropped = new Array<boolean>(Math.max(range.to - range.from, 0)).fill(false);
+  for (const { from, to } of skip.concat(lifted))
+    dropped.fill(true, Math.max(from - range.from, 0), Math.max(to - range.from, 0));
   const spans = spansIn(speech, range);
   const kept: Token[] = [];
   let reworded = false;
@@ -108,8 +109,7 @@ function endOfTitle(cursor: Cursor, { lifted = [], event }: TitleOptions): numbe
   const { tokens } = cursor.source;
   const from = cursor.at;
   let to = tokens.length;
-  const dateStarts = new Set(lifted.filter(({ kind }) => kind !== 'list').map(({ start }) => start));
-  const dropLast = (pattern: RegExp): boolean => {
+  const dropLast = (pattern: Pattern): boolean => {
     for (let start = Math.max(from + 1, to - LONGEST_CLOSER); start < to; start++) {
       cursor.at = start;
       if (cursor.take(pattern) && cursor.at === to) {
@@ -120,10 +120,10 @@ function endOfTitle(cursor: Cursor, { lifted = [], event }: TitleOptions): numbe
     return false;
   };
   const dropBeforeDate = (): boolean =>
-    dateStarts.has((tokens[to - 1]?.end ?? 0) + 1) &&
+    lifted.some(({ kind, start }) => kind !== 'list' && start === tokens[to - 1]!.end + 1) &&
     (dropLast(BEFORE_A_DATE) || (event === true && dropLast(BEFORE_AN_EVENTS_DATE)));
   while (to > from) {
-    if (EDGE_MARK.test(tokens[to - 1]?.word ?? '')) to--;
+    if (EDGE_MARKS.has(tokens[to - 1]?.word ?? '')) to--;
     else if (!dropLast(CLOSERS) && !dropBeforeDate()) break;
   }
   return to;
@@ -144,14 +144,15 @@ function withoutCarriers({ setting }: Speech, said: Token[], options: TitleOptio
 /** Joins tokens with the spacing that they had, closing up the gaps that lifted words left. */
 function spell({ text }: Speech, tokens: Token[]): string {
   let title = '';
-  tokens.forEach((token, index) => {
-    const previous = tokens[index - 1];
+  let previous: Token | undefined;
+  for (const token of tokens) {
     const between = previous ? text.slice(previous.end, token.start) : '';
-    const hasGap = /[^\s-]/.test(between);
-    if (hasGap && EDGE_MARK.test(token.word) && EDGE_MARK.test(previous?.word ?? '')) return;
-    title += (hasGap ? (EDGE_MARK.test(token.word) ? '' : ' ') : between) + token.text;
-  });
-  return title.replace(/\s+/g, ' ').trim();
+    if (between === ' ' || !/[^\s-]/.test(between)) title += between + token.text;
+    else if (!EDGE_MARKS.has(token.word)) title += ` ${token.text}`;
+    else if (!EDGE_MARKS.has(previous!.word)) title += token.text;
+    previous = token;
+  }
+  return title.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 export function titleOf(

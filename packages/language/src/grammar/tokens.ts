@@ -23,19 +23,19 @@ export function tokenize(text: string): Token[] {
   let lastEnd = -1;
   TOKEN.lastIndex = 0;
   for (let found = TOKEN.exec(text); found; found = TOKEN.exec(text)) {
-    const [said, meridiem, digits, letters] = found;
+    const said = found[0];
     const start = found.index;
     const end = start + said.length;
     const glued = start === lastEnd;
     lastEnd = end;
     if (said === '-' && glued && tokens.at(-1)?.kind === 'word' && LETTER.test(text.charAt(end))) continue;
-    const word = meridiem ? `${said.charAt(0).toLowerCase()}m` : fold(said);
+    const word = found[1] ? `${said.charAt(0).toLowerCase()}m` : fold(said);
     tokens.push({
       text: said,
       word,
       start,
       end,
-      kind: digits ? 'number' : meridiem || letters ? 'word' : 'mark',
+      kind: found[2] ? 'number' : found[1] || found[3] ? 'word' : 'mark',
       glued,
     });
   }

@@ -1,9 +1,10 @@
 import { addMinutes, dayOf } from '../day';
 import { fixedDay } from './calendar';
 import { clockAt, readClock, type ClockReading } from './clocks';
-import { clue, phrase, wordSet, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
 import { readDay } from './days';
-import { DIRECTIONS, FROM_NOW, minutesIn, readLength, WITHIN } from './lengths';
+import { DIRECTIONS, FROM_NOW, minutesIn, nearsLength, readLength, WITHIN } from './lengths';
+import { clue, phrase, wordSet } from './pattern';
 import { MOVING, takeRangeLink, type Place } from './place';
 import { PAYING } from './resolve-amount';
 import type { WhenParts } from './types';
@@ -25,6 +26,7 @@ const SEPARATE_FROM_NUMBER = /^[@,(~-]$/;
 export function readCountedTime(cursor: Cursor): WhenParts | undefined {
   const { now } = cursor.setting;
   if (cursor.take(THIS_TIME)) return cursor.peek(readDay) && { clock: clockAt(now) };
+  if (!nearsLength(cursor)) return undefined;
   const within = cursor.take(WITHIN);
   const length = readLength(cursor);
   if (!length?.minutes) return undefined;
@@ -72,7 +74,7 @@ function isTimeHere(cursor: Cursor, clock: ClockReading, ranged: boolean, place:
     return cursor.atBreak() || (looksLikeTime && !settled);
   }
   if (LOOSE_LEADS.has(lead) && cursor.atBreak()) return true;
-  const partFollows = cursor.peek(() => readPartOfDay(cursor, { ...place, first: false }));
+  const partFollows = cursor.peek(() => readPartOfDay(cursor, { lead, before, corrects, first: false }));
   return Boolean(partFollows) || (dayFollows && looksLikeTime && (!settled || cursor.word(-1).length === 4));
 }
 

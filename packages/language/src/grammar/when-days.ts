@@ -1,10 +1,11 @@
 import { addDays, partsOf, weekdayOf } from '../day';
 import { fixedDay, HOMONYM_WEEKDAYS, MONTHS, realDay, WEEKDAYS } from './calendar';
 import { PARTS_OF_DAY, readClock } from './clocks';
-import { clue, phrase, wordSet, type Cursor } from './cursor';
+import type { Cursor } from './cursor';
 import { monthDayReading, readDate, readWholeMonth } from './dates';
 import { readDay, readMonthDay } from './days';
 import { readDigits, readOrdinal, readSmall } from './numbers';
+import { clue, phrase, wordSet } from './pattern';
 import { DETERMINER, NAMING, takeRangeLink, type Place } from './place';
 import type { DayReading, WhenParts } from './types';
 
@@ -22,6 +23,7 @@ const TONIGHT = phrase('tonight|tonite|to night');
 const LAST_NIGHT = phrase('last (night|evening)');
 const FIRST_THING = phrase('first thing [in the morning]');
 const END_OF_DAY = phrase('[the] (end of [the] [work|business] day|(end|close) of (business|play)|eod|cob)');
+const PART_WORDS = new Set([...PARTS_OF_DAY.keys(), ...wordSet('tonight tonite thing day business play eod cob')]);
 const IN_THE = phrase('[early|late|later] [in the|at|during the] [early|late|mid]');
 
 /** "the evening of the 15th". */
@@ -33,6 +35,7 @@ function readPartOfSaidDay(cursor: Cursor): WhenParts | undefined {
 
 /** "tonight", "this afternoon", or the "morning" of "Friday morning". */
 export function readPartOfDay(cursor: Cursor, { before, first, lead }: Place): WhenParts | undefined {
+  if (!cursor.nears(PART_WORDS, 6)) return undefined;
   const { today } = cursor;
   if (cursor.take(TONIGHT)) return { day: fixedDay(today), partOfDay: 'night' };
   if (cursor.take(LAST_NIGHT)) return { day: fixedDay(addDays(today, -1)), partOfDay: 'night' };
@@ -69,15 +72,14 @@ function isShortWeekday(cursor: Cursor, led: boolean): boolean {
 /** A day, unless its words are doing another job, as in "sun cream", "1/2 cup" or "watch 28 Days Later". */
 function readUnmistakableDay(cursor: Cursor, { lead, first, corrects }: Place): DayReading | undefined {
   const from = cursor.at;
-  const named = cursor.sees(NAMING, -1);
   const day = readDay(cursor);
   if (!day) return undefined;
-  const said = cursor.source.tokens.slice(from, cursor.at).map(({ word }) => word);
+  const figures = cursor.at - from === 3 && cursor.word(-2) === '/' ? `${cursor.word(-3)}/${cursor.word(-1)}` : '';
   const led = DAY_LEADS.has(lead) || !first || Boolean(corrects);
-  let fits = !(named && said.at(-1) === 'later');
-  if (said.length === 1 && HOMONYM_WEEKDAYS.has(cursor.word(-1))) fits = isShortWeekday(cursor, led);
-  else if (FRACTION.test(said.join(''))) fits = led && cursor.word() !== 'of' && cursor.atBreak();
-  else if (/^\d+\/\d+$/.test(said.join(''))) fits = led || cursor.atBreak() || cursor.token()?.kind === 'number';
+  let fits = !(cursor.word(-1) === 'later' && cursor.sees(NAMING, from - cursor.at - 1));
+  if (cursor.at === from + 1 && HOMONYM_WEEKDAYS.has(cursor.word(-1))) fits = isShortWeekday(cursor, led);
+  else if (FRACTION.test(figures)) fits = led && cursor.word() !== 'of' && cursor.atBreak();
+  else if (/^\d+\/\d+$/.test(figures)) fits = led || cursor.atBreak() || cursor.token()?.kind === 'number';
   return fits ? day : undefined;
 }
 
@@ -139,11 +141,11 @@ function readEndDay(cursor: Cursor, start: DayReading, place: Place): DayReading
 
 /** A day, or a run of days. */
 export function readDays(cursor: Cursor, place: Place): WhenParts | undefined {
-  const run = cursor.read(() => readDatesSharingMonth(cursor, place));
+  const run = cursor.read(readDatesSharingMonth, place);
   if (run) return run;
   const day =
-    cursor.read(() => readUnmistakableDay(cursor, place)) ??
-    cursor.read(() => readLoneMonthDay(cursor, place)) ??
+    cursor.read(readUnmistakableDay, place) ??
+    cursor.read(readLoneMonthDay, place) ??
     (place.first ? cursor.read(readVagueMonth) : undefined);
   if (!day) return undefined;
   const endDay = cursor.read(() => readEndDay(cursor, day, place));

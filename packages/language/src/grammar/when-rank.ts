@@ -1,5 +1,6 @@
-import { Cursor, clue, wordSet } from './cursor';
+import { Cursor } from './cursor';
 import { readHoliday } from './dates';
+import { clue, wordSet } from './pattern';
 import { DETERMINER, MOVING, NAMING } from './place';
 import type { WhenParts } from './types';
 

@@ -1,7 +1,8 @@
 import { WEEKDAYS } from './calendar';
-import { Cursor, clue, phrase, wordSet } from './cursor';
+import { Cursor } from './cursor';
 import { readDay } from './days';
 import { minutesIn, readLength } from './lengths';
+import { clue, phrase, wordSet } from './pattern';
 import type { Place } from './place';
 import { lineUp } from './tokens';
 import type { SpanValue, WhenParts } from './types';
@@ -26,6 +27,9 @@ const OWNED_TODAY = wordSet('tonight morning');
 
 type Piece = { parts: WhenParts; lead: string };
 
+const seesOneDay = (cursor: Cursor): true | undefined =>
+  cursor.sees(ONE_DAY) || WEEKDAYS.has(cursor.word()) || undefined;
+
 /** Takes the prepositions before a day or a time, and answers the one that matters. */
 function readLead(cursor: Cursor): string {
   const from = cursor.at;
@@ -34,26 +38,33 @@ function readLead(cursor: Cursor): string {
   cursor.take(LEAD);
   const lead = cursor.at === from ? '' : cursor.word(-2) === 'up' && cursor.at - from > 1 ? 'until' : cursor.word(-1);
   if (lead) cursor.take(ROUGHLY);
-  const ofDay = cursor.readAfter(EDGE_OF_DAY, () => cursor.sees(ONE_DAY) || WEEKDAYS.has(cursor.word()) || undefined);
-  return ofDay ? 'by' : lead;
+  return cursor.readAfter(EDGE_OF_DAY, seesOneDay) ? 'by' : lead;
 }
 
-function readPiece(cursor: Cursor, context: Omit<Place, 'lead'>): Piece | undefined {
+function readPiece(cursor: Cursor, before: WhenParts, first: boolean, corrects?: WhenParts): Piece | undefined {
   if (cursor.take(ALL_DAY)) return { parts: { allDay: true }, lead: '' };
-  const end = context.before.clock && cursor.read(() => readEnd(cursor, { ...context, lead: '' }));
+  const place: Place = { lead: '', before, first, corrects };
+  const end = before.clock && cursor.read(readEnd, place);
   if (end) return { parts: end, lead: '' };
   const counted = cursor.read(readCountedTime);
   if (counted) return { parts: counted, lead: 'in' };
   const day = cursor.word() === 'after' ? cursor.read(readDay) : undefined;
   if (day) return { parts: { day }, lead: 'in' };
-  const place = { ...context, lead: readLead(cursor) };
+  place.lead = readLead(cursor);
   if (!cursor.mayStartValue()) return undefined;
   const parts =
-    cursor.read(() => readPartOfDay(cursor, place)) ??
-    cursor.read(() => readDays(cursor, place)) ??
-    cursor.read(() => readClocks(cursor, place)) ??
+    cursor.read(readPartOfDay, place) ??
+    cursor.read(readDays, place) ??
+    cursor.read(readClocks, place) ??
     (place.lead ? cursor.read(readCountedTime) : undefined);
   return parts && { parts, lead: place.lead };
+}
+
+/** A further piece of a phrase, which may not say again what `parts` holds. */
+function readMore(cursor: Cursor, parts: WhenParts, corrects?: WhenParts): WhenParts | undefined {
+  cursor.take(JOINER);
+  const more = cursor.mayStartValue() ? readPiece(cursor, parts, false, corrects)?.parts : undefined;
+  return more && Object.keys(more).every((key) => !(key in parts)) ? more : undefined;
 }
 
 /** "for two hours". It is a phrase of its own, since an event takes its end from it and a task keeps the words. */
@@ -65,8 +76,8 @@ function readLasting(cursor: Cursor): WhenParts | undefined {
 /** "Tomorrow's meeting" mentions a day without being dated by it. */
 function readPossessive(cursor: Cursor): WhenParts | undefined {
   const token = cursor.token();
-  const found = token && POSSESSIVE.exec(token.word);
-  if (!found) return undefined;
+  const found = token?.word.endsWith('s') && POSSESSIVE.exec(token.word);
+  if (!token || !found) return undefined;
   const owner = found[1] ?? found[2] ?? '';
   const word = OWNED_TODAY.has(owner) ? 'today' : owner === 'night' && cursor.word(-1) === 'last' ? 'yesterday' : owner;
   const day = readDay(new Cursor(lineUp([{ ...token, word }]), cursor.setting));
@@ -79,15 +90,9 @@ export function readWhen(cursor: Cursor, corrects?: WhenParts, said?: WhenParts)
   const mention = cursor.read(readPossessive) ?? cursor.read(readLasting);
   if (mention) return { kind: 'when', parts: mention, rank: RANK.mention };
   const from = cursor.at;
-  const opening = readPiece(cursor, { before: said ?? {}, first: true, corrects });
+  const opening = readPiece(cursor, said ?? {}, true, corrects);
   if (!opening) return undefined;
   const { parts } = opening;
-  const readMore = (): Piece | undefined => {
-    cursor.take(JOINER);
-    if (!cursor.mayStartValue()) return undefined;
-    const piece = readPiece(cursor, { before: parts, first: false, corrects });
-    return piece && Object.keys(piece.parts).every((key) => !(key in parts)) ? piece : undefined;
-  };
-  for (let piece = cursor.read(readMore); piece; piece = cursor.read(readMore)) Object.assign(parts, piece.parts);
+  for (let more; (more = cursor.read(() => readMore(cursor, parts, corrects)));) Object.assign(parts, more);
   return { kind: 'when', parts, rank: corrects ? RANK.led : rankOf(cursor, from, opening.lead, parts) };
 }
