@@ -30,7 +30,9 @@ export function SheetFrame({
         <View style={styles.sheet}>
           <View style={styles.handle} />
           <Inline spread style={styles.header}>
-            <Txt kind="section">{title}</Txt>
+            <Txt kind="section" numberOfLines={2}>
+              {title}
+            </Txt>
             <IconButton label="Close" icon="close" onPress={onClose} />
           </Inline>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">

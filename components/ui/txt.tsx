@@ -18,6 +18,11 @@ export function Txt({ kind = 'body', color, center = false, style, ...rest }: Pr
 }
 
 const styles = StyleSheet.create((theme) => ({
-  text: (kind: TypeStyle, color: ColorName) => ({ ...theme.type[kind], color: theme.colors[color], flexShrink: 1 }),
+  text: (kind: TypeStyle, color: ColorName) => ({
+    ...theme.type[kind],
+    color: theme.colors[color],
+    flexShrink: 1,
+    minWidth: 0,
+  }),
   center: { textAlign: 'center' },
 }));
