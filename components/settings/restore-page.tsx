@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -19,6 +20,7 @@ import { files } from '@/lib/device/files';
 export function RestorePage(): ReactNode {
   const [preview, setPreview] = useState<{ exported: Export; added: Added }>();
   const [progress, setProgress] = useState<{ label: string; done: number; total: number }>();
+  const screen = useNavigation();
   const { busy, error, run } = useAction();
   const showProgress = (label: string) => (done: number, total: number) => {
     setProgress({ label, done, total });
@@ -39,7 +41,8 @@ export function RestorePage(): ReactNode {
   async function confirm(exported: Export): Promise<void> {
     const added = await restore(exported, showProgress('Restoring…'));
     showToast({ message: `Restored ${countOf(totalOf(added), 'record')}.` });
-    openTab('Today');
+    // The user may have gone on to something else while it ran.
+    if (screen.isFocused()) openTab('Today');
   }
 
   const ready = preview && totalOf(preview.added) > 0 ? preview : undefined;

@@ -11,7 +11,7 @@ import { countMirroredItems, removeMirroredItems } from '@/lib/device-sync/mirro
 import { files } from '@/lib/device/files';
 import { clearSymptoms } from '@/lib/health/symptoms';
 
-import { exportRecords } from './export';
+import { shareExport } from './export';
 
 const deleteAnyway = (error: unknown): Promise<boolean> =>
   confirmDanger('Some synced items had to stay', errorText(error), 'Delete anyway');
@@ -58,7 +58,8 @@ export async function deleteAllData(): Promise<boolean> {
 
 /** The exported file stays until the next launch, since the app that takes it may still be reading it. */
 export async function exportThenErase(): Promise<boolean> {
-  await exportRecords();
-  const message = 'Go on only if you have saved the exported file. It will be the only copy.';
+  await shareExport();
+  const message =
+    'The app cannot see whether the exported file was saved. Go on only if it was: it will be the only copy.';
   return (await confirmDanger('Erase the records now?', message, 'Erase records')) && eraseEverything();
 }

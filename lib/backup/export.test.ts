@@ -2,19 +2,21 @@ import { sql } from 'drizzle-orm';
 
 import { keepDraft, newDraft } from '@/lib/capture/drafts';
 import { saveCapture } from '@/lib/capture/save';
+import { useQuestion } from '@/lib/common/ask';
+import { usePreferences } from '@/lib/common/preferences';
 import { read, write } from '@/lib/db';
 import { eraseRecords } from '@/lib/db/erase';
 import { pendingCaptures } from '@/lib/db/schema';
 import { files } from '@/lib/device/files';
 import { restoreFrom } from '@/test/backup';
-import { freshPlanner, rowsIn } from '@/test/planner';
+import { freshPlanner, rowsIn, settle } from '@/test/planner';
 
-import { exportRecords } from './export';
+import { exportRecords, shareExport } from './export';
 
 jest.mock('@/lib/device/files', () => ({ files: { share: jest.fn() } }));
 
 async function exported() {
-  await exportRecords();
+  await shareExport();
   return files.share.mock.lastCall[1];
 }
 
@@ -58,4 +60,16 @@ test('a database that takes no more writes can still be exported', async () => {
   await refuseWrites(true);
   const file = await exported().finally(() => refuseWrites(false));
   expect(JSON.parse(file).records.pendingCaptures).toMatchObject([{ transcript: 'buy milk' }]);
+});
+
+test('on a phone, an export counts as the last one only if the user says that it was saved', async () => {
+  async function lastExportAfter(answer) {
+    const exporting = exportRecords();
+    await settle();
+    useQuestion.getState().open.answer(answer);
+    await exporting;
+    return usePreferences.getState().lastExportAt;
+  }
+  expect(await lastExportAfter(undefined)).toBeNull();
+  expect(await lastExportAfter('saved')).toBe('2027-01-06T15:00:00.000Z');
 });

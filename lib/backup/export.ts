@@ -1,6 +1,8 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { Platform } from 'react-native';
 
+import { ask } from '@/lib/common/ask';
 import { setPreferences } from '@/lib/common/preferences';
 import { read, write, type Db } from '@/lib/db';
 import { now, today } from '@/lib/device/clock';
@@ -45,9 +47,24 @@ export async function exportText(db: Db): Promise<string> {
   return `{${header}, "records": {\n${sections.join(',\n')}\n}}\n`;
 }
 
-export async function exportRecords(): Promise<void> {
+export async function shareExport(): Promise<void> {
   // A full disk is the very time to export, so a note that cannot be kept must not stop it.
   const [, text] = await Promise.all([write(noteWaitingCaptures).catch(() => undefined), read(exportText)]);
   await files.share(`voice-planner-${today()}.json`, text);
-  setPreferences({ lastExportAt: now() });
+}
+
+/** A browser downloads the file. A phone's share sheet does not say whether it was cancelled, so only the user knows. */
+const wasKept = async (): Promise<boolean> =>
+  Platform.OS === 'web' ||
+  !!(await ask({
+    title: 'Did you save the file?',
+    message: 'It is a backup only once it is somewhere safe, away from this phone.',
+    choices: [{ key: 'saved', label: 'Yes, it is saved' }],
+    cancelLabel: 'No',
+  }));
+
+export async function exportRecords(): Promise<void> {
+  const madeAt = now();
+  await shareExport();
+  if (await wasKept()) setPreferences({ lastExportAt: madeAt });
 }

@@ -30,7 +30,7 @@ function jsonOf(bytes: ArrayBuffer): unknown {
     return JSON.parse(text);
   } catch {
     throw new RuleError(
-      text.includes(`"${APP_NAME}"`) ? 'This export is cut short or damaged: it is not complete JSON.' : NOT_OURS,
+      text.includes(`"${APP_NAME}"`) ? 'This export is cut short or damaged: it is not valid JSON.' : NOT_OURS,
     );
   }
 }
@@ -39,8 +39,11 @@ function jsonOf(bytes: ArrayBuffer): unknown {
 export async function readExport(file: PickedFile, onProgress?: OnProgress): Promise<Export> {
   if (file.size > MAX_FILE_MB * 1_000_000)
     throw new RuleError(`This file is larger than the limit of ${MAX_FILE_MB} MB.`);
-  const { data: header } = headerSchema.safeParse(jsonOf(await file.arrayBuffer()));
-  if (!header) throw new RuleError(NOT_OURS);
+  const { data: header, error } = headerSchema.safeParse(jsonOf(await file.arrayBuffer()));
+  if (!header) {
+    const field = String(error.issues[0]?.path[0] ?? 'app');
+    throw new RuleError(field === 'app' ? NOT_OURS : `This export is damaged: it has a bad “${field}”.`);
+  }
   if (header.format > FORMAT)
     throw new RuleError('This export comes from a newer Voice Planner. Update the app to restore it.');
 
@@ -50,9 +53,9 @@ export async function readExport(file: PickedFile, onProgress?: OnProgress): Pro
     if (!Array.isArray(section)) throw new RuleError(`This export is damaged: “${key}” is missing.`);
     const readRecord = recordReader(table);
     records[key] = section.map((record, index) => {
-      const { row, badField } = readRecord(record);
+      const { row, fault } = readRecord(record);
       if (row) return row;
-      throw new RuleError(`This export is damaged: record ${index + 1} of “${key}” has a bad “${badField}”.`);
+      throw new RuleError(`This export is damaged: record ${index + 1} of “${key}” ${fault}.`);
     });
     await onProgress?.(place + 1, recordTables.length);
   }

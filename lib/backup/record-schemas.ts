@@ -16,11 +16,22 @@ import { z } from 'zod';
 import { exportedColumns, type Row } from './tables';
 
 const USUAL_INSTANT = /\.\d{3}Z$/;
-/** Stored instants are compared as text, so one that is written another way is put into the usual form. */
-const instant = z.iso
-  .datetime({ offset: true })
-  .overwrite((text) => (USUAL_INSTANT.test(text) ? text : (new Date(text).toJSON() ?? text)));
-const wallTime = z.iso.datetime({ local: true, precision: -1 }).length(16);
+
+/** Other programs write a space for the T, and an offset without its colon. */
+const asIso = (text: string): string => text.replace(' ', 'T').replace(/(:\d\d[\d.]*[+-]\d\d)(\d\d)$/, '$1:$2');
+/** Stored instants are compared as text, so each is put into the usual form. */
+const inUtc = (text: string): string => (USUAL_INSTANT.test(text) ? text : (new Date(text).toJSON() ?? text));
+
+const instant = z
+  .string()
+  .overwrite(asIso)
+  .check(z.iso.datetime({ offset: true }))
+  .overwrite(inUtc);
+const wallTime = z
+  .string()
+  .overwrite(asIso)
+  .check(z.iso.datetime({ local: true, precision: -1 }))
+  .length(16);
 const filled = z.string().min(1);
 
 /** What a column must hold beyond its SQL type, by its name. */
@@ -62,7 +73,15 @@ function schemaOf(name: string, { dataType, enumValues }: Column): z.ZodType {
   return dataType === 'number' ? z.number() : dataType === 'json' ? z.json() : z.string();
 }
 
-export type Reading = { row: Row; badField?: undefined } | { row?: undefined; badField: string };
+const MAX_QUOTED = 40;
+
+function faultIn(field: string, value: unknown): string {
+  if (value === undefined) return `has no “${field}”`;
+  const text = JSON.stringify(value);
+  return `has a bad “${field}”${text.length <= MAX_QUOTED ? `: ${text}` : ''}`;
+}
+
+type Reading = { row: Row; fault?: undefined } | { row?: undefined; fault: string };
 
 /** Checks one exported record of this table. Most fields are empty, and `z.object` would visit those too. */
 export function recordReader(table: SQLiteTable): (record: unknown) => Reading {
@@ -77,7 +96,7 @@ export function recordReader(table: SQLiteTable): (record: unknown) => Reading {
       const value = (record as Row | null)?.[name] ?? undefined;
       if (value === undefined && !required) continue;
       const { success, data } = schema.safeParse(value);
-      if (!success) return { badField: name };
+      if (!success) return { fault: faultIn(name, value) };
       row[name] = data;
     }
     return { row };

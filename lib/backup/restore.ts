@@ -4,6 +4,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { forgetUndo, read, write, type Tx } from '@/lib/db';
+import { taskSearchText } from '@/lib/tasks/rows';
 
 import { mendSubtasks } from './fit-in';
 import { missingRecords } from './missing';
@@ -20,7 +21,8 @@ const countsOf = (records: Records): Added =>
 
 export const totalOf = (added: Added): number => Object.values(added).reduce((sum, count) => sum + count, 0);
 
-const searchTextOf = ({ text, title, notes }: Row): string => foldText(String(text ?? `${title} ${notes ?? ''}`));
+const searchTextOf = (row: Row): string =>
+  typeof row.text === 'string' ? foldText(row.text) : taskSearchText(row as { title: string });
 
 /** One statement for the lot, with the rows as one JSON parameter. */
 async function insertRows(tx: Tx, table: SQLiteTable, records: Row[]): Promise<void> {
