@@ -51,7 +51,7 @@ test.describe('in Germany', () => {
   test('the currency starts from the region, and currency, theme and accent are kept', async ({ page, user }) => {
     await page.goto('/settings');
     await user.button(/^Currency\s*EUR/).click();
-    await page.getByRole('radio', { name: 'JPY' }).click();
+    await page.getByRole('radio', { name: /Japanese yen/ }).click();
     await page.getByRole('radio', { name: 'Dark' }).click();
     await user.button(/^Supporter/).click();
     await expect(page.getByRole('radio', { name: 'Green' })).toHaveCount(0);

@@ -1,5 +1,5 @@
 import { endOfMonth, startOfMonth, type Day } from '@voice-planner/language';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { settingsAction } from '@/components/device-sync/settings-action';
 import { WaitingNotice } from '@/components/device-sync/waiting-notice';
@@ -15,6 +15,7 @@ import { useSyncStatus } from '@/lib/device-sync/status';
 import { connectStore, syncDevice } from '@/lib/device-sync/sync';
 import { useToday } from '@/lib/device/clock';
 import { daysOf } from '@/lib/events/span';
+import { showDay, useShownDay } from '@/lib/records/shown-day';
 
 import { EventList } from './event-list';
 import { MonthGrid } from './month-grid';
@@ -33,9 +34,7 @@ function DeviceCalendarNotice({ failed }: { failed: boolean }): ReactNode {
 
 export function CalendarPage(): ReactNode {
   const today = useToday();
-  // With no other day picked, the page follows today past midnight.
-  const [picked, setPicked] = useState<Day>();
-  const day = picked ?? today;
+  const day = useShownDay('Calendar');
   const { events, deviceFailed, zone } = useAgenda(startOfMonth(day), endOfMonth(day));
   const placed = (events ?? []).map((event) => ({ event, days: daysOf(event, zone) }));
   const eventsOn = (one: Day): AgendaEvent[] =>
@@ -46,7 +45,7 @@ export function CalendarPage(): ReactNode {
       title="Calendar"
       actions={
         <>
-          {day !== today && <Button look="plain" label="Go to today" onPress={() => setPicked(undefined)} />}
+          {day !== today && <Button look="plain" label="Go to today" onPress={() => showDay('Calendar', today)} />}
           <IconButton
             label="New event"
             icon="add"
@@ -61,7 +60,7 @@ export function CalendarPage(): ReactNode {
         chosen={day}
         today={today}
         countOn={(one) => eventsOn(one).length}
-        onChoose={(one) => setPicked(one === today ? undefined : one)}
+        onChoose={(one) => showDay('Calendar', one)}
       />
       <Section title={formatDay(day, today)}>
         {shown.length > 0 ? (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { SyncToggle } from '@/components/device-sync/sync-toggle';
 import { ReminderField } from '@/components/fields/choice-fields';
@@ -14,30 +15,27 @@ import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { fieldErrors } from '@/lib/common/errors';
 import { formatTime } from '@/lib/common/format';
-import { blankForm, formOf, withStart, type EventForm } from '@/lib/events/event-form';
+import { blankForm, formOf, withAllDay, withEndTime, withStart, type EventForm } from '@/lib/events/event-form';
 import { createEvent, deleteEvent, findEvent, updateEvent } from '@/lib/events/events';
 import { eventSchema } from '@/lib/events/span';
+import { showDay } from '@/lib/records/shown-day';
 import { DAY_ONLY_TIME } from '@/lib/reminders/implied';
 
 type EdgeProps = { edge: 'Start' | 'End'; day: string; time?: string; onDay: Change; onTime: Change };
 type Change = (value: string) => void;
 
-/** iOS opens its picker in place, and that needs the full width. */
-const SIDE_BY_SIDE = Platform.OS !== 'ios';
-const Pair = SIDE_BY_SIDE ? Inline : Column;
-
 function EdgeFields({ edge, day, time, onDay, onTime }: EdgeProps): ReactNode {
   return (
-    <Pair>
-      <Column grow={SIDE_BY_SIDE}>
+    <Inline wrap style={styles.pair}>
+      <View style={styles.half}>
         <DayField label={`${edge} day`} value={day} onChange={onDay} />
-      </Column>
+      </View>
       {time !== undefined && (
-        <Column grow={SIDE_BY_SIDE}>
+        <View style={styles.half}>
           <TimeField label={`${edge} time`} value={time} onChange={onTime} />
-        </Column>
+        </View>
       )}
-    </Pair>
+    </Inline>
   );
 }
 
@@ -46,8 +44,11 @@ function EventEditor({ id, initial }: { id?: string; initial: EventForm }): Reac
   const { form, change, errors, save, apply } = useEditor(initial, validate);
   // An end before the start is shown at once, and not only on saving.
   const endError = validate(form).endDate;
-  const onSave = (): unknown =>
-    save((tx) => (id ? updateEvent(tx, id, form) : createEvent(tx, form)), `Saved “${form.title.trim()}”`);
+  async function onSave(): Promise<void> {
+    const message = `Saved “${form.title.trim()}”`;
+    const saved = await save((tx) => (id ? updateEvent(tx, id, form) : createEvent(tx, form)), message);
+    if (saved && form.date !== initial.date) showDay('Calendar', form.date);
+  }
   const onDelete = id ? () => apply((tx) => deleteEvent(tx, id), `Deleted “${initial.title}”`) : undefined;
   const hasReminder = form.reminderMinutesBefore !== undefined;
   return (
@@ -60,7 +61,7 @@ function EventEditor({ id, initial }: { id?: string; initial: EventForm }): Reac
         onChangeText={(title) => change({ title })}
       />
       <RowCard>
-        <SwitchRow title="All day" value={form.allDay} onChange={(allDay) => change({ allDay })} />
+        <SwitchRow title="All day" value={form.allDay} onChange={(allDay) => change(withAllDay(form, allDay))} />
       </RowCard>
       <Column>
         <EdgeFields
@@ -75,7 +76,7 @@ function EventEditor({ id, initial }: { id?: string; initial: EventForm }): Reac
           day={form.endDate}
           time={form.allDay ? undefined : form.endTime}
           onDay={(endDate) => change({ endDate })}
-          onTime={(endTime) => change({ endTime })}
+          onTime={(endTime) => change(withEndTime(form, endTime))}
         />
         {!!endError && (
           <Txt kind="detail" color="danger" role="alert">
@@ -100,3 +101,11 @@ export const EventEditPage = ({ id, day }: { id?: string; day?: string }): React
     {(event) => <EventEditor id={id} initial={event ? formOf(event) : blankForm(day)} />}
   </WithRecord>
 );
+
+const PICKER_WIDTH = 150;
+
+const styles = StyleSheet.create((_, runtime) => ({
+  pair: { alignItems: 'flex-start' },
+  // iOS opens its picker in place, and that needs the full width.
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: Platform.OS === 'ios' ? '100%' : PICKER_WIDTH * runtime.fontScale },
+}));

@@ -1,6 +1,5 @@
 import {
   addDays,
-  addMonths,
   daysBetween,
   daysFrom,
   endOfMonth,
@@ -14,8 +13,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
+import { MonthStepper } from '@/components/records/month-stepper';
+import { WeekCard } from '@/components/records/week-card';
 import { Column, Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
@@ -62,46 +61,37 @@ export function MonthGrid(props: Props): ReactNode {
   const weeks = Array.from({ length: Math.floor(daysBetween(monday, last) / 7) + 1 }, (_, week) =>
     daysFrom(addDays(monday, week * 7), 7),
   );
-  const month = formatCalendar(chosen, { month: 'long', year: 'numeric' });
   return (
-    <Card style={styles.card}>
-      <Inline spread>
-        <IconButton label="Previous month" icon="chevron-left" onPress={() => onChoose(addMonths(chosen, -1))} />
-        <Txt kind="section">{month}</Txt>
-        <IconButton label="Next month" icon="chevron-right" onPress={() => onChoose(addMonths(chosen, 1))} />
-      </Inline>
-      <Inline gap="none" aria-hidden>
-        {daysFrom(monday, 7).map((day) => (
-          <Txt key={day} kind="detail" center maxFontSizeMultiplier={LARGEST_TEXT} style={styles.weekday}>
-            {formatWeekday(weekdayOf(day), 'narrow')}
-          </Txt>
-        ))}
-      </Inline>
-      <Column gap="none" role="radiogroup" aria-label={month}>
-        {weeks.map((days) => (
-          <Inline key={days[0]} gap="none">
-            {days.map((day) =>
-              day < first || day > last ? (
-                <View key={day} style={styles.cell} />
-              ) : (
-                <DayCell key={day} day={day} {...props} />
-              ),
-            )}
-          </Inline>
-        ))}
+    <WeekCard>
+      <Column gap="xs" style={styles.month}>
+        <MonthStepper day={chosen} onChange={onChoose} />
+        <Inline gap="none" aria-hidden>
+          {daysFrom(monday, 7).map((day) => (
+            <Txt key={day} kind="detail" center maxFontSizeMultiplier={LARGEST_TEXT} style={styles.weekday}>
+              {formatWeekday(weekdayOf(day), 'narrow')}
+            </Txt>
+          ))}
+        </Inline>
+        <Column gap="none" role="radiogroup" aria-label="Days">
+          {weeks.map((days) => (
+            <Inline key={days[0]} gap="none">
+              {days.map((day) =>
+                day < first || day > last ? (
+                  <View key={day} style={styles.cell} />
+                ) : (
+                  <DayCell key={day} day={day} {...props} />
+                ),
+              )}
+            </Inline>
+          ))}
+        </Column>
       </Column>
-    </Card>
+    </WeekCard>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  card: {
-    gap: theme.space.xs,
-    paddingHorizontal: 0,
-    paddingVertical: theme.space.xs,
-    // On a narrow phone the card reaches into the page's margins, so that each day still fits a thumb.
-    marginHorizontal: Math.min(0, (runtime.screen.width - 7 * theme.size.touch) / 2 - theme.space.page - 1),
-  },
+const styles = StyleSheet.create((theme) => ({
+  month: { paddingVertical: theme.space.xs },
   weekday: { flex: 1 },
   cell: { flex: 1, alignItems: 'center', gap: 2, paddingBottom: theme.space.xs },
   circle: (fill: ColorName) => ({

@@ -24,11 +24,13 @@ export function ShareChart({ parts }: { parts: { name: string; value: number; te
       </View>
       <Column gap="sm" role="list" style={styles.legend}>
         {parts.map(({ name, text }, place) => (
-          <Inline key={name} accessible role="listitem">
-            <View style={styles.dot(opacityOf(place))} />
-            <Txt kind="detail" color="text" style={styles.name}>
-              {name}
-            </Txt>
+          <Inline key={name} wrap gap="none" accessible role="listitem" style={styles.part}>
+            <Inline style={styles.name}>
+              <View style={styles.dot(opacityOf(place))} />
+              <Txt kind="detail" color="text" numberOfLines={1}>
+                {name}
+              </Txt>
+            </Inline>
             <Txt kind="label">{text}</Txt>
           </Inline>
         ))}
@@ -41,7 +43,8 @@ const styles = StyleSheet.create((theme) => ({
   chart: { justifyContent: 'center' },
   ring: { width: RING },
   legend: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
-  name: { flex: 1 },
+  part: { justifyContent: 'flex-end', columnGap: theme.space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 0 },
   dot: (opacity: number) => ({
     width: 10,
     height: 10,

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RowCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
@@ -71,24 +70,7 @@ export function DayStrip(props: Props): ReactNode {
   );
 }
 
-/** The card around a strip. On the smallest phones it reaches into the margins, so that each day fits a thumb. */
-export function StripCard({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View style={styles.roomy}>
-      <RowCard>{children}</RowCard>
-    </View>
-  );
-}
-
-const CARD_BORDERS = 2;
-
-const styles = StyleSheet.create((theme, runtime) => ({
-  roomy: {
-    marginHorizontal: Math.min(
-      0,
-      (runtime.screen.width - STRIP_DAYS * theme.size.touch - CARD_BORDERS) / 2 - theme.space.page,
-    ),
-  },
+const styles = StyleSheet.create((theme) => ({
   strip: { paddingVertical: theme.space.xs },
   day: { flex: 1, minWidth: 0, alignItems: 'center', gap: theme.space.xs, paddingVertical: theme.space.sm },
   mark: (fill: ColorName, edge: ColorName) => ({

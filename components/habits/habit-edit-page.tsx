@@ -5,9 +5,19 @@ import { ChoiceField, WeekdaysField } from '@/components/fields/choice-fields';
 import { CountField } from '@/components/fields/number-fields';
 import { TextField } from '@/components/fields/text-field';
 import { EditorPage, WithRecord } from '@/components/records/editor-page';
-import { useEditor } from '@/components/records/use-editor';
+import { useEditor, type Errors } from '@/components/records/use-editor';
+import { useFirstValue } from '@/components/records/use-first-value';
 import { fieldErrors } from '@/lib/common/errors';
-import { createHabit, findHabit, habitSchema, updateHabit, type Habit } from '@/lib/habits/habits';
+import { useQuery } from '@/lib/db';
+import {
+  activeHabits,
+  createHabit,
+  findHabit,
+  habitNameClash,
+  habitSchema,
+  updateHabit,
+  type Habit,
+} from '@/lib/habits/habits';
 
 type Form = Omit<FieldsOf<'habit'>, 'target'> & { target?: number };
 
@@ -27,9 +37,12 @@ const formOf = (habit?: Habit): Form => ({
 const fieldsOf = (form: Form): Form => (form.type === 'check' ? { ...form, target: 1 } : form);
 
 function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
-  const { form, change, errors, save } = useEditor(formOf(habit), (values) =>
-    fieldErrors(habitSchema, fieldsOf(values)),
-  );
+  // As they were on opening, or the saved habit would clash with itself while its editor closes.
+  const others = useFirstValue(useQuery(activeHabits)) ?? [];
+  const { form, change, errors, save } = useEditor(formOf(habit), (values): Errors => ({
+    name: habitNameClash(others, habit?.id, values.name),
+    ...fieldErrors(habitSchema, fieldsOf(values)),
+  }));
   const submit = (): unknown =>
     save((tx) => {
       const fields = habitSchema.parse(fieldsOf(form));
@@ -43,6 +56,7 @@ function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
         value={form.name}
         error={errors.name}
         onChangeText={(name) => change({ name })}
+        onSubmitEditing={submit}
       />
       <ChoiceField label="Kind" options={TYPES} value={form.type} onChange={(type) => change({ type })} />
       {form.type === 'count' && (
@@ -60,6 +74,7 @@ function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
             maxLength={30}
             value={form.unit}
             onChangeText={(unit) => change({ unit })}
+            onSubmitEditing={submit}
           />
         </>
       )}

@@ -4,6 +4,7 @@ import { BarChart } from '@/components/charts/bar-chart';
 import { AbsentRecord } from '@/components/records/editor-page';
 import { Figures } from '@/components/records/figures';
 import { RecordList, usePaging } from '@/components/records/record-list';
+import { WeekCard } from '@/components/records/week-card';
 import { IconButton } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -22,7 +23,7 @@ import { describeCount, describePercent, describeSchedule } from '@/lib/habits/d
 import { deleteHabit, setHabitArchived, type Habit } from '@/lib/habits/habits';
 import { habitActivity, habitProgress, valueOn, weekPercent } from '@/lib/habits/progress';
 
-import { DayStrip, StripCard } from './day-strip';
+import { DayStrip } from './day-strip';
 import { HabitDaySheet, type HabitDay } from './habit-day-sheet';
 
 const archive = (habit: Habit, archived: boolean): Promise<boolean> =>
@@ -67,13 +68,13 @@ export function HabitPage({ id }: { id: string }): ReactNode {
           ]}
         />
       </Card>
-      <StripCard>
+      <WeekCard>
         <DayStrip
           habit={habit}
           today={today}
           onCount={(day) => setEditing({ habit, day, value: valueOn(habit, day) })}
         />
-      </StripCard>
+      </WeekCard>
       <Section title="Weekly completion">
         <Card>
           <BarChart

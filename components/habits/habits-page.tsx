@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { WeekCard } from '@/components/records/week-card';
 import { IconButton } from '@/components/ui/button';
 import { RowCard, Section } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/notice';
@@ -13,7 +14,7 @@ import { describePercent, describeSchedule } from '@/lib/habits/describe';
 import { archivedHabits } from '@/lib/habits/habits';
 import { recentHabits, valueOn, weekPercent } from '@/lib/habits/progress';
 
-import { DayStrip, StripCard } from './day-strip';
+import { DayStrip } from './day-strip';
 import { HabitDaySheet, type HabitDay } from './habit-day-sheet';
 import { HabitRow } from './habit-row';
 
@@ -36,7 +37,7 @@ export function HabitsPage(): ReactNode {
       )}
       <Column>
         {habits?.map((habit) => (
-          <StripCard key={habit.id}>
+          <WeekCard key={habit.id}>
             <HabitRow
               habit={habit}
               day={today}
@@ -47,7 +48,7 @@ export function HabitsPage(): ReactNode {
               today={today}
               onCount={(day) => setCounting({ habit, day, value: valueOn(habit, day) })}
             />
-          </StripCard>
+          </WeekCard>
         ))}
       </Column>
       {!!archived?.length && (

@@ -58,6 +58,6 @@ export const EntryEditPage = ({ id, kind }: { id?: string; kind?: JournalKind })
   </WithRecord>
 );
 
-const styles = StyleSheet.create((theme) => ({
-  text: { minHeight: 280, lineHeight: theme.type.body.lineHeight },
+const styles = StyleSheet.create((theme, runtime) => ({
+  text: { minHeight: runtime.screen.height * 0.55, lineHeight: theme.type.body.lineHeight },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { TextField } from '@/components/fields/text-field';
 import { useDraft } from '@/components/records/use-editor';
+import { useFirstValue } from '@/components/records/use-first-value';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { fieldErrors } from '@/lib/common/errors';
@@ -24,7 +25,7 @@ export function CategorySheet({
   category,
   onClose,
 }: CategoryTarget & { onClose: (saved?: string) => void }): ReactNode {
-  const all = useQuery(allCategories) ?? [];
+  const all = useFirstValue(useQuery(allCategories)) ?? [];
   const { form, change, errors, save, apply } = useDraft({ name: category?.name ?? '' }, ({ name }) => ({
     name: fieldErrors(nameSchema, name)[''] ?? nameClash(all, { id: category?.id, direction, name }),
   }));

@@ -1,45 +1,19 @@
-import { amountSchema } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AmountField } from '@/components/fields/number-fields';
 import { RecordList } from '@/components/records/record-list';
-import { useDraft } from '@/components/records/use-editor';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Sheet } from '@/components/ui/sheet';
 import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import { fieldErrors } from '@/lib/common/errors';
 import { formatDay, formatMoney } from '@/lib/common/format';
 import { openScreen } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
-import { addSavings, allMoneyGoals, type MoneyGoal } from '@/lib/money/money-goals';
+import { allMoneyGoals, type MoneyGoal } from '@/lib/money/money-goals';
 
-function SavingsSheet({ goal, onClose }: { goal: MoneyGoal; onClose: () => void }): ReactNode {
-  const { form, change, errors, save } = useDraft<{ amountMinor?: number }>({}, ({ amountMinor }) => ({
-    amountMinor: fieldErrors(amountSchema, amountMinor)[''],
-  }));
-  const { amountMinor = 0 } = form;
-  async function submit(): Promise<void> {
-    const message = `Added ${formatMoney(amountMinor, goal.currency)} to “${goal.name}”`;
-    if (await save((tx) => addSavings(tx, goal.id, amountMinor), message)) onClose();
-  }
-  return (
-    <Sheet title={`Add to ${goal.name}`} onClose={onClose} footer={<Button label="Save" onPress={submit} />}>
-      <AmountField
-        label="Amount"
-        autoFocus
-        currency={goal.currency}
-        value={form.amountMinor}
-        error={errors.amountMinor}
-        onChange={(typed) => change({ amountMinor: typed })}
-      />
-    </Sheet>
-  );
-}
+import { SavingsSheet } from './savings-sheet';
 
 function GoalRow({ goal, onSave }: { goal: MoneyGoal; onSave: () => void }): ReactNode {
   const { id, name, targetMinor, savedMinor, currency, deadline } = goal;
@@ -57,12 +31,10 @@ function GoalRow({ goal, onSave }: { goal: MoneyGoal; onSave: () => void }): Rea
         <IconButton label={`Edit ${name}`} icon="edit" onPress={() => openScreen('MoneyGoalEdit', { id })} />
       </Inline>
       <ProgressBar label={name} done={savedMinor} total={targetMinor} />
-      <Inline spread style={styles.heading}>
-        <Column grow>
-          <Txt kind="detail" color={left <= 0 ? 'good' : late ? 'warning' : 'textSoft'}>
-            {left > 0 ? [`${formatMoney(left, currency)} to go`, when].filter(Boolean).join('\n') : 'Reached'}
-          </Txt>
-        </Column>
+      <Inline spread wrap gap="none" style={styles.heading}>
+        <Txt kind="detail" color={left <= 0 ? 'good' : late ? 'warning' : 'textSoft'}>
+          {left > 0 ? [`${formatMoney(left, currency)} to go`, when].filter(Boolean).join('\n') : 'Reached'}
+        </Txt>
         <Button look="plain" icon="add" label="Add savings" aria-label={`Add savings to ${name}`} onPress={onSave} />
       </Inline>
     </Column>

@@ -1,5 +1,5 @@
-import { startOfMonth, type Day } from '@voice-planner/language';
-import { useState, type ReactNode } from 'react';
+import { startOfMonth } from '@voice-planner/language';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -7,7 +7,8 @@ import { IconButton } from '@/components/ui/button';
 import { ChoiceChips } from '@/components/ui/chip';
 import { Page } from '@/components/ui/page';
 import { openScreen } from '@/lib/common/navigation';
-import { useToday } from '@/lib/device/clock';
+import { today } from '@/lib/device/clock';
+import { showDay, useShownDay } from '@/lib/records/shown-day';
 
 import { GoalsView } from './goals-view';
 import { MonthView } from './month-view';
@@ -19,11 +20,14 @@ const VIEWS = [
 
 export function MoneyPage(): ReactNode {
   const [view, setView] = useState('month');
-  const thisMonth = startOfMonth(useToday());
-  // With no other month picked, the page follows today into the next one.
-  const [picked, setPicked] = useState<Day>();
+  const day = useShownDay('Money');
+  // The next visit starts at this month again.
+  useEffect(() => () => showDay('Money', today()), []);
   const inGoals = view === 'goals';
-  const add = (): void => (inGoals ? openScreen('MoneyGoalEdit') : openScreen('TransactionEdit', { day: picked }));
+  function add(): void {
+    if (inGoals) openScreen('MoneyGoalEdit');
+    else openScreen('TransactionEdit', { day: startOfMonth(day) === startOfMonth(today()) ? undefined : day });
+  }
   const actions = (
     <>
       <IconButton label="Categories" icon="label-outline" onPress={() => openScreen('Categories')} />
@@ -35,19 +39,11 @@ export function MoneyPage(): ReactNode {
       <View style={styles.views}>
         <ChoiceChips label="View" options={VIEWS} value={view} onChange={setView} />
       </View>
-      {inGoals ? (
-        <GoalsView onAdd={add} />
-      ) : (
-        <MonthView
-          month={picked ?? thisMonth}
-          onMonth={(month) => setPicked(month === thisMonth ? undefined : month)}
-          onAdd={add}
-        />
-      )}
+      {inGoals ? <GoalsView onAdd={add} /> : <MonthView day={day} onAdd={add} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  views: { paddingHorizontal: theme.space.page },
+  views: { paddingHorizontal: theme.space.page, paddingBottom: theme.space.xs },
 }));

@@ -1,57 +1,31 @@
-import { addMonths, startOfMonth, type Day } from '@voice-planner/language';
+import { startOfMonth, type Day } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
+import { MonthStepper } from '@/components/records/month-stepper';
 import { RecordList } from '@/components/records/record-list';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
 import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import { formatCalendar, formatDay, formatMoney } from '@/lib/common/format';
-import { openScreen } from '@/lib/common/navigation';
 import { usePreferences } from '@/lib/common/preferences';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
 import { summarise } from '@/lib/money/summary';
-import { transactionsInMonth, type Transaction } from '@/lib/money/transactions';
+import { transactionsInMonth } from '@/lib/money/transactions';
+import { showDay } from '@/lib/records/shown-day';
 
 import { MonthSummary } from './month-summary';
+import { TransactionRow } from './transaction-row';
 
-function TransactionRow({ transaction }: { transaction: Transaction }): ReactNode {
-  const { id, amountMinor, currency, direction, category, date, note } = transaction;
-  const day = formatDay(date, useToday());
-  const earned = direction === 'income';
-  return (
-    <Row
-      title={note ?? category}
-      lines={2}
-      detail={note ? `${category} · ${day}` : day}
-      end={
-        <Txt kind="strong" color={earned ? 'good' : 'text'}>
-          {earned ? `+${formatMoney(amountMinor, currency)}` : formatMoney(-amountMinor, currency)}
-        </Txt>
-      }
-      onPress={() => openScreen('TransactionEdit', { id })}
-    />
-  );
-}
-
-type Props = { month: Day; onMonth: (month: Day) => void; onAdd: () => void };
-
-export function MonthView({ month, onMonth, onAdd }: Props): ReactNode {
-  const thisMonth = startOfMonth(useToday());
+export function MonthView({ day, onAdd }: { day: Day; onAdd: () => void }): ReactNode {
+  const today = useToday();
+  const month = startOfMonth(day);
   const currency = usePreferences((preferences) => preferences.currency);
   const transactions = useQuery(transactionsInMonth, month);
   const header = (
     <>
       <Column gap="xs">
-        <Inline spread>
-          <IconButton label="Previous month" icon="chevron-left" onPress={() => onMonth(addMonths(month, -1))} />
-          <Txt kind="section" aria-live="polite">
-            {formatCalendar(month, { month: 'long', year: 'numeric' })}
-          </Txt>
-          <IconButton label="Next month" icon="chevron-right" onPress={() => onMonth(addMonths(month, 1))} />
-        </Inline>
+        <MonthStepper day={day} onChange={(other) => showDay('Money', other)} />
         <Column>
           {transactions &&
             summarise(transactions, currency).map((summary) => (
@@ -59,9 +33,11 @@ export function MonthView({ month, onMonth, onAdd }: Props): ReactNode {
             ))}
         </Column>
       </Column>
-      <Inline spread>
+      <Inline spread wrap>
         <Txt kind="section">Transactions</Txt>
-        {month !== thisMonth && <Button look="plain" label="This month" onPress={() => onMonth(thisMonth)} />}
+        {month !== startOfMonth(today) && (
+          <Button look="plain" label="This month" onPress={() => showDay('Money', today)} />
+        )}
       </Inline>
     </>
   );

@@ -1,10 +1,12 @@
 import { capitalise } from '@voice-planner/language';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { useQuery, type Db } from '@/lib/db';
+
+import { useFirstValue } from './use-first-value';
 
 type EditorProps = {
   /** What is edited, in lower case: "entry". */
@@ -49,7 +51,6 @@ type LoaderProps<T> = {
 export function WithRecord<T>({ noun, id, find, children }: LoaderProps<T>): ReactNode {
   const stored = useQuery(find, id ?? '');
   // The editor stays once it has opened, so that deleting the record can still close it.
-  const [found, setFound] = useState<T>();
-  if (stored && !found) setFound(stored);
+  const found = useFirstValue(stored);
   return !id || found ? children(found) : <AbsentRecord noun={noun} gone={stored === null} />;
 }

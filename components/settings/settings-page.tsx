@@ -38,6 +38,10 @@ export function SettingsPage(): ReactNode {
             value={preferences.autoSave}
             onChange={(autoSave) => setPreferences({ autoSave })}
           />
+        </RowCard>
+      </Section>
+      <Section title="Money">
+        <RowCard>
           <Row icon="payments" title="Currency" detail={preferences.currency} onPress={() => openScreen('Currency')} />
         </RowCard>
       </Section>

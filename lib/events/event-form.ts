@@ -1,9 +1,18 @@
-import { addMinutes, dayOf, daySchema, timeOf, type Day, type Time, type WallTime } from '@voice-planner/language';
+import {
+  addDays,
+  addMinutes,
+  dayOf,
+  daySchema,
+  timeOf,
+  type Day,
+  type Time,
+  type WallTime,
+} from '@voice-planner/language';
 
 import { today, toWallTime, wallNow } from '@/lib/device/clock';
 
 import type { CalendarEvent, EventFields } from './events';
-import { DEFAULT_MINUTES } from './span';
+import { DEFAULT_MINUTES, endDayOf } from './span';
 
 /** The editor holds times for an all-day event too, for when that switch goes off. */
 export type EventForm = EventFields & { time: Time; endDate: Day; endTime: Time; syncToDevice: boolean };
@@ -38,4 +47,16 @@ export const formOf = ({ title, allDay, startAt, endAt, ...event }: CalendarEven
 export function withStart(form: EventForm, date: Day, time: Time): EventForm {
   const shiftMs = Date.parse(`${date}T${time}:00Z`) - Date.parse(`${form.date}T${form.time}:00Z`);
   return { ...form, ...timesOf(`${date}T${time}`, addMinutes(`${form.endDate}T${form.endTime}`, shiftMs / 60_000)) };
+}
+
+/** While an event is shorter than a day, its end day follows its end time: 22:00 to 01:00 ends on the next. */
+export function withEndTime(form: EventForm, endTime: Time): EventForm {
+  const follows = form.endDate === endDayOf(form.date, form.time, form.endTime);
+  return { ...form, endTime, endDate: follows ? endDayOf(form.date, form.time, endTime) : form.endDate };
+}
+
+/** An event that ends at midnight does not reach the next day, and must not gain it by becoming all day. */
+export function withAllDay(form: EventForm, allDay: boolean): EventForm {
+  const endsAtMidnight = form.endTime === '00:00' && form.endDate > form.date;
+  return { ...form, allDay, ...(allDay && endsAtMidnight && { endDate: addDays(form.endDate, -1), endTime: '23:59' }) };
 }

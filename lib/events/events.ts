@@ -1,11 +1,11 @@
 import { addDays, type Day, type FieldsOf } from '@voice-planner/language';
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, gte, lt } from 'drizzle-orm';
 
-import { RuleError } from '@/lib/common/errors';
 import type { Db, Tx } from '@/lib/db';
 import { events } from '@/lib/db/schema';
-import { now, timeZone } from '@/lib/device/clock';
+import { now, timeZone, toWallTime } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
+import { deleteRow, findRow, updateRow } from '@/lib/records/rows';
 
 import { byStart, eventSchema, spanOf, touches } from './span';
 
@@ -21,11 +21,7 @@ export async function eventsBetween(db: Db, first: Day, last: Day, zone = timeZo
   return near.filter((event) => touches(event, first, last, zone)).sort(byStart);
 }
 
-export const eventsOn = (db: Db, day: Day, zone = timeZone()): Promise<CalendarEvent[]> =>
-  eventsBetween(db, day, day, zone);
-
-export const findEvent = async (db: Db, id: string): Promise<CalendarEvent | null> =>
-  (await db.select().from(events).where(eq(events.id, id)).get()) ?? null;
+export const findEvent = (db: Db, id: string): Promise<CalendarEvent | null> => findRow(db, events, id);
 
 function columnsOf(input: EventFields): Omit<CalendarEvent, 'id' | 'deviceEventId'> {
   const fields = eventSchema.parse(input);
@@ -44,11 +40,15 @@ export async function createEvent(tx: Tx, fields: EventFields): Promise<string> 
   return id;
 }
 
+/** An hour that a clock change repeats has two instants, so a time that reads the same as before is left alone. */
 export async function updateEvent(tx: Tx, id: string, fields: EventFields): Promise<void> {
-  const changed = await tx.update(events).set(columnsOf(fields)).where(eq(events.id, id)).returning({ id: events.id });
-  if (!changed.length) throw new RuleError('This event was deleted.');
+  const [before, columns] = [await findEvent(tx, id), columnsOf(fields)];
+  if (before && !before.allDay && !columns.allDay) {
+    const edges = ['startAt', 'endAt'] as const;
+    if (edges.every((edge) => toWallTime(before[edge]) === toWallTime(columns[edge])))
+      for (const edge of edges) columns[edge] = before[edge];
+  }
+  await updateRow(tx, events, id, columns);
 }
 
-export async function deleteEvent(tx: Tx, id: string): Promise<void> {
-  await tx.delete(events).where(eq(events.id, id));
-}
+export const deleteEvent = (tx: Tx, id: string): Promise<void> => deleteRow(tx, events, id);

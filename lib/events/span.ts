@@ -8,6 +8,7 @@ import {
   wallTimeIn,
   type Day,
   type FieldsOf,
+  type Time,
   type WallTime,
 } from '@voice-planner/language';
 
@@ -19,12 +20,15 @@ type Fields = FieldsOf<'event'>;
 
 export const DEFAULT_MINUTES = 60;
 
-/** The start and end on the local clock. "22:00 to 01:00" ends on the next day, and no end means an hour. */
+/** "22:00 to 01:00" ends on the next day. */
+export const endDayOf = (date: Day, time: Time, endTime: Time): Day => (endTime < time ? addDays(date, 1) : date);
+
+/** The start and end on the local clock. No end means an hour. */
 function localSpan({ date, time, endDate, endTime, allDay }: Fields): [Day | WallTime, Day | WallTime] {
   if (allDay || !time) return [date, endDate ?? date];
   const start = `${date}T${time}`;
   if (!endTime) return [start, addMinutes(`${endDate ?? date}T${time}`, DEFAULT_MINUTES)];
-  return [start, `${endDate ?? (endTime < time ? addDays(date, 1) : date)}T${endTime}`];
+  return [start, `${endDate ?? endDayOf(date, time, endTime)}T${endTime}`];
 }
 
 export const eventSchema = fieldSchemas.event.refine(

@@ -7,6 +7,7 @@ import type { Db, Tx } from '@/lib/db';
 import { habitLogs, habits } from '@/lib/db/schema';
 import { today } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
+import { deleteRow, findRow, updateRow } from '@/lib/records/rows';
 
 export type Habit = typeof habits.$inferSelect;
 
@@ -24,13 +25,17 @@ const habitsWhere = (db: Db, archived: boolean): Promise<Habit[]> =>
 export const activeHabits = (db: Db): Promise<Habit[]> => habitsWhere(db, false);
 export const archivedHabits = (db: Db): Promise<Habit[]> => habitsWhere(db, true);
 
-export const findHabit = async (db: Db, id: string): Promise<Habit | null> =>
-  (await db.select().from(habits).where(eq(habits.id, id)))[0] ?? null;
+export const findHabit = (db: Db, id: string): Promise<Habit | null> => findRow(db, habits, id);
 
 /** Speech finds a habit by its name, so two in use cannot share one. */
+export function habitNameClash(active: Habit[], id: string | undefined, name: string): string | undefined {
+  const twin = active.find((other) => other.id !== id && foldText(other.name) === foldText(name));
+  return twin && `You already have a habit called “${twin.name}”.`;
+}
+
 async function requireFreeName(tx: Tx, id: string, name: string): Promise<void> {
-  const twin = (await activeHabits(tx)).find((other) => other.id !== id && foldText(other.name) === foldText(name));
-  if (twin) throw new RuleError(`You already have a habit called “${twin.name}”.`);
+  const clash = habitNameClash(await activeHabits(tx), id, name);
+  if (clash) throw new RuleError(clash);
 }
 
 async function columnsOf(
@@ -50,19 +55,16 @@ export async function createHabit(tx: Tx, input: FieldsOf<'habit'>): Promise<str
 }
 
 export async function updateHabit(tx: Tx, id: string, input: FieldsOf<'habit'>): Promise<void> {
-  const columns = await columnsOf(tx, id, input);
-  await tx.update(habits).set(columns).where(eq(habits.id, id));
+  await updateRow(tx, habits, id, await columnsOf(tx, id, input));
 }
 
 export async function setHabitArchived(tx: Tx, { id, name }: Habit, archived: boolean): Promise<void> {
   if (!archived) await requireFreeName(tx, id, name);
-  await tx.update(habits).set({ archived }).where(eq(habits.id, id));
+  await updateRow(tx, habits, id, { archived });
 }
 
 /** Its logs go with it. */
-export async function deleteHabit(tx: Tx, id: string): Promise<void> {
-  await tx.delete(habits).where(eq(habits.id, id));
-}
+export const deleteHabit = (tx: Tx, id: string): Promise<void> => deleteRow(tx, habits, id);
 
 async function logDay(tx: Tx, habitId: string, date: Day, value: number, ifLogged: number | SQL): Promise<void> {
   await tx

@@ -4,6 +4,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Db, Tx } from '@/lib/db';
 import { journalEntries } from '@/lib/db/schema';
 import { newId } from '@/lib/device/ids';
+import { deleteRow, findRow, updateRow } from '@/lib/records/rows';
 
 export type JournalEntry = typeof journalEntries.$inferSelect;
 export type EntryPreview = Pick<JournalEntry, 'id' | 'kind' | 'text' | 'createdAt'>;
@@ -27,15 +28,12 @@ export async function createEntry(
 }
 
 export async function updateEntry(tx: Tx, id: string, input: FieldsOf<'journal'>): Promise<void> {
-  await tx.update(journalEntries).set(columnsOf(input)).where(eq(journalEntries.id, id));
+  await updateRow(tx, journalEntries, id, columnsOf(input));
 }
 
-export async function deleteEntry(tx: Tx, id: string): Promise<void> {
-  await tx.delete(journalEntries).where(eq(journalEntries.id, id));
-}
+export const deleteEntry = (tx: Tx, id: string): Promise<void> => deleteRow(tx, journalEntries, id);
 
-export const findEntry = async (db: Db, id: string): Promise<JournalEntry | null> =>
-  (await db.select().from(journalEntries).where(eq(journalEntries.id, id)))[0] ?? null;
+export const findEntry = (db: Db, id: string): Promise<JournalEntry | null> => findRow(db, journalEntries, id);
 
 /** The newest entries that hold every word of `search`, each cut to its opening. */
 export function searchEntries(

@@ -7,12 +7,13 @@ import {
   requiredText,
   type TypedAmount,
 } from '@voice-planner/language';
-import { eq, gte, isNull, sql } from 'drizzle-orm';
+import { gte, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Db, Tx } from '@/lib/db';
 import { moneyGoals } from '@/lib/db/schema';
 import { newId } from '@/lib/device/ids';
+import { deleteRow, findRow, updateRow } from '@/lib/records/rows';
 
 export type MoneyGoal = typeof moneyGoals.$inferSelect;
 
@@ -39,20 +40,17 @@ export async function createMoneyGoal(tx: Tx, input: MoneyGoalInput): Promise<st
 }
 
 export async function updateMoneyGoal(tx: Tx, id: string, input: MoneyGoalInput): Promise<void> {
-  await tx.update(moneyGoals).set(columnsOf(input)).where(eq(moneyGoals.id, id));
+  await updateRow(tx, moneyGoals, id, columnsOf(input));
 }
 
-export async function deleteMoneyGoal(tx: Tx, id: string): Promise<void> {
-  await tx.delete(moneyGoals).where(eq(moneyGoals.id, id));
-}
+export const deleteMoneyGoal = (tx: Tx, id: string): Promise<void> => deleteRow(tx, moneyGoals, id);
 
-export const findMoneyGoal = async (db: Db, id: string): Promise<MoneyGoal | null> =>
-  (await db.select().from(moneyGoals).where(eq(moneyGoals.id, id)))[0] ?? null;
+export const findMoneyGoal = (db: Db, id: string): Promise<MoneyGoal | null> => findRow(db, moneyGoals, id);
 
 export async function addSavings(tx: Tx, id: string, amountMinor: number): Promise<void> {
   const before = (await findMoneyGoal(tx, id))?.savedMinor ?? 0;
   const savedMinor = savedSchema.parse(before + amountSchema.parse(amountMinor));
-  await tx.update(moneyGoals).set({ savedMinor }).where(eq(moneyGoals.id, id));
+  await updateRow(tx, moneyGoals, id, { savedMinor });
 }
 
 /** Nearest deadline first, and those that are reached last. */

@@ -6,6 +6,7 @@ import { transactions } from '@/lib/db/schema';
 import { freshPlanner, rowsIn } from '@/test/planner';
 
 import { allCategories, categoryNames, createCategory, deleteCategory, renameCategory } from './categories';
+import { findCurrencies } from './currencies';
 import { addSavings, allMoneyGoals, createMoneyGoal, readSavedAmount, updateMoneyGoal } from './money-goals';
 import { summarise } from './summary';
 import { createTransaction, spentOn, transactionsInMonth, updateTransaction } from './transactions';
@@ -111,4 +112,16 @@ test.each([
   ['lots', undefined],
 ])('reads “%s” saved so far', (typed, amountMinor) => {
   expect(readSavedAmount(typed, 'USD').amountMinor).toBe(amountMinor);
+});
+
+test.each([
+  ['yen', 'JPY'],
+  ['Swiss fr', 'CHF'],
+  [' kwd ', 'KWD'],
+  ['dollar', 'NZD'],
+  ['all', 'ALL'],
+  ['', 'NZD'],
+  ['doubloon', undefined],
+])('someone who uses NZD and looks for “%s” finds %s first', (search, code) => {
+  expect(findCurrencies(search, ['NZD'])[0]).toBe(code);
 });

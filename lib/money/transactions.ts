@@ -6,11 +6,12 @@ import {
   type Day,
   type FieldsOf,
 } from '@voice-planner/language';
-import { between, desc, eq, sql } from 'drizzle-orm';
+import { between, desc, sql } from 'drizzle-orm';
 
 import type { Db, Tx } from '@/lib/db';
 import { transactions } from '@/lib/db/schema';
 import { newId } from '@/lib/device/ids';
+import { deleteRow, findRow, updateRow } from '@/lib/records/rows';
 
 import { allCategories, categoryNamed } from './categories';
 import { summarise } from './summary';
@@ -30,16 +31,12 @@ export async function createTransaction(tx: Tx, input: FieldsOf<'transaction'>):
 }
 
 export async function updateTransaction(tx: Tx, id: string, input: FieldsOf<'transaction'>): Promise<void> {
-  const columns = await columnsOf(tx, input);
-  await tx.update(transactions).set(columns).where(eq(transactions.id, id));
+  await updateRow(tx, transactions, id, await columnsOf(tx, input));
 }
 
-export async function deleteTransaction(tx: Tx, id: string): Promise<void> {
-  await tx.delete(transactions).where(eq(transactions.id, id));
-}
+export const deleteTransaction = (tx: Tx, id: string): Promise<void> => deleteRow(tx, transactions, id);
 
-export const findTransaction = async (db: Db, id: string): Promise<Transaction | null> =>
-  (await db.select().from(transactions).where(eq(transactions.id, id)))[0] ?? null;
+export const findTransaction = (db: Db, id: string): Promise<Transaction | null> => findRow(db, transactions, id);
 
 const transactionsBetween = (db: Db, first: Day, last: Day): Promise<Transaction[]> =>
   db

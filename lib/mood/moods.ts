@@ -1,9 +1,10 @@
 import { fieldSchemas, foldText, type FieldsOf, type Instant } from '@voice-planner/language';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 
 import type { Db, Tx } from '@/lib/db';
 import { moodLogs } from '@/lib/db/schema';
 import { newId } from '@/lib/device/ids';
+import { deleteRow, findRow, updateRow } from '@/lib/records/rows';
 
 export type Mood = typeof moodLogs.$inferSelect;
 
@@ -28,8 +29,7 @@ export async function createMood(tx: Tx, input: FieldsOf<'mood'>, loggedAt: Inst
   return id;
 }
 
-export const findMood = async (db: Db, id: string): Promise<Mood | null> =>
-  (await db.select().from(moodLogs).where(eq(moodLogs.id, id)))[0] ?? null;
+export const findMood = (db: Db, id: string): Promise<Mood | null> => findRow(db, moodLogs, id);
 
 export const isSameMood = (...moods: Pick<Mood, 'level' | 'tags' | 'note'>[]): boolean =>
   new Set(moods.map(({ level, tags, note }) => JSON.stringify([level, tags, note]))).size === 1;
@@ -37,16 +37,10 @@ export const isSameMood = (...moods: Pick<Mood, 'level' | 'tags' | 'note'>[]): b
 /** A change drops the supportive message, which answered the old words. */
 export async function updateMood(tx: Tx, id: string, input: FieldsOf<'mood'>): Promise<void> {
   const [before, columns] = [await findMood(tx, id), columnsOf(input)];
-  if (!before || isSameMood(before, columns)) return;
-  await tx
-    .update(moodLogs)
-    .set({ ...columns, supportText: null })
-    .where(eq(moodLogs.id, id));
+  if (!before || !isSameMood(before, columns)) await updateRow(tx, moodLogs, id, { ...columns, supportText: null });
 }
 
-export async function deleteMood(tx: Tx, id: string): Promise<void> {
-  await tx.delete(moodLogs).where(eq(moodLogs.id, id));
-}
+export const deleteMood = (tx: Tx, id: string): Promise<void> => deleteRow(tx, moodLogs, id);
 
 export const recentMoods = (db: Db, limit: number): Promise<Mood[]> =>
   db
