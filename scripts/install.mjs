@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT, run } from './run.mjs';
 
-// Installs the locked packages unless they are there already.
+// Installs the locked packages, with their patches, unless they are there already.
 const stamp = join(ROOT, 'node_modules/.installed-lock');
+const sources = ['package-lock.json', ...readdirSync(join(ROOT, 'patches')).map((name) => `patches/${name}`)];
 const lock = createHash('sha256')
-  .update(readFileSync(join(ROOT, 'package-lock.json')))
+  .update(Buffer.concat(sources.map((name) => readFileSync(join(ROOT, name)))))
   .digest('hex');
 
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lock) {

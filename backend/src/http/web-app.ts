@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 
 const SERVER_PATHS = /^\/(healthz|auth\/|\.well-known\/)/;
@@ -8,6 +9,7 @@ const SERVER_PATHS = /^\/(healthz|auth\/|\.well-known\/)/;
 /** Serves the exported web app. Its router owns every page address that is not the server's. */
 export function serveWebApp(app: NestExpressApplication, folder: string): void {
   const root = resolve(folder);
+  app.use(['/_expo', '/assets'], compression());
   app.useStaticAssets(root, {
     index: false,
     setHeaders: (response: Response, path: string) => {
