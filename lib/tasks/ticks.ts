@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { commit } from '@/lib/common/commit';
 import { formatWhen } from '@/lib/common/format';
@@ -9,10 +10,18 @@ import { today } from '@/lib/device/clock';
 import { findTask, idsOf, type Task } from './rows';
 import { setTaskDone } from './tasks';
 
-const LINGER_MS = 450;
+/** Counted from the latest tick, so that rows hold still under a finger that is working down a list. */
+const LINGER_MS = 900;
 
 /** Tasks that were ticked or unticked a moment ago, as they now are. */
 const useJustTicked = create<{ ticked: Task[] }>(() => ({ ticked: [] }));
+
+let lingering: ReturnType<typeof setTimeout> | undefined;
+
+function forgetTicksSoon(): void {
+  clearTimeout(lingering);
+  lingering = setTimeout(() => useJustTicked.setState({ ticked: [] }), LINGER_MS);
+}
 
 async function tickAndTell(tx: Tx, { id, title }: Task, done: boolean): Promise<string> {
   await setTaskDone(tx, id, done);
@@ -34,25 +43,26 @@ export function useTick(task: Task): [done: boolean, setDone: (done: boolean) =>
   async function setDone(done: boolean): Promise<void> {
     const next = { ...task, done };
     setHoped(next);
+    clearTimeout(lingering);
     useJustTicked.setState(({ ticked }) => ({ ticked: [next, ...ticked] }));
     await commitTick(task, done);
     // This read waits its turn behind those that bring the lists up to date.
     await read(async () => undefined);
     setHoped((latest) => (latest === next ? undefined : latest));
-    const forget = (): void => useJustTicked.setState(({ ticked }) => ({ ticked: ticked.filter((t) => t !== next) }));
-    setTimeout(forget, LINGER_MS);
+    forgetTicksSoon();
   }
   return [hoped?.id === task.id ? hoped.done : task.done, setDone];
 }
 
 /** Keeps a row in its place for a moment after a tick has taken it out of `rows`, so that the tick is seen. */
 export function useLingering(rows: Task[]): Task[] {
-  const { ticked } = useJustTicked();
+  // Until a row has left, its tick must not redraw the whole list.
+  const left = useJustTicked(useShallow(({ ticked }) => ticked.filter(({ id }) => !rows.some((row) => row.id === id))));
   const [lastOrder, setLastOrder] = useState<string[]>([]);
   const shown = [...rows];
   lastOrder.forEach((id, index) => {
-    const leaving = ticked.find((task) => task.id === id);
-    if (leaving && !rows.some((task) => task.id === id)) shown.splice(index, 0, leaving);
+    const leaving = left.find((task) => task.id === id);
+    if (leaving) shown.splice(index, 0, leaving);
   });
   const order = idsOf(shown);
   if (order.join() !== lastOrder.join()) setLastOrder(order);
