@@ -1,7 +1,7 @@
 import { findHighlights, wallTimeIn, type Highlight } from '@voice-planner/language';
 
 import type { Draft } from '@/lib/capture/drafts';
-import { useKnownNames } from '@/lib/capture/listening-run';
+import { useKnownNames } from '@/lib/capture/known-names';
 
 /** The dates, amounts and known names in a draft, in order and never overlapping. All on the phone. */
 export function useHighlights({ transcript, createdAt, timezone, currency }: Draft): Highlight[] {

@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/txt';
 import type { Capture } from '@/lib/capture/drafts';
 import { useUnkept } from '@/lib/capture/finish';
 import { keptItems, type CardItem } from '@/lib/capture/items';
-import { knownNames } from '@/lib/capture/known-names';
+import { useKnownNames } from '@/lib/capture/known-names';
 import { firstProblem } from '@/lib/capture/problems';
 import { noteOf } from '@/lib/capture/retype';
 import { discardCard, saveCard } from '@/lib/capture/settle';
@@ -74,7 +74,7 @@ function Review({ capture, context }: { capture: Capture; context: ParseContext 
 
 export function ReviewPage({ captureId }: { captureId: string }): ReactNode {
   const capture = useQuery(captureById, captureId);
-  const context = useQuery(knownNames);
+  const context = useKnownNames((state) => state.names);
   const unkept = useUnkept((all) => all[captureId]);
   if (unkept) return <UnkeptWords {...unkept} />;
   if (capture && context) return <Review capture={capture} context={context} />;

@@ -1,6 +1,7 @@
 import { MAX_CONTEXT_NAMES, type ParseContext } from '@voice-planner/language';
+import { create } from 'zustand';
 
-import type { Db } from '@/lib/db';
+import { read, watch, type Db } from '@/lib/db';
 import { localeTag } from '@/lib/device/locale';
 import { openGoals } from '@/lib/goals/goals';
 import { activeHabits } from '@/lib/habits/habits';
@@ -25,3 +26,16 @@ export async function knownNames(db: Db): Promise<ParseContext> {
     locale: localeTag(),
   };
 }
+
+/** Empty until the database has opened, which listening never waits for. */
+export const useKnownNames = create<{ names?: ParseContext }>(() => ({}));
+
+/** Keeps the names at hand, so that no capture waits for them. The app reports a broken database elsewhere. */
+export const watchKnownNames = (): (() => void) =>
+  watch(
+    knownNames,
+    (names) => useKnownNames.setState({ names }),
+    () => undefined,
+  );
+
+export const currentNames = async (): Promise<ParseContext> => useKnownNames.getState().names ?? read(knownNames);

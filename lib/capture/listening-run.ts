@@ -1,4 +1,3 @@
-import type { ParseContext } from '@voice-planner/language';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
@@ -8,6 +7,7 @@ import { feel } from '@/lib/device/haptics';
 import { listen, type SpeechEnd, type SpeechRun } from '@/lib/device/speech';
 import { speechSetup, type Engine } from '@/lib/device/speech-setup';
 
+import { useKnownNames } from './known-names';
 import type { SessionEvent } from './listening-state';
 
 export const LISTENING_LIMIT_MS = 60_000;
@@ -16,9 +16,6 @@ const FIRST_WORD_WAIT_MS = 10_000;
 
 /** Loudness from 0 to 1, in a store of its own since it changes ten times a second. */
 export const useLevel = create<{ level: number }>(() => ({ level: 0 }));
-
-/** Empty until the database has opened, which listening never waits for. */
-export const useKnownNames = create<{ names?: ParseContext }>(() => ({}));
 
 function hints(): string[] {
   const { names } = useKnownNames.getState();

@@ -8,7 +8,8 @@ import { undo } from '@/lib/db';
 import { feel } from '@/lib/device/haptics';
 
 import { allowMicrophone, closeCapture, continueCapture, discardCapture, send, startCapture } from './listening';
-import { useKnownNames, useLevel } from './listening-run';
+import { useKnownNames } from './known-names';
+import { useLevel } from './listening-run';
 
 jest.mock('@/lib/device/haptics');
 

@@ -9,7 +9,6 @@ import { onForeground } from '@/lib/device/foreground';
 import { useNetwork } from '@/lib/device/network';
 
 import type { Capture } from './drafts';
-import { knownNames } from './known-names';
 import { canSend, sendCapture } from './submit';
 
 const isPending = eq(pendingCaptures.status, 'pending');
@@ -27,7 +26,7 @@ export function startRetries(): () => void {
     if (!(await canSend())) return;
     const captures = await read(pending);
     const due = captures.find(({ retryAt }) => !retryAt || retryAt <= now());
-    if (due) return sendCapture(due, () => read(knownNames));
+    if (due) return sendCapture(due);
     const soonest = Math.min(...captures.map(({ retryAt }) => Date.parse(retryAt ?? '')));
     if (captures.length) timer = setTimeout(check, soonest - Date.now());
   });

@@ -11,7 +11,7 @@ import { useNetwork } from '@/lib/device/network';
 
 import { keepDraft, type Capture, type Draft } from './drafts';
 import type { CardItem } from './items';
-import { knownNames } from './known-names';
+import { currentNames, knownNames } from './known-names';
 import { draftProposal, proposalFrom, settingOf } from './proposal';
 
 /** The waits before the three retries. When the last of them fails too, so has the capture. */
@@ -70,18 +70,18 @@ async function askParser(
 const inFlight = new Map<string, Promise<void>>();
 
 /** Asks the parser about a pending capture. A request for the same words that is already out is shared. */
-export function sendCapture(capture: Draft, context: () => Promise<ParseContext>): Promise<void> {
+export function sendCapture(capture: Draft): Promise<void> {
   const key = capture.id + capture.transcript;
   const sending =
     inFlight.get(key) ??
-    Promise.all([context(), canSend()])
+    Promise.all([currentNames(), canSend()])
       .then(([names, possible]) => (possible ? askParser(capture, names) : undefined))
       .finally(() => inFlight.delete(key));
   inFlight.set(key, sending);
   return sending;
 }
 
-/** Stores the finished words, then asks the parser. Whatever the backend does, they stay on the phone. */
+/** Stores the finished words, and asks the parser meanwhile. Whatever the backend does, they stay on the phone. */
 export async function submitCapture({
   id,
   transcript,
@@ -92,11 +92,7 @@ export async function submitCapture({
   preset,
 }: Draft): Promise<void> {
   const draft = { id, transcript, createdAt, timezone, currency, origin, preset };
-  const stored = write(async (tx) => {
-    await keepDraft(tx, draft, 'pending');
-    return knownNames(tx);
-  });
-  await Promise.all([stored, sendCapture(draft, () => stored)]);
+  await Promise.all([write((tx) => keepDraft(tx, draft, 'pending')), sendCapture(draft)]);
 }
 
 /** Makes the card on the phone. The capture is no longer pending, so it is never sent. */
