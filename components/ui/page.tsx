@@ -85,7 +85,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     alignSelf: 'center',
     paddingTop: runtime.insets.top + theme.space.xs,
   },
-  aboveHomeBar: { paddingBottom: runtime.insets.bottom },
+  aboveHomeBar: { paddingBottom: runtime.insets.ime ? 0 : runtime.insets.bottom },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

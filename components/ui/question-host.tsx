@@ -6,7 +6,7 @@ import { Button } from './button';
 import { SheetFrame } from './sheet';
 import { Txt } from './txt';
 
-/** Shows what `ask` asks. iOS shows one sheet at a time, so close any other before asking. */
+/** Shows what `ask` asks. */
 export function QuestionHost(): ReactNode {
   const question = useQuestion((state) => state.open);
   if (!question) return null;

@@ -3,11 +3,26 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useQuestion } from '@/lib/common/ask';
+import { useToast } from '@/lib/common/toast';
+
 import { IconButton } from './button';
+import { Banner } from './notice';
 import { Inline } from './stack';
 import { Txt } from './txt';
 
 type Props = { title: string; onClose: () => void; footer?: ReactNode; children?: ReactNode };
+
+/** A sheet covers the toasts, so a failure is told inside it. */
+function Failure(): ReactNode {
+  const toast = useToast((state) => state.toast);
+  if (toast?.tone !== 'error') return null;
+  return (
+    <View style={styles.content}>
+      <Banner tone="error" text={toast.message} />
+    </View>
+  );
+}
 
 export function SheetFrame({
   title,
@@ -38,6 +53,7 @@ export function SheetFrame({
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
+          <Failure />
           {!!footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
@@ -47,10 +63,13 @@ export function SheetFrame({
 
 /**
  * A bottom sheet, open for as long as it is rendered. It steps aside while another screen covers its
- * own, as when the shortcut opens Capture, so keep its state in the component that renders it.
+ * own, as when the shortcut opens Capture, and for a question, since iOS shows one sheet at a time.
+ * So keep its state in the component that renders it.
  */
 export function Sheet(props: Props): ReactNode {
-  return <SheetFrame {...props} visible={useIsFocused()} />;
+  const focused = useIsFocused();
+  const asking = useQuestion((state) => !!state.open);
+  return <SheetFrame {...props} visible={focused && !asking} />;
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
@@ -61,7 +80,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     width: '100%',
     maxWidth: theme.size.column,
     alignSelf: 'center',
-    paddingBottom: runtime.insets.bottom + theme.space.sm,
+    paddingBottom: (runtime.insets.ime ? 0 : runtime.insets.bottom) + theme.space.sm,
     borderTopLeftRadius: theme.radius.sheet,
     borderTopRightRadius: theme.radius.sheet,
     backgroundColor: theme.colors.card,
