@@ -8,7 +8,7 @@ import { clientOf, RAISED_LIMITS } from '../../backend/test/client';
 import { openMailbox } from '../../backend/test/mailbox';
 
 /** The built backend and web app in a process of their own, on a free loopback port. */
-export async function startServer(settings = {}) {
+export async function startServer(settings = {}, script = 'dist/backend/main.mjs') {
   const mailbox = await openMailbox();
   const dataDir = mkdtempSync(join(tmpdir(), 'voice-planner-'));
   const env = {
@@ -19,7 +19,7 @@ export async function startServer(settings = {}) {
     ...RAISED_LIMITS,
     ...settings,
   };
-  const child = spawn(process.execPath, ['dist/backend/main.mjs'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, [script], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   const [greeting] = await Promise.race([once(child.stdout, 'data'), exited]);
   const url = /http:\S+/.exec(String(greeting))?.[0];
