@@ -9,7 +9,7 @@ import {
   type WallTime,
 } from '@voice-planner/language';
 
-import { localeTag } from '@/lib/device/locale';
+import { hourCycle, localeTag } from '@/lib/device/locale';
 
 // Making a formatter costs far more than using one, and lists format every row.
 const formatters = new Map<string, unknown>();
@@ -38,7 +38,7 @@ export const formatDay = (day: Day, today: Day): string =>
   });
 
 export const formatTime = (time: Time): string =>
-  formatCalendar(`2000-01-01T${time}`, { hour: 'numeric', minute: '2-digit' });
+  formatCalendar(`2000-01-01T${time}`, { hour: 'numeric', minute: '2-digit', hourCycle: hourCycle() });
 
 export function formatWhen(when: Day | WallTime, today: Day): string {
   const time = timeOf(when);
