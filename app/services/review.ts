@@ -1,5 +1,0 @@
-import { startRetries } from '@/lib/capture/retries';
-
-export function startReviewServices(): void {
-  startRetries();
-}
