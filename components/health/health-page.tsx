@@ -13,6 +13,7 @@ import { Column } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { showError } from '@/lib/common/errors';
 import { formatDay, formatTime, formatWhen } from '@/lib/common/format';
+import { showToast } from '@/lib/common/toast';
 import { toWallTime, useClock, useToday } from '@/lib/device/clock';
 import { onForeground } from '@/lib/device/foreground';
 import { healthStore } from '@/lib/device/health';
@@ -40,6 +41,13 @@ function SymptomRow({ sample, first, last }: { sample: SymptomSample; first: boo
   );
 }
 
+/** A phone that has been asked before shows no prompt, and the button would seem dead. */
+async function connect(): Promise<void> {
+  await connectHealth();
+  const { state, failed } = useHealth.getState();
+  if (state !== 'connected' && !failed) showToast({ message: 'There is still nothing that the app may read.' });
+}
+
 function Status(): ReactNode {
   const { state, days, failed } = useHealth();
   const { help, requestAccess, openSettings } = healthStore;
@@ -51,11 +59,7 @@ function Status(): ReactNode {
       {state === 'loading' && !failed && <ActivityIndicator aria-label="Reading health data" />}
       {off && <EmptyState icon="favorite-border" title="Health access is off" text={help[state]} />}
       {off && (
-        <Button
-          label="Connect health data"
-          disabled={!requestAccess}
-          onPress={() => connectHealth().catch(showError)}
-        />
+        <Button label="Connect health data" disabled={!requestAccess} onPress={() => connect().catch(showError)} />
       )}
       {off && openSettings && (
         <Button look="plain" label="Open settings" onPress={() => openSettings().catch(showError)} />
@@ -67,10 +71,16 @@ function Status(): ReactNode {
           text="What you log in your health app shows here."
         />
       )}
-      <Txt kind="detail" center={!days.length}>
-        {[state === 'connected' && help.connected, PRIVACY].filter(Boolean).join(' ')}
-      </Txt>
     </Column>
+  );
+}
+
+function SmallPrint(): ReactNode {
+  const connected = useHealth((health) => health.state === 'connected');
+  return (
+    <Txt kind="detail" center style={styles.smallPrint}>
+      {[connected && healthStore.help.connected, PRIVACY].filter(Boolean).join(' ')}
+    </Txt>
   );
 }
 
@@ -86,12 +96,13 @@ export function HealthPage(): ReactNode {
     samples.map((sample, place) => ({ sample, first: place === 0, last: place === samples.length - 1 })),
   );
   return (
-    <Page title="Health" subtitle={`Symptoms in the last ${HEALTH_DAYS} days`} scroll={false}>
+    <Page title="Health" subtitle={`The last ${HEALTH_DAYS} days`} scroll={false}>
       <FlashList
         data={rows}
         keyExtractor={({ sample }) => sample.id}
         renderItem={({ item }) => <SymptomRow {...item} />}
         ListHeaderComponent={Status}
+        ListFooterComponent={SmallPrint}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
       />
@@ -100,5 +111,6 @@ export function HealthPage(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  smallPrint: { paddingTop: theme.space.page },
   day: { paddingTop: theme.space.page, paddingBottom: theme.space.sm },
 }));
