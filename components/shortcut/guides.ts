@@ -1,8 +1,12 @@
 import { Platform } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
+import { showError } from '@/lib/common/errors';
+import { links } from '@/lib/device/links';
+import { openAndroidSettings } from '@/lib/device/system-settings';
 
-type Guide = { icon: IconName; title: string; detail: string };
+/** `onPress` goes to where the steps begin, if the phone lets an app do that. */
+type Guide = { icon: IconName; title: string; detail: string; onPress?: () => void };
 
 const IPHONE: Guide[] = [
   {
@@ -21,6 +25,7 @@ const IPHONE: Guide[] = [
     icon: 'link',
     title: 'A shortcut of your own',
     detail: 'In the Shortcuts app, add the action Open URLs with one of the links below.',
+    onPress: () => links.open('shortcuts://').catch(showError),
   },
 ];
 
@@ -28,8 +33,8 @@ const ANDROID: Guide[] = [
   {
     icon: 'power-settings-new',
     title: 'Hold the power or home button',
-    detail:
-      'In Settings, open Apps, Default apps, Digital assistant app, and choose Voice Planner. It takes the place of your present assistant.',
+    detail: 'Choose Voice Planner as the digital assistant app. It takes the place of your present assistant.',
+    onPress: () => openAndroidSettings?.('VOICE_INPUT_SETTINGS').catch(showError),
   },
   {
     icon: 'add-to-home-screen',

@@ -23,7 +23,7 @@ export function ShortcutPage(): ReactNode {
   const today = useToday();
   const url = links.captureUrl();
   return (
-    <Page title="Shortcut button">
+    <Page title="Shortcut">
       <Card>
         <Inline gap="md">
           <IconBadge name="bolt" />

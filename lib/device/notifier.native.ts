@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Access } from './access';
 import { SNOOZE_MINUTES, type Notifier, type Reply } from './notifier-types';
+import { openAndroidSettings } from './system-settings.native';
 
 const CHANNEL = 'reminders';
 const WITH_BUTTONS = 'task';
@@ -99,6 +100,6 @@ export const notifier: Notifier = {
   onReply,
   openExactAlarmSettings:
     Platform.OS === 'android' && Platform.Version >= 31
-      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() => Linking.openSettings())
+      ? () => openAndroidSettings('REQUEST_SCHEDULE_EXACT_ALARM')
       : undefined,
 };

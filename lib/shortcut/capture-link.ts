@@ -1,10 +1,14 @@
 import { nameSchema } from '@voice-planner/language';
 
+import addresses from '@/constants/links.json';
 import type { CapturePreset } from '@/lib/db/schema';
 
 export type CaptureLink = { preset: CapturePreset | null; text?: string; typing: boolean };
 
-const CAPTURE_LINK = /^(?:voiceplanner:\/{0,3}|https?:\/\/[^/?#]+\/)capture\/?(?:\?([^#]*))?(?:#.*)?$/is;
+const CAPTURE_LINK = new RegExp(
+  `^(?:${addresses.scheme}:/{0,3}|https?://[^/?#]+/)capture/?(?:\\?([^#]*))?(?:#.*)?$`,
+  'is',
+);
 /** Control characters but tabs and line breaks, and the marks that reorder text on screen. */
 const UNPRINTABLE = /(?![\t\n])[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 
