@@ -11,10 +11,12 @@ async function load(): Promise<string> {
   return made;
 }
 
-let loading: Promise<string> | undefined;
+let loaded: Promise<string> | undefined;
 
 /** Names this install. It is kept with the secrets, which no backup carries to another phone. */
 export const installId = (): Promise<string> =>
-  (loading ??= load().finally(() => {
-    loading = undefined;
+  // Read once, since the database's queue waits for it. A failure is tried again.
+  (loaded ??= load().catch((error: unknown) => {
+    loaded = undefined;
+    throw error;
   }));

@@ -6,8 +6,7 @@ import { Platform } from 'react-native';
 
 import { read, undo, write } from '@/lib/db';
 import { eraseRecords } from '@/lib/db/erase';
-import { deviceOutbox, events, tasks } from '@/lib/db/schema';
-import { secrets } from '@/lib/device/secrets';
+import { deviceMirrors, deviceOutbox, events, tasks } from '@/lib/db/schema';
 import { createEvent, deleteEvent, updateEvent } from '@/lib/events/events';
 import { createTask, setTaskDone } from '@/lib/tasks/tasks';
 import { returnToApp } from '@/test/foreground';
@@ -146,12 +145,13 @@ test('a save that is rolled back reaches neither the outbox nor the device', asy
 });
 
 test('on a restored phone, an old id is never used, although another event now has it', async () => {
+  const fromAnotherPhone = () => write((tx) => tx.update(deviceMirrors).set({ installId: 'the old phone' }));
   const id = await add();
-  await secrets.remove('install-id');
+  await fromAnotherPhone();
   onPhone()[0].title = 'Someone else’s';
   await save((tx) => deleteEvent(tx, id));
   const kept = await add({ title: 'Lunch' });
-  await secrets.remove('install-id');
+  await fromAnotherPhone();
   await returnToApp();
   expect(await rowsIn(events)).toMatchObject([{ id: kept, syncToDevice: false, deviceEventId: null }]);
   expect(onPhone()).toMatchObject([{ title: 'Someone else’s' }, { title: 'Lunch' }]);
