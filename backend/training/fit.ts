@@ -1,7 +1,8 @@
 import { chainEvidence, chancesIn, followEvidence, scoreChain } from '../src/parse/model/chain';
 import { itemEvidence, recordEvidence } from '../src/parse/model/evidence';
-import { softmax, type Evidence, type Layer } from '../src/parse/model/layer';
+import type { Evidence, Layer } from '../src/parse/model/layer';
 import { QUESTIONS, RECORD_TYPES, untrainedModel, type Model, type Question } from '../src/parse/model/model';
+import { softmax } from '../src/parse/model/rows';
 import { wordsOf } from '../src/parse/model/words';
 import type { Corpus } from './read-corpus';
 import { examplesFrom, type Examples } from './examples';

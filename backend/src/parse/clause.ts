@@ -30,7 +30,11 @@ export function ask<Q extends Question>({ model, words, given }: Clause, questio
 }
 
 /** The names whose condition holds. */
-export const flagged = (flags: Record<string, unknown>): string[] => Object.keys(flags).filter((name) => flags[name]);
+export function flagged(flags: Record<string, unknown>): string[] {
+  const names: string[] = [];
+  for (const name in flags) if (flags[name]) names.push(name);
+  return names;
+}
 
 /** The index of the first of `things` that starts at or after `offset`. */
 export function indexAt(things: { start: number }[], offset: number): number {
@@ -58,4 +62,8 @@ export function rangeBetween({ tokens }: Speech, start: number, end: number): To
 }
 
 /** The words as the model spells them, for patterns to run on. */
-export const spelled = (words: Word[]): string => words.map(({ text }) => text).join(' ');
+export function spelled(words: Word[]): string {
+  let line = words[0]?.text ?? '';
+  for (let i = 1; i < words.length; i++) line += ` ${words[i]!.text}`;
+  return line;
+}

@@ -5,7 +5,7 @@ import type { Calibration } from './model/model';
 import { isContent } from './model/word-classes';
 import type { Reading } from './readings';
 
-export const JUST_SHORT_OF_AUTO_SAVE = AUTO_SAVE_FROM - 0.01;
+const JUST_SHORT_OF_AUTO_SAVE = AUTO_SAVE_FROM - 0.01;
 export const UNREAD_CONFIDENCE = REVIEW_BELOW / 2;
 
 /** These have too few measured captures behind them to save themselves. */
@@ -22,7 +22,7 @@ export function signsOf({ draft, segment, typeChance, doubts }: Reading): Record
   const { splitChance, words } = segment;
   const fieldChance = draft.chance ?? 1;
   const named = words.filter(({ wordClass }) => isContent(wordClass));
-  return {
+  const signs: Record<string, number> = {
     base: 1,
     overall: logOdds(splitChance * typeChance * fieldChance),
     split: logOdds(splitChance) / 4,
@@ -30,9 +30,10 @@ export function signsOf({ draft, segment, typeChance, doubts }: Reading): Record
     fields: logOdds(fieldChance) / 4,
     length: Math.log(words.length) - 2,
     unknownWords: named.filter(({ vector }) => !vector).length / (named.length || 1),
-    [`is ${draft.type}`]: 1,
-    ...Object.fromEntries(doubts.map((doubt) => [`doubt ${doubt}`, 1])),
   };
+  signs[`is ${draft.type}`] = 1;
+  for (const doubt of doubts) signs[`doubt ${doubt}`] = 1;
+  return signs;
 }
 
 /** The chance that the item is wholly right: its split, its type and its fields. */
@@ -59,5 +60,8 @@ export function confidenceOf(reading: Reading, { weights, safeFrom }: Calibratio
 
 export function itemOf({ type, fields, unsure, heard }: Draft, confidence: number): ParsedItem {
   const rounded = Math.round(confidence * 100) / 100;
-  return { type, fields, confidence: rounded, ...(unsure?.length && { unsure }), heard } as ParsedItem;
+  const item = unsure?.length
+    ? { type, fields, confidence: rounded, unsure, heard }
+    : { type, fields, confidence: rounded, heard };
+  return item as ParsedItem;
 }

@@ -4,6 +4,7 @@ import { REVIEW_BELOW, type ParsedItem, type ParseRequest } from '@voice-planner
 import { LlmService } from '../llm/llm.service';
 import { trainedModel } from './model/trained';
 import { parseSpeech, speechOf } from './parse-transcript';
+import { hasRetraction } from './readings';
 import { itemsFrom, SECOND_READING_PROMPT, secondReadingSchema } from './second-reading';
 
 /** Well inside the 15 s after which the app gives up. */
@@ -20,8 +21,7 @@ export class ParseService {
     const items = parseSpeech(speech, trainedModel);
     const isUnsure = items.some(({ confidence }) => confidence < REVIEW_BELOW);
     // A second reading must account for every word, so it would bring back what "scratch that" dropped.
-    const isRetracted = speech.spans.some(({ kind }) => kind === 'retraction');
-    if (!isUnsure || isRetracted || speech.text.length > LONGEST_SECOND_READING) return items;
+    if (!isUnsure || hasRetraction(speech) || speech.text.length > LONGEST_SECOND_READING) return items;
     const reading = await this.llm.ask({
       system: SECOND_READING_PROMPT,
       user: speech.text,

@@ -1,10 +1,11 @@
 import { findHabits, spansIn, textOf, type Speech } from '@voice-planner/language';
 
-import { flagged, spelled, type Draft } from './clause';
+import { spelled, type Draft } from './clause';
 import { doubtsAbout } from './doubts';
 import { draftsOf, plainNote } from './items/drafts';
 import { addressesDiary, hasHeading } from './items/writing';
 import { RECORD_TYPES, type Model, type RecordType } from './model/model';
+import { indexOfMost, sumOf } from './model/rows';
 import { segmentsOf, type Segment } from './segments';
 import { RAMBLE_WORDS, withStoriesJoined, type Part } from './stories';
 
@@ -14,47 +15,61 @@ export type Reading = { draft: Draft; segment: Segment; typeChance: number; doub
 /** The share of a ruled-out type's chance that still counts against the type that is taken. */
 const RULED_OUT_DOUBT = 0.2;
 const OBLIGATION = /^(?:i |we )?(?:(?:have|need|got) to|must|gotta|remind me to) (?!meet|be|attend|go|see)/;
+const ASCII = /^[ -~]*$/;
 const OTHER_SCRIPT = /[^\p{Script=Latin}\P{L}]/u;
 
-/** The model's odds, weighted by what only the grammar knows, such as the speaker's own habits. */
-function oddsOfTypes(segment: Segment): { type: RecordType; odds: number }[] {
+const isInOtherScript = ({ speech, words }: Segment): boolean =>
+  !ASCII.test(speech.text.slice(words[0]!.start, words.at(-1)!.end)) &&
+  words.filter(({ text }) => OTHER_SCRIPT.test(text)).length * 2 > words.length;
+
+/** The model's odds of each record type, weighted by what only the grammar knows, such as the speaker's own habits. */
+function oddsOfTypes(segment: Segment): number[] {
   const { speech, range, words, typeChances } = segment;
-  const isOtherScript = words.filter(({ text }) => OTHER_SCRIPT.test(text)).length * 2 > words.length;
-  if (isOtherScript) return [{ type: 'foreign', odds: 1 }];
   const habits = findHabits(speech, range);
   const namesHabit = habits.some(({ exact }) => exact);
   const isDated = spansIn(speech, range).some(({ kind }) => kind === 'when' || kind === 'repeat');
-  const weights: Partial<Record<RecordType, number>> = {
-    habit_log: namesHabit ? 6 : habits.length ? 2 : 1,
-    task_change: namesHabit ? 0.05 : 1,
-    event: isDated && !OBLIGATION.test(spelled(words)) ? 1 : 0.03,
-    journal: addressesDiary(segment) ? 1e6 : hasHeading(segment) ? 30 : 1,
-  };
-  const ranked = RECORD_TYPES.map((type, i) => ({ type, odds: typeChances[i]! * (weights[type] ?? 1) }));
-  return ranked.sort((a, b) => b.odds - a.odds);
+  const odds = typeChances.slice();
+  const weigh = (type: RecordType, weight: number): number => (odds[RECORD_TYPES.indexOf(type)]! *= weight);
+  weigh('habit_log', namesHabit ? 6 : habits.length ? 2 : 1);
+  weigh('task_change', namesHabit ? 0.05 : 1);
+  weigh('event', isDated && !OBLIGATION.test(spelled(words)) ? 1 : 0.03);
+  weigh('journal', addressesDiary(segment) ? 1e6 : hasHeading(segment) ? 30 : 1);
+  return odds;
 }
 
 /** Takes the likeliest type that the words can be built into. */
-function partOf(segment: Segment): Part {
-  const ranked = oddsOfTypes(segment);
-  let total = ranked.reduce((sum, { odds }) => sum + odds, 0);
-  for (const [rank, { type, odds }] of ranked.entries()) {
-    if (type === 'foreign') break;
+function likeliestPart(segment: Segment): Part | undefined {
+  const odds = oddsOfTypes(segment);
+  let total = sumOf(odds);
+  for (let rank = 0; ; rank++) {
+    const best = indexOfMost(odds);
+    const type = RECORD_TYPES[best]!;
+    if (type === 'foreign') return undefined;
     const drafts = draftsOf(type, segment);
-    if (drafts) return { segment, drafts, typeChance: odds / total };
-    total -= odds * (1 - RULED_OUT_DOUBT);
+    if (drafts) return { segment, drafts, typeChance: odds[best]! / total };
     // Something done that is no habit of the speaker's is still worth an entry.
     if (!rank && type === 'habit_log') return { segment, drafts: draftsOf('journal', segment)!, typeChance: 0.5 };
+    total -= odds[best]! * (1 - RULED_OUT_DOUBT);
+    odds[best] = -1;
   }
-  return { segment, drafts: [plainNote(textOf(segment.speech, segment.range))], typeChance: 0 };
+}
+
+function partOf(segment: Segment): Part {
+  const part = isInOtherScript(segment) ? undefined : likeliestPart(segment);
+  return part ?? { segment, drafts: [plainNote(textOf(segment.speech, segment.range))], typeChance: 0 };
 }
 
 function readBetween(model: Model, speech: Speech, start: number, end: number): Reading[] {
-  const parts = withStoriesJoined(segmentsOf(model, speech, start, end).map(partOf));
-  return parts.flatMap(({ segment, drafts, typeChance }) => {
-    const shared = [...flagged({ several: parts.length > 1 }), ...doubtsAbout(drafts[0]!, segment, parts.length > 1)];
-    return drafts.map((draft) => ({ draft, segment, typeChance, doubts: [...shared, ...(draft.doubts ?? [])] }));
-  });
+  const alone = segmentsOf(model, speech, start, end).map(partOf);
+  const parts = alone.length > 1 ? withStoriesJoined(alone) : alone;
+  const readings: Reading[] = [];
+  for (const { segment, drafts, typeChance } of parts) {
+    const shared = doubtsAbout(drafts[0]!, segment, parts.length > 1);
+    if (parts.length > 1) shared.push('several');
+    for (const draft of drafts)
+      readings.push({ draft, segment, typeChance, doubts: shared.concat(draft.doubts ?? []) });
+  }
+  return readings;
 }
 
 /** What is left of the speech between two offsets once its last item is taken back. */
@@ -67,9 +82,12 @@ function readRetracted(model: Model, speech: Speech, start: number, end: number)
   return joint ? readBetween(model, speech, start, joint.start) : readings;
 }
 
+export const hasRetraction = ({ spans }: Speech): boolean => spans.some(({ kind }) => kind === 'retraction');
+
 /** The items in `speech`, in spoken order, without those that "scratch that" took back. */
 export function readingsOf(model: Model, speech: Speech): Reading[] {
   const whole = readBetween(model, speech, 0, speech.text.length);
+  if (!hasRetraction(speech)) return whole;
   const rambles = whole.filter(
     ({ draft, segment }) => draft.type === 'journal' && segment.words.length >= RAMBLE_WORDS,
   );

@@ -3,9 +3,10 @@ import { spansIn, type Speech } from '@voice-planner/language';
 import { indexAt, rangeBetween, type Clause } from './clause';
 import { withFragmentsJoined } from './fragments';
 import { findSubtaskCue } from './items/tasks';
-import { bestRuns, chainEvidence, chancesIn, scoreChain, typeScores, type Chain, type Run } from './model/chain';
-import { softmax } from './model/layer';
-import { decide, type Model } from './model/model';
+import { bestRuns, chainEvidence, cutChances, scoreChain, typeScores, type Chain, type Run } from './model/chain';
+import { recordEvidence } from './model/evidence';
+import type { Model } from './model/model';
+import { softmax, sumOf } from './model/rows';
 import { wordsOf, type Word } from './model/words';
 import { withRivalsParted } from './rivals';
 
@@ -26,7 +27,8 @@ const RECORD_SHARE = 0.7;
 function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
   const discourage = (from: number, to: number, amount: number): void => {
     for (let i = Math.max(from, 1); i < Math.min(to, words.length); i++) {
-      begin[i] = begin[i]!.map((score) => score - amount);
+      const scores = begin[i]!;
+      for (let type = 0; type < scores.length; type++) scores[type]! -= amount;
     }
   };
   for (const { kind, start, end } of spansIn(speech, rangeBetween(speech, words[0]!.start, words.at(-1)!.end))) {
@@ -57,23 +59,27 @@ export function segmentsOf(model: Model, speech: Speech, start: number, end: num
   if (!words.length) return [];
   const chain = scoreChain(model, chainEvidence(words));
   discourageCuts(chain, speech, words);
-  const cuts = chancesIn(chain).begin.map((row) => row.reduce((sum, chance) => sum + chance));
+  const cuts = cutChances(chain);
   // A reading that is likelier than all others together needs no search.
-  const isOneRecord = cuts.reduce((sum, chance) => sum + chance) < 1.5;
-  const runs = (isOneRecord ? [{ from: 0, to: words.length }] : bestRuns(chain)).flatMap((run) =>
-    withRivalsParted(speech, words, run, cuts),
-  );
+  const isOneRecord = sumOf(cuts) < 1.5;
+  const runs: Run[] = [];
+  for (const run of isOneRecord ? [{ from: 0, to: words.length }] : bestRuns(chain)) {
+    runs.push(...withRivalsParted(speech, words, run, cuts));
+  }
   return withFragmentsJoined(speech, words, runs).map((run) => {
     const own = words.slice(run.from, run.to);
-    const { chances } = decide(model, 'type', own);
     const scores = typeScores(chain, run);
+    const asWhole = model.layers.type.score(recordEvidence(own));
+    for (let type = 0; type < scores.length; type++) {
+      scores[type] = CHAIN_SHARE * scores[type]! + RECORD_SHARE * asWhole[type]!;
+    }
     return {
       model,
       speech,
       words: own,
       range: rangeBetween(speech, run.from ? own[0]!.start : start, words[run.to]?.start ?? end),
       splitChance: splitChanceOf(run, cuts),
-      typeChances: softmax(scores.map((score, type) => CHAIN_SHARE * score + RECORD_SHARE * Math.log(chances[type]!))),
+      typeChances: softmax(scores),
     };
   });
 }

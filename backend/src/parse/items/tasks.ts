@@ -13,7 +13,7 @@ import {
 import { flagged, liesIn, rangeBetween, spelled, type Clause, type Draft } from '../clause';
 import type { Run } from '../model/chain';
 import { itemEvidence } from '../model/evidence';
-import { softmax } from '../model/layer';
+import { softmax } from '../model/rows';
 import type { Word } from '../model/words';
 
 /** Each item is built from its whole clause, so a longer list would take time that grows with its square. */

@@ -1,6 +1,7 @@
 import { beginEvidence, endEvidence, insideEvidence } from './evidence';
 import type { Evidence } from './layer';
 import { RECORD_TYPES, type Model } from './model';
+import { indexOfMost, normalise, oddsOf, sumOf, zeros } from './rows';
 import type { Word } from './words';
 
 /**
@@ -14,117 +15,145 @@ export type ChainEvidence = { inside: Evidence[]; begin: Evidence[]; end: Eviden
 export type Run = { from: number; to: number };
 
 const TYPES = RECORD_TYPES.length;
-const zeros = (): number[] => new Array(TYPES).fill(0.0);
 
 export const followEvidence = (type: number): Evidence => ({ facts: [type], vectors: [] });
 
-export const chainEvidence = (words: Word[]): ChainEvidence => ({
-  inside: words.map((_, i) => insideEvidence(words, i)),
-  begin: words.map((_, i) => beginEvidence(words, i)),
-  end: words.map((_, i) => endEvidence(words, i)),
-});
+export function chainEvidence(words: Word[]): ChainEvidence {
+  const evidence: ChainEvidence = { inside: [], begin: [], end: [] };
+  for (let i = 0; i < words.length; i++) {
+    evidence.inside.push(insideEvidence(words, i));
+    evidence.begin.push(beginEvidence(words, i));
+    evidence.end.push(endEvidence(words, i));
+  }
+  return evidence;
+}
 
 export function scoreChain({ layers }: Model, evidence: ChainEvidence): Chain {
-  return {
-    inside: evidence.inside.map((each) => layers.inside.score(each)),
-    begin: evidence.begin.map((each) => {
-      // The last output is for beginning a record of any type.
-      const scores = layers.begin.score(each);
-      const any = scores.pop()!;
-      return scores.map((score) => score + any);
-    }),
-    end: evidence.end.map((each) => layers.end.score(each)),
-    follow: RECORD_TYPES.map((_, type) => layers.follow.score(followEvidence(type))),
-  };
+  const chain: Chain = { inside: [], begin: [], end: [], follow: [] };
+  for (let i = 0; i < evidence.inside.length; i++) {
+    const begin = layers.begin.score(evidence.begin[i]!);
+    // The last output is for beginning a record of any type.
+    const any = begin.pop()!;
+    for (let type = 0; type < TYPES; type++) begin[type]! += any;
+    chain.inside.push(layers.inside.score(evidence.inside[i]!));
+    chain.begin.push(begin);
+    chain.end.push(layers.end.score(evidence.end[i]!));
+  }
+  for (let type = 0; type < TYPES; type++) chain.follow.push(layers.follow.score(followEvidence(type)));
+  return chain;
 }
 
 /** The runs of the best reading, by Viterbi's method. */
 export function bestRuns({ inside, begin, end, follow }: Chain): Run[] {
-  let best = inside[0]!.map((score, type) => score + begin[0]![type]!);
-  const cameFrom: number[][] = [[]];
-  for (let i = 1; i < inside.length; i++) {
-    const sources = new Array<number>(TYPES).fill(-1);
-    best = best.map((top, type, previous) => {
-      for (let before = 0; before < TYPES; before++) {
-        const cut = previous[before]! + end[i - 1]![before]! + follow[before]![type]! + begin[i]![type]!;
+  const last = inside.length - 1;
+  const best = typeScores({ inside, begin, end, follow }, { from: 0, to: 1 });
+  /** For each word and type: the type before, or -1 where the record goes on. */
+  const cameFrom = new Int8Array(inside.length * TYPES).fill(-1);
+  for (let i = 1; i <= last; i++) {
+    const ended = best.slice();
+    for (let type = 0; type < TYPES; type++) {
+      let top = ended[type]! - end[i - 1]![type]!;
+      for (let was = 0; was < TYPES; was++) {
+        const cut = ended[was]! + follow[was]![type]! + begin[i]![type]!;
         if (cut <= top) continue;
         top = cut;
-        sources[type] = before;
+        cameFrom[i * TYPES + type] = was;
       }
-      return top + inside[i]![type]!;
-    });
-    cameFrom.push(sources);
+      best[type] = top + inside[i]![type]! + end[i]![type]!;
+    }
   }
-  const totals = best.map((score, type) => score + end.at(-1)![type]!);
   const runs: Run[] = [];
-  let type = totals.indexOf(Math.max(...totals));
-  for (let i = inside.length - 1, to = inside.length; i >= 0; i--) {
-    if (i && cameFrom[i]![type]! < 0) continue;
+  for (let i = last, to = last + 1, type = indexOfMost(best); i >= 0; i--) {
+    const was = cameFrom[i * TYPES + type]!;
+    if (i && was < 0) continue;
     runs.push({ from: i, to });
-    to = i;
-    type = cameFrom[i]![type]!;
+    [to, type] = [i, was];
   }
   return runs.reverse();
 }
 
-function odds(rows: number[][]): number[][] {
-  return rows.map((row) => {
-    const result = row.slice();
-    for (let i = 0; i < row.length; i++) result[i] = Math.exp(row[i]!);
-    return result;
-  });
-}
+/** One word's odds, and the odds of all readings up to it, by the type that it lies in. */
+type Step = { inside: number[]; begin: number[]; end: number[]; forward: number[]; scale: number };
 
-function normalise(values: number[]): number {
-  const total = values.reduce((sum, value) => sum + value, 0);
-  for (let i = 0; i < values.length; i++) values[i]! /= total;
-  return total;
+function stepsOf(chain: Chain, follow: number[][]): Step[] {
+  const steps: Step[] = [];
+  for (let i = 0; i < chain.inside.length; i++) {
+    const inside = oddsOf(chain.inside[i]!);
+    const begin = oddsOf(chain.begin[i]!);
+    const forward = zeros(TYPES);
+    const before = steps.at(-1);
+    for (let was = 0; before && was < TYPES; was++) {
+      const ended = before.forward[was]! * before.end[was]!;
+      const next = follow[was]!;
+      for (let type = 0; type < TYPES; type++) forward[type]! += ended * next[type]!;
+    }
+    for (let type = 0; type < TYPES; type++) {
+      forward[type] = (before ? before.forward[type]! + forward[type]! * begin[type]! : begin[type]!) * inside[type]!;
+    }
+    steps.push({ inside, begin, end: oddsOf(chain.end[i]!), forward, scale: normalise(forward) });
+  }
+  return steps;
 }
 
 /** The chance of each thing that `chain` scores, over all readings, by the forward-backward method. */
 export function chancesIn(chain: Chain): Chain {
-  const [inside, begin, end, follow] = [odds(chain.inside), odds(chain.begin), odds(chain.end), odds(chain.follow)];
-  const last = inside.length - 1;
-  const forward: number[][] = [];
-  const scales: number[] = [];
-  for (let i = 0; i <= last; i++) {
-    const row = zeros();
-    for (let type = 0; type < TYPES; type++) {
-      let cut = i ? 0 : 1;
-      for (let was = 0; i && was < TYPES; was++) cut += forward[i - 1]![was]! * end[i - 1]![was]! * follow[was]![type]!;
-      row[type] = ((i ? forward[i - 1]![type]! : 0) + cut * begin[i]![type]!) * inside[i]![type]!;
+  const chances: Chain = { inside: [], begin: [], end: [], follow: [] };
+  const follow: number[][] = [];
+  for (let was = 0; was < TYPES; was++) {
+    follow.push(oddsOf(chain.follow[was]!));
+    chances.follow.push(zeros(TYPES));
+  }
+  const steps = stepsOf(chain, follow);
+  const backward = steps.at(-1)!.end.slice();
+  const opened = zeros(TYPES);
+  for (let i = steps.length - 1; i >= 0; i--) {
+    const { inside, begin, forward } = steps[i]!;
+    const here = zeros(TYPES);
+    for (let type = 0; type < TYPES; type++) here[type] = backward[type]! * forward[type]!;
+    const scale = normalise(here) * steps[i]!.scale;
+    chances.inside.push(here);
+    if (i === steps.length - 1) chances.end.push(here.slice());
+    if (!i) {
+      chances.begin.push(here.slice());
+      break;
     }
-    scales.push(normalise(row));
-    forward.push(row);
-  }
-  const chances: Chain = { inside: [], begin: inside.map(zeros), end: inside.map(zeros), follow: follow.map(zeros) };
-  const total = forward[last]!.reduce((sum, value, type) => sum + value * end[last]![type]!, 0);
-  let backward = end[last]!.map((value) => value / total);
-  for (let i = last; i >= 0; i--) {
-    chances.inside[i] = backward.map((value, type) => value * forward[i]![type]!);
-    if (!i) break;
-    const onward = backward.map((value, type) => (value * inside[i]![type]!) / scales[i]!);
-    backward = onward.map((sum, was) => {
+    for (let type = 0; type < TYPES; type++) {
+      backward[type]! *= inside[type]! / scale;
+      opened[type] = backward[type]! * begin[type]!;
+    }
+    const before = steps[i - 1]!;
+    const begins = zeros(TYPES);
+    const ends = zeros(TYPES);
+    for (let was = 0; was < TYPES; was++) {
+      const ended = before.forward[was]! * before.end[was]!;
+      const next = follow[was]!;
+      const follows = chances.follow[was]!;
+      let onward = 0;
       for (let type = 0; type < TYPES; type++) {
-        const cut = end[i - 1]![was]! * follow[was]![type]! * begin[i]![type]! * onward[type]!;
-        const chance = cut * forward[i - 1]![was]!;
-        chances.begin[i]![type]! += chance;
-        chances.end[i - 1]![was]! += chance;
-        chances.follow[was]![type]! += chance;
-        sum += cut;
+        const cut = next[type]! * opened[type]!;
+        begins[type]! += ended * cut;
+        follows[type]! += ended * cut;
+        onward += cut;
       }
-      return sum;
-    });
+      ends[was] = ended * onward;
+      backward[was]! += before.end[was]! * onward;
+    }
+    chances.begin.push(begins);
+    chances.end.push(ends);
   }
-  chances.begin[0] = [...chances.inside[0]!];
-  chances.end[last] = [...chances.inside[last]!];
+  for (const rows of [chances.inside, chances.begin, chances.end]) rows.reverse();
   return chances;
 }
 
+/** The chance that a record begins at each word. */
+export const cutChances = (chain: Chain): number[] => chancesIn(chain).begin.map(sumOf);
+
 /** The score of each type, were `run` one record. */
 export function typeScores({ inside, begin, end }: Chain, { from, to }: Run): number[] {
-  return begin[from]!.map((score, type) => {
-    for (let i = from; i < to; i++) score += inside[i]![type]!;
-    return score + end[to - 1]![type]!;
-  });
+  const scores = begin[from]!.slice();
+  for (let type = 0; type < TYPES; type++) {
+    for (let i = from; i < to; i++) scores[type]! += inside[i]![type]!;
+    scores[type]! += end[to - 1]![type]!;
+  }
+  return scores;
 }

@@ -1,16 +1,19 @@
 import { fact, type Evidence } from './layer';
+import { hash } from './terms';
 import { blend } from './vectors';
 import { isContent } from './word-classes';
-import { hash, type Word } from './words';
+import type { Word } from './words';
 
 const EDGE = { id: 1, stemId: 1, classId: 1, gapId: 1, gap: '^', vector: undefined };
+// Reading before an array's start would make the engine look the index up as a name.
+const wordAt = (words: Word[], i: number): Word | typeof EDGE => (i >= 0 && i < words.length ? words[i]! : EDGE);
 const bucket = (count: number): number => Math.round(Math.log2(count + 1) * 1.5);
 const LOOK_AHEAD = 5;
 
 /** For the type of the record that word `i` lies in. */
 export function insideEvidence(words: Word[], i: number): Evidence {
   const word = words[i]!;
-  const before = words[i - 1] ?? EDGE;
+  const before = wordAt(words, i - 1);
   return {
     facts: [
       fact(0),
@@ -32,7 +35,9 @@ export function insideEvidence(words: Word[], i: number): Evidence {
 /** For a record beginning at word `i`. */
 export function beginEvidence(words: Word[], i: number): Evidence {
   const word = words[i]!;
-  const [before, next, third] = [words[i - 1] ?? EDGE, words[i + 1] ?? EDGE, words[i + 2] ?? EDGE];
+  const before = wordAt(words, i - 1);
+  const next = wordAt(words, i + 1);
+  const third = wordAt(words, i + 2);
   const paused = word.gap ? 1 : 0;
   const facts = [
     fact(0),
@@ -64,7 +69,8 @@ export function beginEvidence(words: Word[], i: number): Evidence {
 /** For a record ending at word `i`. */
 export function endEvidence(words: Word[], i: number): Evidence {
   const word = words[i]!;
-  const [before, next] = [words[i - 1] ?? EDGE, words[i + 1] ?? EDGE];
+  const before = wordAt(words, i - 1);
+  const next = wordAt(words, i + 1);
   return {
     facts: [
       fact(0, Math.min(i, 3)),
@@ -98,7 +104,7 @@ export function recordEvidence(words: Word[]): Evidence {
   for (const classId of classes) facts.add(fact(7, first.classId, classId)).add(fact(8, first.id, classId));
   let negatedUntil = -1;
   words.forEach((word, i) => {
-    const before = words[i - 1] ?? EDGE;
+    const before = wordAt(words, i - 1);
     facts.add(fact(i <= negatedUntil ? 9 : 10, word.stemId)).add(fact(11, before.id, word.id));
     facts.add(fact(12, before.classId, word.classId)).add(fact(13, word.id));
     if (word.wordClass === 'negation') negatedUntil = i + 3;
@@ -134,15 +140,16 @@ export function senseEvidence(words: Word[]): Evidence {
 }
 
 const PAYING = /^(?:cost|costs|just|add|log|record|expense|new|total|worth|spend|pay|put|like)$/;
+const isThing = ({ wordClass, text }: Word): boolean => isContent(wordClass) && !PAYING.test(text);
 
 /** For what money went on, where the things that are named matter and the phrasing hardly does. */
 export function thingEvidence(words: Word[]): Evidence {
-  const things = words.filter(({ wordClass, text }) => isContent(wordClass) && !PAYING.test(text));
+  const things = words.filter(isThing);
   const facts = [fact(0), fact(1, things[0]?.stemId), fact(2, things.at(-1)?.stemId)];
   words.forEach((word, i) => {
     if (word.wordClass === 'number' || word.wordClass === 'money') return;
     facts.push(fact(3, word.stemId));
-    if (i && things.includes(word)) facts.push(fact(4, words[i - 1]!.stemId, word.stemId));
+    if (i && isThing(word)) facts.push(fact(4, words[i - 1]!.stemId, word.stemId));
   });
   for (const { id, text } of things) facts.push(fact(5, id), fact(6, hash(text.slice(0, 5))));
   return { facts, vectors: [blend(things.map((word) => word.vector))] };
@@ -150,7 +157,7 @@ export function thingEvidence(words: Word[]): Evidence {
 
 /** For a new item of a spoken list beginning at word `i`. */
 export function itemEvidence(words: Word[], i: number): Evidence {
-  const [before, word, next] = [words[i - 1]!, words[i]!, words[i + 1] ?? EDGE];
+  const [before, word, next] = [words[i - 1]!, words[i]!, wordAt(words, i + 1)];
   const hasCommas = words.slice(Math.max(1, i - 8), i + 8).some(({ gap }) => gap.startsWith(','));
   const isJoint = ({ gap }: Word): boolean => gap.includes('and');
   const place = words.slice(i + 1, i + 16).some(isJoint) ? 1 : words.slice(Math.max(1, i - 8), i).some(isJoint) ? 2 : 0;

@@ -1,5 +1,6 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 
+import { zeros } from './rows';
 import { DIMENSIONS } from './vectors';
 
 /** What a layer scores: hashed facts that hold, and a fixed number of word vectors. */
@@ -16,36 +17,61 @@ export function fact(kind: number, a = 0, b = 0, c = 0): number {
   return (value ^ (value >>> 15)) >>> 2;
 }
 
+/** Working space for `score`. */
+let rowStarts = new Int32Array(256);
+
 /** A linear map from evidence to scores. It has a row of weights for each fact's hash and each vector component. */
 export class Layer {
-  readonly weights: Float32Array;
+  /** Floats while the layer learns; once it is unpacked, whole counts of `step`. */
+  weights: Float32Array | Int8Array;
+  private step = 1;
+  /** For each slot, what each word's vector adds to the scores. */
+  private shares: Map<Float32Array, number[]>[] = [];
 
   constructor(
     readonly outputs: number,
     readonly factRows: number,
-    vectorCount: number,
+    private readonly slots: number,
+    /** Whether its vectors are single words' own, which come again, and never blends. */
+    private readonly takesWords = false,
   ) {
-    this.weights = new Float32Array((factRows + vectorCount * DIMENSIONS) * outputs);
+    this.weights = new Float32Array((factRows + slots * DIMENSIONS) * outputs);
   }
 
   score({ facts, vectors }: Evidence): number[] {
-    const { weights, outputs, factRows } = this;
-    const scores: number[] = new Array(outputs).fill(0.0);
-    for (const id of facts) {
-      const row = (id % factRows) * outputs;
-      for (let k = 0; k < outputs; k++) scores[k]! += weights[row + k]!;
+    const { weights, outputs, factRows, step } = this;
+    const scores = zeros(outputs);
+    const count = facts.length;
+    if (count > rowStarts.length) rowStarts = new Int32Array(count);
+    const starts = rowStarts;
+    for (let i = 0; i < count; i++) starts[i] = (facts[i]! % factRows) * outputs;
+    // With the facts innermost, the processor fetches all their rows at once.
+    for (let k = 0; k < outputs; k++) {
+      let sum = 0;
+      for (let i = 0; i < count; i++) sum += weights[starts[i]! + k]!;
+      scores[k] = sum;
     }
     for (let slot = 0; slot < vectors.length; slot++) {
       const vector = vectors[slot];
       if (!vector) continue;
-      for (let k = 0; k < outputs; k++) {
-        const first = this.vectorWeightsAt(slot, k);
-        let sum = 0;
-        for (let i = 0; i < DIMENSIONS; i++) sum += vector[i]! * weights[first + i]!;
-        scores[k]! += sum;
-      }
+      const share = this.shares[slot]?.get(vector) ?? this.shareOf(vector, slot);
+      for (let k = 0; k < outputs; k++) scores[k]! += share[k]!;
     }
+    for (let k = 0; k < outputs; k++) scores[k]! *= step;
     return scores;
+  }
+
+  private shareOf(vector: Float32Array, slot: number): number[] {
+    const { weights, outputs } = this;
+    const share = zeros(outputs);
+    for (let k = 0; k < outputs; k++) {
+      const first = this.vectorWeightsAt(slot, k);
+      let sum = 0;
+      for (let i = 0; i < DIMENSIONS; i++) sum += vector[i]! * weights[first + i]!;
+      share[k] = sum;
+    }
+    this.shares[slot]?.set(vector, share);
+    return share;
   }
 
   vectorWeightsAt(slot: number, output: number): number {
@@ -54,21 +80,18 @@ export class Layer {
 
   /** One byte a weight, deflated. */
   pack(): PackedLayer {
-    const step = Math.max(0.04, this.weights.reduce((most, weight) => Math.max(most, Math.abs(weight)), 0) / 127);
-    const bytes = Int8Array.from(this.weights, (weight) => Math.round(weight / step));
+    const weights = Float32Array.from(this.weights, (weight) => weight * this.step);
+    const step = Math.max(0.04, weights.reduce((most, weight) => Math.max(most, Math.abs(weight)), 0) / 127);
+    const bytes = Int8Array.from(weights, (weight) => Math.round(weight / step));
     return { step, weights: deflateSync(bytes, { level: 9 }).toString('base64') };
   }
 
   unpack({ step, weights }: PackedLayer): void {
-    const bytes = new Int8Array(inflateSync(Buffer.from(weights, 'base64')));
+    const bytes = inflateSync(Buffer.from(weights, 'base64'));
     if (bytes.length !== this.weights.length) throw new Error('The weights do not fit the model. Run npm run train.');
-    for (let i = 0; i < bytes.length; i++) this.weights[i] = bytes[i]! * step;
+    this.weights = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+    this.step = step;
+    // The weights can no longer change, so a word's share is worked out only once.
+    if (this.takesWords) this.shares = Array.from({ length: this.slots }, () => new Map());
   }
-}
-
-export function softmax(scores: number[]): number[] {
-  const most = Math.max(...scores);
-  const odds = scores.map((score) => Math.exp(score - most));
-  const total = odds.reduce((sum, value) => sum + value, 0);
-  return odds.map((value) => value / total);
 }

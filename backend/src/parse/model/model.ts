@@ -1,7 +1,8 @@
 import { DEFAULT_CATEGORIES, DIRECTIONS, JOURNAL_KINDS } from '@voice-planner/language';
 
 import { recordEvidence, senseEvidence, thingEvidence } from './evidence';
-import { Layer, softmax, type PackedLayer } from './layer';
+import { Layer, type PackedLayer } from './layer';
+import { indexOfMost, softmax } from './rows';
 import type { Word } from './words';
 
 export const RECORD_TYPES = [
@@ -44,11 +45,11 @@ export function untrainedModel(): Model {
   const layerFor = (question: Question, rows: number): Layer => new Layer(QUESTIONS[question].answers.length, rows, 2);
   return {
     layers: {
-      inside: new Layer(types, 65_521, 1),
-      begin: new Layer(types + 1, 65_521, 2),
-      end: new Layer(types, 32_749, 1),
+      inside: new Layer(types, 65_521, 1, true),
+      begin: new Layer(types + 1, 65_521, 2, true),
+      end: new Layer(types, 32_749, 1, true),
       follow: new Layer(types, types, 0),
-      item: new Layer(2, 65_521, 2),
+      item: new Layer(2, 65_521, 2, true),
       type: layerFor('type', 65_521),
       direction: layerFor('direction', 32_749),
       expense: layerFor('expense', 32_749),
@@ -72,6 +73,6 @@ export type Decision<T> = { answer: T; chance: number; chances: number[] };
 export function decide<Q extends Question>(model: Model, question: Q, words: Word[]): Decision<AnswerTo<Q>> {
   const { answers, evidence } = QUESTIONS[question];
   const chances = softmax(model.layers[question].score(evidence(words)));
-  const chance = Math.max(...chances);
-  return { answer: answers[chances.indexOf(chance)]!, chance, chances };
+  const best = indexOfMost(chances);
+  return { answer: answers[best]!, chance: chances[best]!, chances };
 }

@@ -4,9 +4,13 @@ export const DIMENSIONS = 100;
 /** Each component is kept in four bits, as a count of these steps from the middle. */
 export const VECTOR_STEP = 0.034;
 
-const rows = new Map(packed.words.split(' ').map((word, row) => [word, row]));
+const vocabulary = packed.words.split(' ');
+const rows = new Map(vocabulary.map((word, row) => [word, row]));
 const nibbles = Buffer.from(packed.vectors, 'base64');
 const unpacked: Float32Array[] = new Array(rows.size);
+
+/** The vocabulary's own copy of `word`. A string that was cut from a transcript can keep all of it in memory. */
+export const listedSpelling = (word: string): string | undefined => vocabulary[rows.get(word) ?? -1];
 
 /** A vector of about unit length, near those of words that mean something similar. */
 export function vectorOf(word: string): Float32Array | undefined {
