@@ -73,7 +73,9 @@ const mockModule = {
       // iOS carries on with its set-up after a stop or an abort.
       if (run !== recogniser.starts.length || (!recogniser.open && recogniser.dialect === 'Android')) return;
       const error = recogniser.failsToStart?.(options);
-      if (error) return recogniser.fail(error);
+      if (error && recogniser.dialect === 'Android') return recogniser.fail(error);
+      // iOS reports the start before the recogniser has looked for its model.
+      if (error) soon(() => recogniser.fail(error));
       recogniser.live = recogniser.open = true;
       for (const name of recogniser.dialect === 'Android' ? ['audiostart', 'start'] : ['start', 'audiostart'])
         emit(name);

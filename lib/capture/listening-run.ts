@@ -49,7 +49,7 @@ export function startRun(before: string, handsFree: boolean, send: (event: Sessi
     unsubscribe = () => subscription.remove();
     speech = listen(engine, hints(), {
       onStart() {
-        feel('listening');
+        if (!limit) feel('listening');
         limit ??= setTimeout(() => send({ type: 'stop' }), LISTENING_LIMIT_MS);
         if (!heard) stopIfSilentFor(FIRST_WORD_WAIT_MS);
         send({ type: 'started', at: Date.now(), engine });
@@ -62,7 +62,7 @@ export function startRun(before: string, handsFree: boolean, send: (event: Sessi
       onLevel: (level) => useLevel.setState({ level }),
       onEnd(how) {
         // A phone can claim a model that then fails to load. Its usual recogniser may still work.
-        if (how === 'unavailable' && engine.onDevice !== 'no' && !limit && !heard && !stopping)
+        if (how === 'unavailable' && engine.onDevice !== 'no' && !heard && !stopping)
           open({ ...engine, onDevice: 'no' });
         else end(how);
       },

@@ -45,6 +45,8 @@ export function advance(session: Session, event: SessionEvent): Session {
     case 'explain':
       return enter(status === 'starting', { status: 'explaining' });
     case 'started':
+      // A run whose model failed starts again on the usual recogniser.
+      if (session.phase.status === 'listening') return enter(true, { ...session.phase, engine: event.engine });
       return enter(status === 'starting', { status: 'listening', since: event.at, engine: event.engine });
     case 'stop':
       return enter(status === 'starting' || status === 'listening', { status: 'stopping' });

@@ -33,6 +33,10 @@ const ENDS: Record<string, SpeechEnd> = {
   busy: 'interrupted',
 };
 
+/** Both phones say `network` when the process that recognises on the phone has died. */
+const endAfter = (error: string, onDevice: Engine['onDevice']): SpeechEnd =>
+  error === 'network' && onDevice !== 'no' ? 'unavailable' : (ENDS[error] ?? 'unavailable');
+
 /** Events do not say which run they belong to, so a new run waits until an aborted one has sent its last. */
 let draining: Promise<void> | undefined;
 
@@ -119,7 +123,7 @@ export function listen({ lang, onDevice }: Engine, hints: string[], listener: Sp
       Recogniser.addListener('error', ({ error }) => {
         if (over) return;
         // Android answers a stop in mid-segment with an error, though nothing went wrong.
-        if (!stopping) outcome = ENDS[error] ?? 'unavailable';
+        if (!stopping) outcome = endAfter(error, onDevice);
         expectEnd();
       }),
       Recogniser.addListener('end', () => finish(false)),
