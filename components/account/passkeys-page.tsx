@@ -1,17 +1,17 @@
-import { dayOf, type Passkey } from '@voice-planner/language';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import { Banner, EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
-import { useAction } from '@/components/ui/use-action';
+import { Txt } from '@/components/ui/txt';
+import { useLoaded } from '@/components/ui/use-loaded';
 import { addPasskey } from '@/lib/account/passkeys';
 import { authClient } from '@/lib/api/auth-client';
 import { confirmDanger } from '@/lib/common/ask';
-import { formatCalendar } from '@/lib/common/format';
-import { toWallTime } from '@/lib/device/clock';
+import { formatWhen } from '@/lib/common/format';
+import { toWallTime, useToday } from '@/lib/device/clock';
 import { authenticator } from '@/lib/device/passkeys';
 
 async function remove(id: string): Promise<void> {
@@ -20,16 +20,8 @@ async function remove(id: string): Promise<void> {
 }
 
 export function PasskeysPage(): ReactNode {
-  const [passkeys, setPasskeys] = useState<Passkey[]>();
-  const { busy, error, run } = useAction();
-  const reloadAfter = (change?: () => Promise<void>): void =>
-    run(async () => {
-      await change?.();
-      setPasskeys(await authClient.passkeys());
-    });
-  const load = useEffectEvent(() => reloadAfter());
-  useEffect(() => load(), []);
-
+  const { value: passkeys, busy, error, reloadAfter } = useLoaded(() => authClient.passkeys());
+  const today = useToday();
   return (
     <Page title="Passkeys">
       {!!error && (
@@ -39,6 +31,7 @@ export function PasskeysPage(): ReactNode {
           action={passkeys ? undefined : { label: 'Try again', onPress: () => reloadAfter() }}
         />
       )}
+      {!passkeys && !error && <Txt kind="detail">Loading…</Txt>}
       {passkeys?.length === 0 && (
         <EmptyState
           icon="fingerprint"
@@ -52,7 +45,8 @@ export function PasskeysPage(): ReactNode {
             <Row
               key={id}
               icon="fingerprint"
-              title={`Added ${formatCalendar(dayOf(toWallTime(createdAt)), { year: 'numeric', month: 'short', day: 'numeric' })}`}
+              title="Passkey"
+              detail={`Added: ${formatWhen(toWallTime(createdAt), today)}`}
               end={
                 <IconButton
                   label="Remove passkey"

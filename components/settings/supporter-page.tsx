@@ -1,5 +1,5 @@
 import { capitalise } from '@voice-planner/language';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { RowCard, Section } from '@/components/ui/card';
@@ -8,13 +8,18 @@ import { Banner } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
-import { useAction } from '@/components/ui/use-action';
+import { useLoaded } from '@/components/ui/use-loaded';
 import { ACCENTS, type AccentName } from '@/constants/theme';
 import { setPreferences, usePreferences } from '@/lib/common/preferences';
 import { showToast } from '@/lib/common/toast';
 import { billing, type Product } from '@/lib/device/billing';
 
 const ACCENT_OPTIONS = (Object.keys(ACCENTS) as AccentName[]).map((value) => ({ value, label: capitalise(value) }));
+
+const loadShop = async (): Promise<{ products: Product[]; unlocked: boolean }> => ({
+  products: await billing.getProducts(),
+  unlocked: await billing.isUnlocked(),
+});
 
 async function restorePurchases(): Promise<void> {
   showToast({
@@ -24,16 +29,7 @@ async function restorePurchases(): Promise<void> {
 
 export function SupporterPage(): ReactNode {
   const chosen = usePreferences(({ accent }) => accent);
-  const [shop, setShop] = useState<{ products: Product[]; unlocked: boolean }>();
-  const { busy, error, run } = useAction();
-  const reloadAfter = (change?: () => Promise<void>): void =>
-    run(async () => {
-      await change?.();
-      setShop({ products: await billing.getProducts(), unlocked: await billing.isUnlocked() });
-    });
-  const load = useEffectEvent(() => reloadAfter());
-  useEffect(() => load(), []);
-
+  const { value: shop, busy, error, reloadAfter } = useLoaded(loadShop);
   return (
     <Page title="Supporter">
       <Txt color="textSoft">

@@ -5,11 +5,14 @@ import { authenticator } from '@/lib/device/passkeys';
 
 import { admit } from './sign-in';
 
-function explain(error: Error): never {
+const EXPLANATIONS: Record<string, string> = {
+  InvalidStateError: 'This device already has a passkey for your account.',
+  NoPasskeyError: 'This device has no passkey for Voice Planner yet. Sign in with an email code, then add one.',
+};
+
+function explain({ name }: Error): never {
   throw new RuleError(
-    error.name === 'InvalidStateError'
-      ? 'This device already has a passkey for your account.'
-      : 'This device could not use a passkey. It needs a screen lock; an email code always works.',
+    EXPLANATIONS[name] ?? 'This device could not use a passkey. It needs a screen lock; an email code always works.',
   );
 }
 

@@ -1,10 +1,12 @@
 import { ApiError } from '@/lib/api/api-error';
 import { authClient } from '@/lib/api/auth-client';
+import { inTurn } from '@/lib/common/in-turn';
 import { secrets } from '@/lib/device/secrets';
 
 const KEY = 'tokens-to-revoke';
 
-let turn: Promise<unknown> = Promise.resolve();
+/** Not in the keychain yet. */
+const justEnded: string[] = [];
 
 const isDead = (token: string): Promise<boolean> =>
   authClient.signOut(token).then(
@@ -12,16 +14,17 @@ const isDead = (token: string): Promise<boolean> =>
     (error: unknown) => error instanceof ApiError && error.failure === 'signed-out',
   );
 
+const revokeWaiting = inTurn(async () => {
+  const waiting = [...((await secrets.get(KEY))?.split(' ') ?? []), ...justEnded.splice(0)];
+  if (!waiting.length) return;
+  await secrets.set(KEY, waiting.join(' '));
+  const dead = await Promise.all(waiting.map(isDead));
+  const left = waiting.filter((_, index) => !dead[index]);
+  await (left.length ? secrets.set(KEY, left.join(' ')) : secrets.remove(KEY));
+});
+
 /** Ends these sessions on the backend, along with any that it could not be told about earlier. */
 export function revokeTokens(...tokens: string[]): Promise<void> {
-  const done = turn.then(async () => {
-    const waiting = [...((await secrets.get(KEY))?.split(' ') ?? []), ...tokens];
-    if (!waiting.length) return;
-    await secrets.set(KEY, waiting.join(' '));
-    const dead = await Promise.all(waiting.map(isDead));
-    const left = waiting.filter((_, index) => !dead[index]);
-    await (left.length ? secrets.set(KEY, left.join(' ')) : secrets.remove(KEY));
-  });
-  turn = done.catch(() => undefined);
-  return done;
+  justEnded.push(...tokens);
+  return revokeWaiting();
 }

@@ -10,20 +10,21 @@ import { createMoneyGoal } from '@/lib/money/money-goals';
 import { createTransaction } from '@/lib/money/transactions';
 import { createMood } from '@/lib/mood/moods';
 import { allLists, createList } from '@/lib/tasks/lists';
+import { idNamed, type Named } from '@/lib/tasks/names';
 import { createTask } from '@/lib/tasks/tasks';
 
 import { removeCapture, type Capture } from './drafts';
-import { isSameName, keptItems, reminderOf, type CardItem, type NameField } from './items';
+import { keptItems, reminderOf, type CardItem, type NameField } from './items';
 import { agreedNames, recordFields } from './problems';
 import { EVERY_DAY } from './retype';
 import { applyChange } from './task-change';
 
-type Named = {
-  all: (db: Db) => Promise<{ id: string; name: string }[]>;
+type Kind = {
+  all: (db: Db) => Promise<Named[]>;
   make: (tx: Tx, name: string, count: number) => Promise<string>;
 };
 
-const NAMED: Record<NameField, Named> = {
+const NAMED: Record<NameField, Kind> = {
   list: { all: allLists, make: (tx, name) => createList(tx, name) },
   goal: { all: openGoals, make: (tx, name) => createGoal(tx, { name }) },
   habit: {
@@ -33,9 +34,8 @@ const NAMED: Record<NameField, Named> = {
   },
 };
 
-async function idNamed(tx: Tx, { fields }: CardItem, field: NameField): Promise<string | undefined> {
-  if (!fields[field]) return undefined;
-  return (await NAMED[field].all(tx)).find(({ name }) => isSameName(name, fields[field]))?.id;
+async function idOf(tx: Tx, { fields }: CardItem, field: NameField): Promise<string | undefined> {
+  return fields[field] ? idNamed(await NAMED[field].all(tx), fields[field]) : undefined;
 }
 
 /** Makes the lists, goals and habits that the user agreed to create, each once. */
@@ -43,7 +43,7 @@ async function createAgreedNames(tx: Tx, items: CardItem[]): Promise<void> {
   for (const item of items) {
     for (const field of agreedNames(item)) {
       const { [field]: name = '', value = 1 } = item.fields;
-      if (!(await idNamed(tx, item, field))) await NAMED[field].make(tx, name, value);
+      if (!(await idOf(tx, item, field))) await NAMED[field].make(tx, name, value);
     }
   }
 }
@@ -58,8 +58,8 @@ async function saveTask(tx: Tx, item: CardItem, { createdAt, timezone }: Capture
     repeat,
     dueAt: day && joinDayAndTime(day, time),
     reminderMinutesBefore: reminderOf(item),
-    listId: await idNamed(tx, item, 'list'),
-    goalId: await idNamed(tx, item, 'goal'),
+    listId: await idOf(tx, item, 'list'),
+    goalId: await idOf(tx, item, 'goal'),
   });
 }
 
@@ -72,7 +72,7 @@ async function saveItem(tx: Tx, item: CardItem, capture: Capture): Promise<unkno
       return applyChange(tx, fields);
     case 'habit_log': {
       const { habit, date, value } = fieldSchemas.habit_log.parse(fields);
-      const habitId = await idNamed(tx, item, 'habit');
+      const habitId = await idOf(tx, item, 'habit');
       if (!habitId) throw new RuleError(`There is no habit called “${habit}”.`);
       return addToHabit(tx, habitId, date, value);
     }
