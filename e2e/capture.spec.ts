@@ -108,6 +108,34 @@ test('a cold link listens before the database, fonts and backend answer, in the 
   await expect(user.screen('Today')).toBeVisible();
 });
 
+test('a database that is still locked is reloaded only after Stop, and no word is lost', async ({
+  page,
+  context,
+  user,
+}) => {
+  await user.openSignedIn('/healthz');
+  // The first worker finds the file held, as after a reload during a long query.
+  await context.route(
+    /\/worker-/,
+    (route) =>
+      route.fulfill({
+        contentType: 'text/javascript',
+        body: `onmessage = ({ data }) => postMessage({ id: data.id, error: 'Access Handles cannot be created' })`,
+      }),
+    { times: 1 },
+  );
+  await page.goto('/capture');
+  await user.say('buy milk');
+  await page.waitForFunction(() => sessionStorage.getItem('database-reloads'));
+  await page.clock.fastForward(1500);
+  await user.say('buy milk tomorrow at 9');
+  await user.button('Stop').click();
+  await expect(user.button('Title: Buy milk')).toBeVisible();
+  await expect(user.button('Date: Tomorrow')).toBeVisible();
+  expect(await speech(page, 'starts')).toBe(false);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('milk');
+});
+
 test('the link in a running app: over a sheet, a second press, at the card, and with parameters', async ({
   page,
   user,

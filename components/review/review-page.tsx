@@ -7,13 +7,13 @@ import { Page } from '@/components/ui/page';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import type { Capture } from '@/lib/capture/drafts';
-import { useUnkept } from '@/lib/capture/finish';
 import { keptItems, type CardItem } from '@/lib/capture/items';
 import { useKnownNames } from '@/lib/capture/known-names';
 import { firstProblem } from '@/lib/capture/problems';
 import { noteOf } from '@/lib/capture/retype';
 import { discardCard, saveCard } from '@/lib/capture/settle';
 import { captureById, keepEdits } from '@/lib/capture/submit';
+import { useUnstored } from '@/lib/capture/unstored';
 import { commit } from '@/lib/common/commit';
 import { showToast } from '@/lib/common/toast';
 import { useQuery } from '@/lib/db';
@@ -21,7 +21,7 @@ import { useQuery } from '@/lib/db';
 import { ItemList } from './item-list';
 import { ReviewFrame } from './review-frame';
 import { STAGES, useStage } from './stages';
-import { UnkeptWords } from './unkept-words';
+import { UnstoredWords } from './unstored-words';
 import { useIsSlow, Waiting } from './waiting';
 
 /** `items` is the card as the user sees it. The database follows a moment behind, so that closing loses nothing. */
@@ -75,8 +75,8 @@ function Review({ capture, context }: { capture: Capture; context: ParseContext 
 export function ReviewPage({ captureId }: { captureId: string }): ReactNode {
   const capture = useQuery(captureById, captureId);
   const context = useKnownNames((state) => state.names);
-  const unkept = useUnkept((all) => all[captureId]);
-  if (unkept) return <UnkeptWords {...unkept} />;
+  const unstored = useUnstored((all) => all[captureId]);
+  if (unstored) return <UnstoredWords {...unstored} />;
   if (capture && context) return <Review capture={capture} context={context} />;
   return (
     <Page title="Review" leave="close">

@@ -9,6 +9,9 @@ import { newId } from '@/lib/device/ids';
 export type Capture = typeof pendingCaptures.$inferSelect;
 export type Draft = Pick<Capture, 'id' | 'transcript' | 'createdAt' | 'timezone' | 'currency' | 'origin' | 'preset'>;
 
+/** Only a `pending` capture is ever sent. */
+export type DraftStatus = Extract<Capture['status'], 'draft' | 'pending'>;
+
 export const newDraft = (origin: Draft['origin'], preset: Draft['preset'] = null): Draft => ({
   id: newId(),
   transcript: '',
@@ -19,8 +22,13 @@ export const newDraft = (origin: Draft['origin'], preset: Draft['preset'] = null
   preset,
 });
 
-/** Puts the words on disk. Only a `pending` capture is ever sent. An earlier proposal stays, for its edits. */
-export async function keepDraft(tx: Tx, draft: Draft, status: 'draft' | 'pending' = 'draft'): Promise<void> {
+/** A stored capture's words and how they were spoken, without what has become of them since. */
+export function asDraft({ id, transcript, createdAt, timezone, currency, origin, preset }: Draft): Draft {
+  return { id, transcript, createdAt, timezone, currency, origin, preset };
+}
+
+/** Puts the words on disk. An earlier proposal stays, for its edits. */
+export async function keepDraft(tx: Tx, draft: Draft, status: DraftStatus): Promise<void> {
   const row = { ...draft, status, error: null, attempts: 0, retryAt: null };
   await tx.insert(pendingCaptures).values(row).onConflictDoUpdate({ target: pendingCaptures.id, set: row });
 }

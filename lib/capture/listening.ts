@@ -1,20 +1,20 @@
 import { create } from 'zustand';
 
-import { commit } from '@/lib/common/commit';
 import { showError } from '@/lib/common/errors';
 import { inTurn } from '@/lib/common/in-turn';
 import { goBack, replaceScreen } from '@/lib/common/navigation';
 import { preferencesLoaded, usePreferences } from '@/lib/common/preferences';
 import { hideToast, showToast } from '@/lib/common/toast';
-import { write, type Tx } from '@/lib/db';
+import { holdReload } from '@/lib/db/reload-hold';
 import type { SpeechRun } from '@/lib/device/speech';
 import { speechSetup } from '@/lib/device/speech-setup';
 
-import { keepDraft, newDraft, removeCapture, type Draft } from './drafts';
+import { asDraft, newDraft, type Draft } from './drafts';
 import { finishCapture } from './finish';
 import { startRun } from './listening-run';
 import { capturePlace, showCaptureScreen, showIfWanted } from './listening-screen';
 import { advance, usesMicrophone, type Phase, type Session, type SessionEvent } from './listening-state';
+import { discardWords, holdUntilOpen, storeWords } from './unstored';
 
 /** The capture on screen. It lives outside React, so that a link can start listening before anything is drawn. */
 export const useListening = create<{ session?: Session }>(() => ({}));
@@ -38,16 +38,13 @@ const draftOf = ({ draft, continued }: Session): Draft => ({
   currency: continued ? draft.currency : usePreferences.getState().currency,
 });
 
-async function store(tx: Tx, session: Session | undefined): Promise<void> {
-  if (!session?.changed) return;
-  await preferencesLoaded;
-  const draft = draftOf(session);
-  await (draft.transcript ? keepDraft(tx, draft) : removeCapture(tx, draft.id));
+async function store(session: Session | undefined): Promise<void> {
+  if (session?.changed) await storeWords(draftOf(session)).catch(showError);
 }
 
-// The session is read inside the transaction, so a late write cannot bring back a capture that has moved on.
-const storeLatest = inTurn(() => write((tx) => store(tx, openSession())).catch(showError));
-const storeLast = (session: Session): void => void write((tx) => store(tx, session)).catch(showError);
+// The session is read as the write is queued, so a late write cannot bring back a capture that has moved on.
+const storeLatest = inTurn(() => preferencesLoaded.then(() => store(openSession())));
+const storeLast = (session: Session): void => void preferencesLoaded.then(() => store(session));
 
 function closeScreen({ continued, changed, draft }: Session): void {
   if (capturePlace() !== 'on-top') return;
@@ -74,6 +71,7 @@ async function handOver(session: Session): Promise<void> {
 function enter(session: Session, before?: Session): void {
   const { phase, draft, outcome } = session;
   useListening.setState({ session });
+  holdReload(!outcome);
   if (!usesMicrophone(session)) {
     run?.cancel();
     run = undefined;
@@ -82,7 +80,9 @@ function enter(session: Session, before?: Session): void {
     if (phase.status === 'stopping') run?.stop();
   }
   if (outcome === 'finished') void handOver(session);
-  else if (!outcome && before && draft !== before.draft) void storeLatest();
+  if (outcome || !before || draft === before.draft) return;
+  holdUntilOpen(draftOf(session));
+  void storeLatest();
 }
 
 export function send(event: SessionEvent): void {
@@ -124,9 +124,8 @@ export function captureText(transcript: string, preset: Draft['preset']): void {
 }
 
 /** Listens for more, in place of the capture's Review card. */
-export function continueCapture({ id, transcript, createdAt, timezone, currency, origin, preset }: Draft): void {
-  const draft = { id, transcript, createdAt, timezone, currency, origin, preset };
-  begin(draft, { status: 'starting', handsFree: false }, true);
+export function continueCapture(capture: Draft): void {
+  begin(asDraft(capture), { status: 'starting', handsFree: false }, true);
 }
 
 export async function allowMicrophone(): Promise<void> {
@@ -144,10 +143,10 @@ export async function discardCapture(): Promise<void> {
   const session = openSession();
   if (!session) return;
   send({ type: 'leave' });
-  // Stored first, so that Undo has the latest words to bring back.
-  storeLast(session);
   goBack();
-  await commit((tx) => removeCapture(tx, session.draft.id), 'Discarded');
+  await preferencesLoaded;
+  // Stored first, so that Undo has the latest words to bring back.
+  await Promise.all([store(session), discardWords(session.draft.id)]);
 }
 
 /** For every change of screen: the back gesture, the browser's buttons, or another screen opening on top. */

@@ -31,7 +31,7 @@ beforeEach(async () => {
 afterEach(() => stop());
 
 test('a capture is sent once, and a draft never', async () => {
-  await write((tx) => keepDraft(tx, draftOf('still talking')));
+  await write((tx) => keepDraft(tx, draftOf('still talking'), 'draft'));
   expect(await submitted(MILK)).toMatchObject({ status: 'parsed' });
   await pass(3600);
   expect(parser.requests.map(({ transcript }) => transcript)).toEqual([MILK]);

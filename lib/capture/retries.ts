@@ -10,6 +10,7 @@ import { useNetwork } from '@/lib/device/network';
 
 import type { Capture } from './drafts';
 import { canSend, sendCapture } from './submit';
+import { storeSpareCopies } from './unstored';
 
 const isPending = eq(pendingCaptures.status, 'pending');
 
@@ -36,6 +37,7 @@ export function startRetries(): () => void {
   const stopWaiting = (): void =>
     void write(async (tx) => tx.update(pendingCaptures).set({ retryAt: null }).where(isPending)).catch(check);
 
+  void storeSpareCopies();
   check();
   const stops = [
     onChange([pendingCaptures], check),

@@ -9,10 +9,11 @@ import { write, type Db, type Tx } from '@/lib/db';
 import { pendingCaptures } from '@/lib/db/schema';
 import { useNetwork } from '@/lib/device/network';
 
-import { keepDraft, type Capture, type Draft } from './drafts';
+import { asDraft, type Capture, type Draft } from './drafts';
 import type { CardItem } from './items';
 import { currentNames, knownNames } from './known-names';
 import { draftProposal, proposalFrom, settingOf } from './proposal';
+import { storeWords } from './unstored';
 
 /** The waits before the three retries. When the last of them fails too, so has the capture. */
 const BACKOFF_MINUTES = [1, 5, 15];
@@ -82,17 +83,8 @@ export function sendCapture(capture: Draft): Promise<void> {
 }
 
 /** Stores the finished words, and asks the parser meanwhile. Whatever the backend does, they stay on the phone. */
-export async function submitCapture({
-  id,
-  transcript,
-  createdAt,
-  timezone,
-  currency,
-  origin,
-  preset,
-}: Draft): Promise<void> {
-  const draft = { id, transcript, createdAt, timezone, currency, origin, preset };
-  await Promise.all([write((tx) => keepDraft(tx, draft, 'pending')), sendCapture(draft)]);
+export async function submitCapture(capture: Draft): Promise<void> {
+  await Promise.all([storeWords(asDraft(capture), 'pending'), sendCapture(capture)]);
 }
 
 /** Makes the card on the phone. The capture is no longer pending, so it is never sent. */

@@ -1,5 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
+import { isReloadHeld } from './reload-hold';
 import { DATABASE_NAME, useDatabaseStatus } from './status';
 
 const RELOADS_KEY = 'database-reloads';
@@ -25,6 +26,10 @@ async function takeTurn(): Promise<void> {
   useDatabaseStatus.setState({ status: 'opening' });
 }
 
+function reloadSoon(): void {
+  setTimeout(() => (isReloadHeld() ? reloadSoon() : location.reload()), RELOAD_PAUSE_MS);
+}
+
 export async function openFile(): Promise<SQLiteDatabase> {
   await takeTurn();
   void navigator.storage.persist();
@@ -37,7 +42,7 @@ export async function openFile(): Promise<SQLiteDatabase> {
     const reloads = Number(sessionStorage.getItem(RELOADS_KEY));
     sessionStorage.setItem(RELOADS_KEY, String(reloads < MAX_RELOADS ? reloads + 1 : 0));
     if (reloads >= MAX_RELOADS) throw error;
-    setTimeout(() => location.reload(), RELOAD_PAUSE_MS);
+    reloadSoon();
     return forever();
   }
 }
