@@ -5,13 +5,10 @@ import { Platform } from 'react-native';
 /** Android adds its regional preferences, as in `en-GB-u-fw-mon`, and no recogniser knows such a tag. */
 export const localeTag = (): string => getLocales()[0].languageTag.replace(/-u-.*/, '');
 
-let cycle: 'h12' | 'h23' | undefined;
-
 /** A phone has a 24-hour switch that its language tag does not carry. A browser goes by the tag alone. */
-export function hourCycle(): typeof cycle {
-  // Read once, since it is a native call and lists format a time in every row.
-  if (Platform.OS !== 'web') cycle ??= getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
-  return cycle;
+export function hourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+  if (Platform.OS === 'web') return undefined;
+  return getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
 }
 
 const EURO_REGIONS = 'AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MT NL PT SI SK';
