@@ -1,6 +1,6 @@
 import { AUTO_SAVE_FROM } from '@voice-planner/language';
 
-import { chanceFrom, needsReview, signsOf } from '../src/parse/confidence';
+import { ALWAYS_REVIEWED, chanceFrom, needsReview, signsOf } from '../src/parse/confidence';
 import type { Calibration } from '../src/parse/model/model';
 import type { Reading } from '../src/parse/readings';
 import type { Capture } from './read-corpus';
@@ -58,10 +58,11 @@ export function calibrate(trials: Trial[]): Calibration {
       chance: Math.min(...trial.readings.map((reading) => chanceFrom(signsOf(reading), weights))),
     }))
     .sort((a, b) => b.chance - a.chance);
+  const eligible = trials.filter(({ capture }) => !capture.expect.some(({ type }) => ALWAYS_REVIEWED.has(String(type))));
   let [right, safeFrom] = [0, 1];
   candidates.forEach((candidate, rank) => {
     right += Number(candidate.right);
-    if (right / (rank + 1) >= SAFE_SHARE && rank < trials.length * MOST_QUALIFYING)
+    if (right / (rank + 1) >= SAFE_SHARE && rank < eligible.length * MOST_QUALIFYING)
       safeFrom = Math.max(candidate.chance, AUTO_SAVE_FROM);
   });
   return { weights, safeFrom };

@@ -13,7 +13,9 @@ export type Examples = {
   nextSequences(): Sequence[];
 };
 
-const COUNTS = { joined: 6500, rambles: 900, lists: 7000, phrased: 3500 };
+const COUNTS = { joined: 6500, rambles: 900, lists: 7000, phrased: 3500, planning: 1300 };
+/** Each has a file of the phrases that can fill it. */
+const SLOTS = 'when past occasion amount logged aside aim routine days purpose sum deadline day job'.split(' ');
 
 const phrases = (name: string): string[] => readLines(`phrases/${name}.txt`);
 const times = <T>(count: number, make: () => T): T[] => Array.from({ length: count }, make);
@@ -80,6 +82,7 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
     ...things.filter(({ answers }) => answers.expense === 'Groceries').map(({ text }) => text),
   ];
   const errands = [...doings, ...phrases('steps'), ...phrases('steps')];
+  const otherPools = [phrases('kit'), phrases('kit'), phrases('job'), phrases('job').map((job) => `the ${job}`)];
   const listItems = (pool: string[]): string[] => {
     const items = times(pick([1, 2, 2, 3, 3, 3, 4, 5]), () => pick(pool));
     const [comma, last] = chance(0.4)
@@ -100,16 +103,20 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
     goods: () => listItems(goods).join(' '),
     doings: () => listItems(errands).join(' '),
   };
-  for (const name of ['when', 'past', 'occasion', 'amount', 'logged', 'aside']) {
+  for (const name of SLOTS) {
     const choices = phrases(name);
     fillers[name] = () => pick(choices);
   }
   const fill = (pattern: string): string => pattern.replace(/\{(\w+)\}/g, (_, slot: string) => fillers[slot]!());
-  const patterns = phrases('patterns').map((line) => line.split('\t') as [Utterance['type'], string]);
-  const phrased = (): Utterance => {
-    const [type, pattern] = pick(patterns);
-    return { text: fill(pattern), type, answers: {} };
+  const phrasedFrom = (file: string): (() => Utterance) => {
+    const patterns = phrases(file).map((line) => line.split('\t') as [string, string]);
+    return () => {
+      const [label, pattern] = pick(patterns);
+      const [type, action] = label.split('-');
+      return { text: fill(pattern), type: type as Utterance['type'], answers: { action } };
+    };
   };
+  const [phrased, planning] = [phrasedFrom('patterns'), phrasedFrom('planning')];
   const payments = phrases('payments').map((line) => line.split('\t') as ['expense' | 'income', string]);
   const payment = (thing: Utterance): Utterance => {
     const [direction, pattern] = pick(payments.filter(([each]) => each in thing.answers));
@@ -160,12 +167,12 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
   ];
   const joined = (): Sequence => {
     // Records of one type are the hardest to tell apart, so they come up more often than chance would bring them.
-    const alike = chance(0.25) ? pick([errand, errand, errand, spending, spending, logged]) : undefined;
+    const alike = chance(0.29) ? pick([errand, errand, errand, spending, spending, logged, planning]) : undefined;
     const isSpoken = chance(0.55);
     const count = pick([2, 2, 2, 3]);
     const pieces: Utterance[] = [];
     while (pieces.length < count) {
-      const next = (alike ?? pick(sources))();
+      const next = (alike ?? (chance(0.04) ? planning : pick(sources)))();
       const before = pieces.at(-1);
       // A story runs on unless what follows is clearly something else.
       if (before?.type === 'journal' && !CLEAR_START.test(next.text)) continue;
@@ -181,6 +188,7 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
 
   const made = (): Utterance[] => [
     ...times(COUNTS.phrased, phrased),
+    ...times(COUNTS.planning, planning),
     ...times(COUNTS.rambles, ramble),
     ...things.filter(() => chance(0.5)).map(payment),
     ...feelings.map(felt),
@@ -190,7 +198,6 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
       ...[...said, ...made()].map((each) => ({ ...each, answers: { type: each.type, ...each.answers } })),
       ...things,
       ...feelings,
-
       ...goods.map((text): Utterance => ({
         text,
         type: 'transaction',
@@ -198,7 +205,7 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
       })),
     ],
     lists: times(COUNTS.lists, () =>
-      sequenceOf(listItems(chance(0.55) ? goods : errands).map((text) => ({ text, type: 'task' }))),
+      sequenceOf(listItems(chance(0.12) ? pick(otherPools) : chance(0.55) ? goods : errands).map((text) => ({ text, type: 'task' }))),
     ),
     nextSequences: () =>
       [

@@ -28,6 +28,7 @@ const spaced = (text: unknown): string => ` ${plain(text).replace(/[^\p{L}\d]+/g
 /** The item's value for each key that a label may give. */
 function valuesOf(item: Draft): Record<string, unknown> {
   const values = { ...item.fields, type: item.type };
+  if (item.type === 'habit') return { ...values, habitType: item.fields.type };
   if (item.type === 'event') return { ...values, remind: item.fields.reminderMinutesBefore };
   if (item.type !== 'task') return values;
   const { list = 'Inbox', repeat, reminderMinutesBefore: remind } = item.fields;
@@ -37,9 +38,9 @@ function valuesOf(item: Draft): Record<string, unknown> {
 /** The labelled keys that `item` gets wrong. */
 export function wrongKeys(item: Draft, { said: _, ...labels }: Expected, { currency }: Capture): string[] {
   const values = valuesOf(item);
-  const title = values.title ?? values.text ?? values.note;
+  const title = values.title ?? values.text ?? values.note ?? values.name ?? values.match;
   const unspoken = item.type === 'task' ? { repeat: null, subtasks: [], list: 'Inbox' } : {};
-  const wanted = { ...unspoken, ...(item.type === 'transaction' && { currency }), ...labels };
+  const wanted = { ...unspoken, ...('currency' in item.fields && { currency }), ...labels };
   return Object.entries(wanted).flatMap(([key, want]) => {
     const choices = [want].flat();
     const subtasks = (values.subtasks ?? []) as string[];
@@ -48,6 +49,7 @@ export function wrongKeys(item: Draft, { said: _, ...labels }: Expected, { curre
       titleLacks: () => !choices.some((words) => spaced(title).includes(spaced(words))),
       subtasks: () =>
         subtasks.length === choices.length && choices.every((word, i) => plain(subtasks[i]).includes(plain(word))),
+      weekdays: () => String(values.weekdays) === String(want),
       level: () => item.type !== 'mood' || choices.includes(values.level as never),
     };
     return (checks[key]?.() ?? choices.includes((values[key] ?? null) as never)) ? [] : [key];

@@ -14,7 +14,7 @@ export type Clause = {
 };
 
 /** An item before its confidence is known. */
-export type Draft = { [T in ItemType]: Omit<ItemOf<T>, 'confidence'> }[ItemType] & {
+export type Draft<Type extends ItemType = ItemType> = { [T in Type]: Omit<ItemOf<T>, 'confidence'> }[Type] & {
   /** The model's chance that the fields that it chose are right. */
   chance?: number;
   /** Signs of trouble, each of which the calibration has a weight for. */

@@ -9,7 +9,7 @@ const JUST_SHORT_OF_AUTO_SAVE = AUTO_SAVE_FROM - 0.01;
 export const UNREAD_CONFIDENCE = REVIEW_BELOW / 2;
 
 /** These have too few measured captures behind them to save themselves. */
-const ALWAYS_REVIEWED = new Set(['goal', 'task_change', 'habit', 'money_goal']);
+export const ALWAYS_REVIEWED = new Set(['goal', 'task_change', 'habit', 'money_goal']);
 const SUREST = 0.99999;
 
 function logOdds(chance: number): number {

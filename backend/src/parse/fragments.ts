@@ -1,4 +1,4 @@
-import { spansIn, type Speech } from '@voice-planner/language';
+import { mentionsSelfHarm, spansIn, type Speech } from '@voice-planner/language';
 
 import { liesIn, rangeBetween } from './clause';
 import type { Run } from './model/chain';
@@ -33,9 +33,16 @@ function finishesListing(speech: Speech, words: Word[], opening: Run, next: Run)
   );
 }
 
+/** Whether the speech speaks of self-harm though none of its pieces does, so that one could become a task. */
+function cutsWordsOfHarm({ text }: Speech, words: Word[], runs: Run[]): boolean {
+  const mentions = ({ from, to }: Run): boolean => mentionsSelfHarm(text.slice(words[from]!.start, words[to - 1]!.end));
+  return mentions({ from: 0, to: words.length }) && !runs.some(mentions);
+}
+
 /** Joins what cannot be a record alone, such as "on Monday" or "please remind me", to the record that it is about. */
 export function withFragmentsJoined(speech: Speech, words: Word[], runs: Run[]): Run[] {
   if (runs.length === 1) return runs;
+  if (cutsWordsOfHarm(speech, words, runs)) return [{ from: 0, to: words.length }];
   const joined: Run[] = [];
   let waiting: number | undefined;
   for (const { from, to } of runs) {

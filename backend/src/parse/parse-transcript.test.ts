@@ -100,6 +100,21 @@ test('never turns despair into a task', () => {
   expect(say('I want to hurt myself')).toMatchObject([{ type: 'mood', fields: { level: 1 } }]);
 });
 
+test.each(['I want to kill myself tomorrow', 'buy pills to end it all on friday', 'jump off a bridge tonight'])(
+  'keeps "%s" as a note, which never saves itself',
+  (text) => {
+    const items = say(text);
+    expect(items).toMatchObject([{ type: 'journal', fields: { text } }]);
+    expect(items[0].confidence).toBeLessThan(AUTO_SAVE_FROM);
+  },
+);
+
+test('no cut falls inside an address', () => {
+  expect(summaryOf(say('check www.shop.co.uk/sale/march-3 for boots'))).toBe(
+    '**task** “Check www.shop.co.uk/sale/march-3 for boots”',
+  );
+});
+
 describe("the speaker's own names", () => {
   const withCategories = (expense: string[]) => ({
     context: { ...SPEAKER, categories: { expense, income: ['Other'] } },
@@ -114,6 +129,16 @@ describe("the speaker's own names", () => {
     expect(say('spent 12 on lunch', withCategories(['Other']))).toMatchObject([
       { fields: { category: 'Other' }, unsure: ['category'] },
     ]);
+  });
+
+  test.each([
+    ['add eggs and bread to groceries', 'Groceries'],
+    ['add eggs and bread to my shopping list', 'Shopping'],
+    ['new list called Picnic with eggs and bread', 'Picnic'],
+  ])('"%s" names a list that they lack, for them to confirm', (said, list) => {
+    const items = say(said, { context: { ...SPEAKER, lists: ['Inbox'] } });
+    expect(items).toMatchObject(['Eggs', 'Bread'].map((title) => ({ fields: { title, list }, unsure: ['list'] })));
+    expect(items[0].confidence).toBeLessThan(AUTO_SAVE_FROM);
   });
 
   test('a habit that the model never met is logged', () => {

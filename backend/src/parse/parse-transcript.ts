@@ -7,7 +7,7 @@ import { trainedModel } from './model/trained';
 import { readingsOf } from './readings';
 
 export const speechOf = ({ transcript, now, timezone, currency, context }: ParseRequest): Speech =>
-  readSpeech(transcript, { now: wallTimeIn(now, timezone), currency, context });
+  readSpeech(transcript, { now: wallTimeIn(now, timezone), zone: timezone, currency, context });
 
 export function parseSpeech(speech: Speech, model: Model): ParsedItem[] {
   const readings = readingsOf(model, speech);

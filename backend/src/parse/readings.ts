@@ -7,6 +7,7 @@ import { addressesDiary, hasHeading } from './items/writing';
 import { RECORD_TYPES, type Model, type RecordType } from './model/model';
 import { indexOfMost, sumOf } from './model/rows';
 import { segmentsOf, type Segment } from './segments';
+import { withDayShared } from './shared-day';
 import { RAMBLE_WORDS, withStoriesJoined, type Part } from './stories';
 
 /** One proposed item, with all that its confidence is worked out from. */
@@ -31,7 +32,7 @@ function oddsOfTypes(segment: Segment): number[] {
   const odds = typeChances.slice();
   const weigh = (type: RecordType, weight: number): number => (odds[RECORD_TYPES.indexOf(type)]! *= weight);
   weigh('habit_log', namesHabit ? 6 : habits.length ? 2 : 1);
-  weigh('task_change', namesHabit ? 0.05 : 1);
+  weigh('task_change', namesHabit && !words.some(({ text }) => text === 'task') ? 0.05 : 1);
   weigh('event', isDated && !OBLIGATION.test(spelled(words)) ? 1 : 0.03);
   weigh('journal', addressesDiary(segment) ? 1e6 : hasHeading(segment) ? 30 : 1);
   return odds;
@@ -61,7 +62,7 @@ function partOf(segment: Segment): Part {
 
 function readBetween(model: Model, speech: Speech, start: number, end: number): Reading[] {
   const alone = segmentsOf(model, speech, start, end).map(partOf);
-  const parts = alone.length > 1 ? withStoriesJoined(alone) : alone;
+  const parts = alone.length > 1 ? withDayShared(withStoriesJoined(alone)) : alone;
   const readings: Reading[] = [];
   for (const { segment, drafts, typeChance } of parts) {
     const shared = doubtsAbout(drafts[0]!, segment, parts.length > 1);

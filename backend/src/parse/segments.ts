@@ -2,7 +2,7 @@ import { spansIn, type Speech } from '@voice-planner/language';
 
 import { indexAt, rangeBetween, type Clause } from './clause';
 import { withFragmentsJoined } from './fragments';
-import { findSubtaskCue } from './items/tasks';
+import { findSubtaskCue } from './items/subtasks';
 import { bestRuns, chainEvidence, cutChances, scoreChain, typeScores, type Chain, type Run } from './model/chain';
 import { recordEvidence } from './model/evidence';
 import type { Model } from './model/model';

@@ -1,9 +1,10 @@
-import { textOf, type ItemType } from '@voice-planner/language';
+import { mentionsSelfHarm, textOf, type ItemType } from '@voice-planner/language';
 
 import type { Clause, Draft } from '../clause';
+import { taskChangesOf } from './changes';
+import { goalsOf, moneyGoalsOf } from './goals';
 import { habitLogsOf, habitsOf } from './habits';
-import { moneyGoalsOf, transactionsOf } from './money';
-import { goalsOf, taskChangesOf } from './plans';
+import { transactionsOf } from './money';
 import { eventsOf, tasksOf } from './tasks';
 import { entriesOf, moodsOf } from './writing';
 
@@ -26,8 +27,11 @@ const NEEDS_CONTEXT = new Set<ItemType>(['goal', 'task_change', 'habit', 'money_
 /** `clause` as items of `type`; undefined if it lacks what they need, as an expense needs an amount. */
 export function draftsOf(type: ItemType, clause: Clause): Draft[] | undefined {
   if (NEEDS_CONTEXT.has(type) && !clause.speech.setting.context) return undefined;
+  const text = textOf(clause.speech, clause.range);
+  // Words of self-harm are kept as they were said, and are never offered as something to do.
+  if (type !== 'journal' && type !== 'mood' && mentionsSelfHarm(text)) return [plainNote(text)];
   const drafts = BUILDERS[type](clause);
-  for (const draft of drafts ?? []) draft.heard ??= { text: textOf(clause.speech, clause.range) };
+  for (const draft of drafts ?? []) draft.heard ??= { text };
   return drafts;
 }
 

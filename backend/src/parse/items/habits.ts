@@ -1,38 +1,61 @@
 import {
   capitalise,
-  cleanTitle,
+  clue,
   dayOf,
   findHabits,
   MAX_NAME_LENGTH,
+  MINUTES_PER_DAY,
+  nameIn,
   resolveWhen,
   spansIn,
+  weekdayOf,
+  type Span,
   type Speech,
   type TokenRange,
+  type Wrapping,
 } from '@voice-planner/language';
 
-import { flagged, type Clause, type Draft } from '../clause';
-import { nameFrom } from './names';
+import { flagged, spelled, type Clause, type Draft } from '../clause';
+import { countIn } from './counts';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
-const HABIT_LEAD =
-  /^(?:(?:[\w']+ ){0,7}?(?:habit|routine|streak)(?: (?:of|to|for|called))?(?= *[,:]| \w)|i|i'm|i'd|want|wanna|like|going|to|start|starting|begin|take up|track|tracking|make|add|my|of)\b[ ,:]*/i;
-const HABIT_TAIL = /[ ,]\b(?:(?:as )?a (?:new |daily )?habit|to my habits|a day|per day|daily|for|of|and)$/i;
-const LOG_LEAD =
-  /^(?:i|i've|have|just|already|did|do|had|went|for|to|log|record|tick off|check off|the|my|an?|of)\b[ ,:]*/i;
-const LOG_TAIL = /[ ,]\b(?:done|for|of)$/i;
-const NO_UNIT = /^(?:an?|per|each|every|on|in|at|and|times|daily)$/;
+const HABIT: Wrapping = {
+  aside: clue(`
+    (an?|per|each) (day|night)|daily|from now on|as (the|my|a) [daily] (target|goal)|
+    [with|and] [a|the|my] [daily] (target|goal) [of|is|:]|aiming for|at least|yes or no|[and] (count|counted|measure|measured|track) [it] in _`),
+  afterword: clue(`
+    [and|so] [please|can you|i want to|want to] (make|add|set|put|track) (that|it|this) [up|as (an?|one of my) habits?]|
+    [and] (i want|i'd like) to track (it|that)`),
+  tail: clue(`
+    [as] an? [new|regular] habit|[(to|in|on) my] (habits?|streak) [tracker|list]|for|of|and|on|with|only|but|please|just`),
+  heading: clue('habits? [tracker]|routine of|streak|tracker'),
+  lead: clue(`
+    i|i'm|i'd|want|like|going|trying|plan|to|start|starting|begin|take up|track|tracking|keep track of|make|add|put|create|
+    set [up]|build|help me|let me|commit to|get me started on|my|an?|new|of|for|called|named|do|doing|where i|[which|that] is|it's|on`),
+};
+const CUE = /\b(?:habit|track|streak|routine|start|begin|daily|from now on|(?:a|per) (?:day|night))/;
+const COUNTED_IN = /\b(?:count|measure|track)\w* (?:it )?in (\w+)/;
+const LOG: Wrapping = {
+  lead: clue("i|i've|have|just|already|did|do|had|went|for|to|log|record|(tick|check) off|the|my|an?|of"),
+  tail: clue('done|for|of'),
+};
 
-/** The first number, and the word after it if that can be what it counts. */
-function countIn(speech: Speech, range: TokenRange): (TokenRange & { value: number; unit?: string }) | undefined {
-  for (const span of spansIn(speech, range)) {
-    if (span.kind === 'when' && span.parts.minutes) return { ...span, value: span.parts.minutes, unit: 'minutes' };
-    if (span.kind !== 'number' || span.value < 1 || span.value > 1e6) continue;
-    const next = span.to < range.to ? speech.tokens[span.to] : undefined;
-    const unit = next?.kind === 'word' && !NO_UNIT.test(next.word) ? next.word : undefined;
-    const isOf = unit && speech.tokens[span.to + 1]?.word === 'of';
-    return { from: span.from, to: span.to + (isOf ? 2 : unit ? 1 : 0), value: Math.round(span.value), unit };
+/** The days of "Monday, Wednesday and Friday" or "Monday to Friday", said with no "every". */
+function weekdaysIn(spans: Span[]): number[] | undefined {
+  const days = new Set<number>();
+  for (const span of spans) {
+    if (span.kind === 'correction') days.clear();
+    if (span.kind !== 'when' || span.parts.day?.weekday === undefined) continue;
+    const { day, endDay } = span.parts;
+    let weekday = day.weekday!;
+    for (days.add(weekday); endDay && weekday !== weekdayOf(endDay.future); ) days.add((weekday = (weekday + 1) % 7));
   }
-  return undefined;
+  return days.size > 1 ? [...days].sort() : undefined;
+}
+
+function habitName(speech: Speech, range: TokenRange, skip: TokenRange[], wrapping: Wrapping, unit = ''): string | undefined {
+  const name = capitalise(nameIn(speech, range, skip, wrapping).name || unit);
+  return name && name.length <= MAX_NAME_LENGTH ? name : undefined;
 }
 
 export function habitLogsOf({ speech, range, words }: Clause): Draft[] | undefined {
@@ -58,26 +81,29 @@ export function habitLogsOf({ speech, range, words }: Clause): Draft[] | undefin
     return logs.length && mentions.every(({ name }) => name.length <= MAX_NAME_LENGTH) ? logs : undefined;
   }
   const count = countIn(speech, range);
-  const said = cleanTitle(speech, range, [...(when?.spans ?? []), ...(count ? [count] : [])]);
-  const habit =
-    nameFrom(said, LOG_LEAD, LOG_TAIL, MAX_NAME_LENGTH) ??
-    nameFrom(count?.unit ?? '', LOG_LEAD, LOG_TAIL, MAX_NAME_LENGTH);
+  const habit = habitName(speech, range, [...(when?.spans ?? []), ...(count?.skip ?? [])], LOG, count?.unit);
   return habit
     ? [{ type: 'habit_log', fields: { habit, value: count?.value ?? 1, date }, unsure: ['habit'] }]
     : undefined;
 }
 
-export function habitsOf({ speech, range }: Clause): Draft[] | undefined {
-  const when = resolveWhen(speech, range, 'future');
+const isEnd = (span: Span): boolean =>
+  span.kind === 'when' && (span.parts.until ?? (span.parts.minutes ?? 0) > MINUTES_PER_DAY);
+
+export function habitsOf({ speech, range, words }: Clause): Draft[] | undefined {
+  const spans = spansIn(speech, range);
+  // What is done "every day for a week" is a task, unless it is called a habit.
+  const line = spelled(words);
+  if (!(spans.some(isEnd) ? /\bhabit/.test(line) : CUE.test(line) || spans.some(({ kind }) => kind === 'repeat'))) return undefined;
   const count = countIn(speech, range);
   // A habit has no time of day, so "at six" stays in its name.
-  const days = when?.spans.filter((span) => span.kind !== 'when' || !span.parts.clock) ?? [];
-  const said = cleanTitle(speech, range, [...days, ...(count ? [count] : [])]);
-  const rest = nameFrom(said, HABIT_LEAD, HABIT_TAIL, MAX_NAME_LENGTH);
-  const name = !rest || /^(?:do|doing|(?:new |daily )?habit)$/i.test(rest) ? capitalise(count?.unit ?? '') : rest;
-  if (!name || name.length > MAX_NAME_LENGTH) return undefined;
-  const { repeat } = when ?? {};
-  const isExact = !when || (repeat?.interval === 1 && (repeat.weekdays ?? repeat.every === 'day'));
+  const days = spans.filter((span) => span.kind === 'repeat' || (span.kind === 'when' && !span.parts.clock && !span.parts.minutes && !isEnd(span)));
+  const name = habitName(speech, range, [...days, ...(count?.skip ?? [])], HABIT, count?.unit);
+  if (!name) return undefined;
+  const repeat = resolveWhen(speech, range, 'future')?.repeat;
+  const weekdays = repeat?.weekdays && repeat.weekdays.length > 1 ? repeat.weekdays : (weekdaysIn(spans) ?? repeat?.weekdays);
+  const unit = COUNTED_IN.exec(line)?.[1] ?? count?.unit;
+  const isExact = !repeat || (repeat.interval === 1 && (weekdays ?? repeat.every === 'day'));
   return [
     {
       type: 'habit',
@@ -85,8 +111,8 @@ export function habitsOf({ speech, range }: Clause): Draft[] | undefined {
         name,
         type: count ? 'count' : 'check',
         target: count?.value ?? 1,
-        ...(count?.unit && { unit: count.unit }),
-        weekdays: repeat?.weekdays ?? EVERY_DAY,
+        ...(count && unit && { unit }),
+        weekdays: weekdays ?? EVERY_DAY,
       },
       unsure: flagged({ weekdays: !isExact }),
     },

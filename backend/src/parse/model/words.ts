@@ -1,3 +1,5 @@
+import { withLinksBlanked } from '@voice-planner/language';
+
 import { hash, termOf, type Term } from './terms';
 
 /** A word as the model sees it. Punctuation, fillers and joining words belong to the gap before a word. */
@@ -10,7 +12,7 @@ export type Word = Omit<Term, 'role'> & {
 };
 
 const PIECE =
-  /\b[ap]\. ?m\b\.?|\bso[ -]so\b|(?<=\p{L})-(?=\p{L})|\p{Sc}?\d+(?:[.,:]\d+)*\p{L}*|[\p{L}\p{M}]+(?:['’]\p{L}+|\.(?:com|org|net|io)\b)*|[.!?,;:\n…—。]/giu;
+  /\b[ap]\. ?m\b\.?|\bso[ -]so\b|(?<=\p{L})-(?=\p{L})|\p{Sc}?\d+(?:[.,:]\d+)*\p{L}*|[\p{L}\p{M}]+(?:['’]\p{L}+)*|[.!?,;:\n…—。]/giu;
 const ABBREVIATION = /^(?:mr|mrs|ms|dr|st|prof|mt|rs)$/;
 const MAX_GAP_PIECES = 3;
 
@@ -24,8 +26,9 @@ const describesSpeaker = (before: Word[], gap: string[], text: string): boolean 
 export function wordsOf(source: string, offset = 0): Word[] {
   const words: Word[] = [];
   let pieces: string[] = [];
+  const blanked = withLinksBlanked(source);
   PIECE.lastIndex = 0;
-  for (let found = PIECE.exec(source); found; found = PIECE.exec(source)) {
+  for (let found = PIECE.exec(blanked); found; found = PIECE.exec(blanked)) {
     const piece = found[0];
     const { text, role, wordClass, vector, id, stemId, classId } = termOf(piece);
     if (role === 'word' || describesSpeaker(words, pieces, text)) {

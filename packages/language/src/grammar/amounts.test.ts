@@ -57,3 +57,7 @@ test('an amount says when it could be another', () => {
   expect(resolveAmount(...said('3 shirts at 20 each'))).toMatchObject({ amountMinor: 2000, unsure: true });
   expect(resolveAmount(...said('spent $9 on 2 teas'))).toMatchObject({ explicit: true, unsure: false });
 });
+
+test('an address holds no amount', () => {
+  expect(findAmount('pay at example.com/pay?usd=20&tip=$5 or 12.50@shop.org', SPEAKER)).toBeUndefined();
+});

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { said, SPEAKER } from '../../../../test/speaker';
 import { buildEvent, buildTask, cleanTitle, draftTask, findHighlights } from '.';
@@ -29,6 +29,14 @@ test.each([
   'Book a table for 4',
   'Walk for 20 minutes',
   'Cancel friday.com',
+  'Read https://example.com/2027/03/04/story-12.50',
+  'Email friday@may.org',
+  'Open bbc.co.uk/news/5pm',
+  'Ask john at may dot org',
+  'www.shop.de/march-3',
+  'Just Eat refund',
+  'Well Pharmacy prescription',
+  'Make a grocery list',
   'Phone the ER',
   'Tell her that I mean it',
   'iPhone repair',
@@ -48,6 +56,9 @@ test.each([
   ['wash the car no wait mow the lawn', 'Mow the lawn'],
   ['text Mum, no, not Mum, Dad', 'Text Dad'],
   ['buy apples, no wait, pears', 'Buy pears'],
+  ['add oat milk no wait soy milk', 'Add soy milk'],
+  ['just eat the leftovers', 'Eat the leftovers'],
+  ['remind me when I get to work to print the form', 'Print the form when I get to work'],
   ['Add "Monday notes" to my list', 'Monday notes'],
 ])('"%s" is just "%s"', (text, title) => {
   expect(fieldsOf(text)).toEqual({ title });
@@ -62,6 +73,11 @@ test.each([
   ['book flights for March 3rd tomorrow', { title: 'Book flights for March 3rd', date: '2027-01-07' }],
   ['remind me on Friday to buy a card', { title: 'Buy a card', date: '2027-01-08', reminderMinutesBefore: 0 }],
   ['vote at 5pm and remind me half an hour before', { title: 'Vote', time: '17:00', reminderMinutesBefore: 30 }],
+  ['remind me tonight to vote', { title: 'Vote', date: '2027-01-06', time: '19:00' }],
+  ['move the follow-up to friday', { title: 'Move the follow-up', date: '2027-01-08' }],
+  ['write the report, on my work list', { title: 'Write the report', list: 'Work' }],
+  ['call Sam Monday or Tuesday', { title: 'Call Sam Monday or Tuesday', date: '2027-01-11' }],
+  ['pay on the last working day of the month', { title: 'Pay', date: '2027-01-29' }],
   ['vote at 5pm with a 10 minute warning', { title: 'Vote', reminderMinutesBefore: 10 }],
   ['vote friday, remind me the day before', { title: 'Vote', reminderMinutesBefore: 1440 }],
   ['vote at 5pm remind me 5 minutes before no an hour before', { title: 'Vote', reminderMinutesBefore: 60 }],
@@ -78,6 +94,67 @@ test.each([
   ['Christmas lunch at 1', { title: 'Christmas lunch', date: '2027-12-25', time: '13:00' }],
 ])('the event "%s"', (text, fields) => {
   expect(buildEvent(...said(text)).fields).toMatchObject(fields);
+});
+
+test.each([
+  ['on the first Monday of every month', '2027-02-01', 'month'],
+  ['every first Monday', '2027-02-01', 'month'],
+  ['on the last working day of each month', '2027-01-29', 'month'],
+  ['on the 1st and 15th of every month', '2027-01-15', 'month'],
+  ['every third Thursday', '2027-01-07', 'week'],
+  ['twice a day', '2027-01-06', 'day'],
+  ['every 8 hours', '2027-01-06', 'day'],
+  ['three times a week', '2027-01-06', 'week'],
+])('a task cannot hold "%s", so it keeps the words and is unsure', (words, date, every) => {
+  expect(draftTask(`pay ${words}`, SPEAKER)).toMatchObject({
+    fields: { title: `Pay ${words}`, date, repeat: { every } },
+    unsure: ['repeat'],
+  });
+});
+
+test.each(['until Friday', 'until March', 'for six weeks', 'for the next two weeks'])(
+  '"%s" ends a repeat, and is not its first day',
+  (words) => {
+    expect(draftTask(`stretch every day ${words}`, SPEAKER)).toMatchObject({
+      fields: { title: `Stretch ${words}`, date: '2027-01-06', repeat: { every: 'day' } },
+      unsure: ['repeat'],
+    });
+  },
+);
+
+describe('a time in a named zone, said in New York', () => {
+  const inNewYork = { ...SPEAKER, zone: 'America/New_York' };
+
+  test.each([
+    ['at 9am Pacific time', { date: '2027-01-06', time: '12:00' }],
+    ['friday 14:00 UTC', { date: '2027-01-08', time: '09:00' }],
+    ['on July 9 at 3pm BST', { date: '2027-07-09', time: '10:00' }],
+    ['every Monday at 9am Tokyo time', { date: '2027-01-10', time: '19:00', repeat: { weekdays: [0] } }],
+  ])('"%s" is put on the speaker’s clock, to be checked', (words, fields) => {
+    expect(draftTask(`call ${words}`, inNewYork)).toMatchObject({
+      fields: { title: 'Call', ...fields },
+      unsure: ['time'],
+    });
+  });
+
+  test('an event’s end moves with its start', () => {
+    const { fields } = buildEvent(...said('workshop tomorrow 2 to 4pm London time', inNewYork));
+    expect(fields).toEqual({ title: 'Workshop', date: '2027-01-07', allDay: false, time: '09:00', endTime: '11:00' });
+  });
+
+  test('the speaker’s own zone changes nothing', () => {
+    expect(draftTask('call at 3pm EST', inNewYork)).toMatchObject({
+      fields: { title: 'Call', time: '15:00' },
+      unsure: undefined,
+    });
+  });
+
+  test('with no zone to move it to, the words stay', () => {
+    expect(draftTask('call at 3pm PST', SPEAKER)).toMatchObject({
+      fields: { title: 'Call at 3pm PST' },
+      unsure: ['time'],
+    });
+  });
 });
 
 test('an event names what it had to guess', () => {

@@ -20,6 +20,7 @@ const DOUBTED_FIELD: Record<Doubt, string | undefined> = {
   vague: 'date',
   rival: 'date',
   pattern: 'repeat',
+  zone: 'time',
   reworded: 'title',
   untitled: 'title',
   leftover: undefined,
@@ -104,6 +105,9 @@ function reminderOf(speech: Speech, range: TokenRange, spans: Span[], when: When
   return asked ? 0 : undefined;
 }
 
+const usualTimeOf = (when: When | undefined): Time | undefined =>
+  when?.partOfDay && !when.time && !when.allDay && !when.endDate ? USUAL_TIMES[when.partOfDay] : undefined;
+
 function lastName(spans: Span[], kind: 'list' | 'goal'): string | undefined {
   const span = spans.findLast((each) => each.kind === kind);
   return span?.kind === kind ? span.name : undefined;
@@ -115,15 +119,19 @@ export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] 
   const spans = spansIn(speech, range, skip);
   const others = spans.filter(({ kind }) => kind === 'list' || kind === 'goal' || kind === 'reminder');
   const lifted = when ? when.spans.concat(others) : others;
-  const { title, unsure, heard, doubts } = describe(speech, range, { skip, lifted }, when);
+  const reminderMinutesBefore = reminderOf(speech, range, spans, when);
+  // A reminder for "tonight" that came in the morning, as one for a whole day does, would be of no use.
+  const usualTime = reminderMinutesBefore === undefined || when?.partOfDay === 'morning' ? undefined : usualTimeOf(when);
+  const guessed = usualTime ? ['time'] : [];
+  const { title, unsure, heard, doubts } = describe(speech, range, { skip, lifted }, when, guessed);
   const fields = defined({
     title: shorten(title),
     notes: isTooLong(title) ? title : undefined,
     date: when?.date,
-    time: when?.time,
+    time: when?.time ?? usualTime,
     list: lastName(others, 'list'),
     goal: lastName(others, 'goal'),
-    reminderMinutesBefore: reminderOf(speech, range, spans, when),
+    reminderMinutesBefore,
     repeat: when?.repeat,
   });
   return { type: 'task', fields, unsure, heard, doubts };
@@ -133,8 +141,7 @@ export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] 
 export function buildEvent(speech: Speech, range: TokenRange, skip: TokenRange[] = []): Built<'event'> {
   const when = resolveWhen(speech, range, 'future', { skip, useMentions: true });
   const spans = spansIn(speech, range, skip);
-  const usualTime =
-    when?.partOfDay && !when.time && !when.allDay && !when.endDate ? USUAL_TIMES[when.partOfDay] : undefined;
+  const usualTime = usualTimeOf(when);
   const time = when?.time ?? usualTime;
   const dating =
     when?.spans.filter(

@@ -43,6 +43,8 @@ export const EVENT_CARRIERS = clue(`
 
 /** Verbs that only carry a title to a list or the calendar. */
 export const PLACING = clue('(add|put|pop|stick|chuck|throw|jot|write|include|place|enter|save|mark) [down|in]');
+/** In "write the report, on my work list", the verb is the task's own. */
+export const OWN_VERB = clue('(write|place|enter|save|mark) (the|an?|my|up|to)|(put|throw) (the|my) _ (out|away|up|back)');
 export const NEEDING = clue("(i|we) [also] (need|want) [some|more]|need [some|more]|(we're|i'm|we are) out of");
 
 export const DESTINATION = clue(

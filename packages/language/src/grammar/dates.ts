@@ -1,7 +1,8 @@
-import { dayFrom, partsOf, type Day } from '../day';
+import { dayFrom, endOfMonth, partsOf, startOfMonth, type Day } from '../day';
 import { fixedDay, MONTHS, nearest, nthWeekday, readCalendarName, realDay, regionOf, WEEKDAYS } from './calendar';
 import type { Cursor } from './cursor';
 import { readHolidayName } from './holidays';
+import { stepDay } from './lengths';
 import { readDigits, readNumber, readOrdinal, readPair, readSmall } from './numbers';
 import { clue, phrase, wordMap, wordSet, type Pattern } from './pattern';
 import type { DayReading } from './types';
@@ -16,6 +17,8 @@ const STEPS = wordMap([
 ]);
 const MONTH_FIRST_REGIONS = wordSet('US PH CA JP CN KR TW');
 const MONTH_WORDS = new Set([...MONTHS.keys(), 'month']);
+const END_OF = phrase('[the] end of');
+const WORKING_DAY = phrase('(working|business|work) day|workday|weekday');
 const THE_MONTH = phrase('the month');
 const SEPARATOR = phrase('/|-|.|,');
 const DATE_MARK = phrase('/|-|\\');
@@ -149,19 +152,30 @@ function readLargestFirst(cursor: Cursor): DayReading | undefined {
   return date ? dateIn(cursor, month, date) : undefined;
 }
 
+/** The day of a month that is meant, given its year and number. */
+export type DayInMonth = (year: number, month: number) => Day;
+
+/** "third Tuesday" or "last working day". */
+export function readNthDay(cursor: Cursor): DayInMonth | undefined {
+  const nth = cursor.skip('last') ? -1 : readOrdinal(cursor);
+  if (!nth || nth > 5) return undefined;
+  const weekday = cursor.pick(WEEKDAYS);
+  if (weekday !== undefined) return (year, month) => nthWeekday(year, month, weekday, nth);
+  if (!cursor.take(WORKING_DAY)) return undefined;
+  const workdays = { months: 0, days: 0, workdays: Math.abs(nth), minutes: 0 };
+  return (year, month) => stepDay(nth < 0 ? dayFrom(year, month + 1, 1) : dayFrom(year, month, 0), workdays, Math.sign(nth));
+}
+
 /** "the end of the month", "mid-March", "the third Tuesday of September". */
 function readPlaceInMonth(cursor: Cursor): DayReading | undefined {
   cursor.skip('the');
   const edge = cursor.choose(MONTH_EDGES);
-  const nth = edge ?? (cursor.skip('last') ? -1 : readOrdinal(cursor));
-  const weekday = edge ? undefined : cursor.pick(WEEKDAYS);
-  if (!nth || (!edge && (weekday === undefined || nth > 5))) return undefined;
+  const dayIn: DayInMonth | undefined = edge
+    ? (year, month) => (edge < 0 ? dayFrom(year, month + 1, 0) : dayFrom(year, month, edge))
+    : readNthDay(cursor);
+  if (!dayIn) return undefined;
   cursor.take(BEFORE_MONTH);
   const present = partsOf(cursor.today);
-  const dayIn = (year: number, month: number): Day =>
-    weekday === undefined
-      ? dayFrom(year, month + (nth < 0 ? 1 : 0), Math.max(nth, 0))
-      : nthWeekday(year, month, weekday, nth);
   if (cursor.skip('month') || cursor.take(THE_MONTH)) {
     return nearest(cursor.today, (step) => dayIn(present.year, present.month + step));
   }
@@ -203,13 +217,23 @@ export function readHoliday(cursor: Cursor): DayReading | undefined {
   return reading && step === -1 ? fixedDay(reading.past) : reading;
 }
 
-/** "in March" or "next March", which names no one day. */
+/** "March" or "next March", which names no one day. */
 export function readWholeMonth(cursor: Cursor): DayReading | undefined {
   const month = readMonth(cursor);
   const reading = month && cursor.atBreak() ? dateIn(cursor, month, 1) : undefined;
   if (!reading) return undefined;
-  const isPresent = reading.past.slice(0, 7) === cursor.today.slice(0, 7);
-  return { ...(isPresent ? fixedDay(cursor.today) : reading), doubt: 'vague' };
+  const { future, past } = startOfMonth(cursor.today) === reading.past ? fixedDay(cursor.today) : reading;
+  return { future, past, last: endOfMonth(future), doubt: 'vague' };
+}
+
+/** "2028" or "the end of 2028". */
+export function readWholeYear(cursor: Cursor): DayReading | undefined {
+  const { today } = cursor;
+  const atEnd = cursor.take(END_OF);
+  const year = cursor.token()?.kind === 'number' || cursor.word() === 'twenty' ? readYear(cursor) : undefined;
+  if (!year || year < partsOf(today).year || !cursor.atBreak()) return undefined;
+  const [first, last] = [dayFrom(year, 1, 1), dayFrom(year, 12, 31)];
+  return atEnd ? fixedDay(last) : { ...fixedDay(first < today ? today : first, 'vague'), last };
 }
 
 /** A date that names its month, in words or figures. */

@@ -136,17 +136,19 @@ function readPeriod(cursor: Cursor): DayReading | undefined {
     if (the && !edge && weeks < 2) return undefined;
     if (weeks < 0) return fixedDay(edge ? inWeek(today, weeks, edge) : addDays(today, -7), 'vague');
     const day = inWeek(today, weeks, edge ?? (weeks ? 1 : 5));
-    return { future: day < today ? today : day, past: today, doubt: edge === 5 ? undefined : 'vague' };
+    const last = edge || !weeks ? undefined : inWeek(today, weeks, 5);
+    return { future: day < today ? today : day, past: today, last, doubt: edge === 5 ? undefined : 'vague' };
   }
   if (the || step === undefined) return undefined;
   if (cursor.skip('month')) {
     const month = addMonths(today, step);
     if (step < 0) return fixedDay(month, 'vague');
-    return { future: step && edge !== 5 ? startOfMonth(month) : endOfMonth(month), past: today, doubt: 'vague' };
+    const last = edge ? undefined : endOfMonth(month);
+    return { future: step && edge !== 5 ? startOfMonth(month) : endOfMonth(month), past: today, last, doubt: 'vague' };
   }
-  return step > 0 && cursor.skip('year')
-    ? fixedDay(dayFrom(partsOf(today).year + 1, edge === 5 ? 12 : 1, edge === 5 ? 31 : 1), 'vague')
-    : undefined;
+  if (step <= 0 || !cursor.skip('year')) return undefined;
+  const [first, last] = [dayFrom(partsOf(today).year + 1, 1, 1), dayFrom(partsOf(today).year + 1, 12, 31)];
+  return edge === 5 ? fixedDay(last) : { ...fixedDay(first, 'vague'), last: edge ? undefined : last };
 }
 
 /** A day that needs no other to be understood. */

@@ -1,22 +1,24 @@
-import type { Day, Time } from '../day';
+import type { Day } from '../day';
 import { Cursor } from './cursor';
 import { findHabits } from './habits';
+import { readLength, stepDay } from './lengths';
+import { clue } from './pattern';
 import { PAYING, resolveAmount } from './resolve-amount';
-import { resolveWhen } from './resolve-when';
+import { resolveWhen, type When } from './resolve-when';
 import { covers, wholeOf } from './spans';
 import { readSpeech } from './speech';
 import { offsetsOf } from './tokens';
-import type { Highlight, Setting, Span, Speech } from './types';
+import type { Highlight, Setting, Span, Speech, TokenRange } from './types';
+
+const DELAYED = clue('(back|out) [by]|by|for');
 
 export function findWhen(
   text: string,
   setting: Setting,
   future = true,
-): (Highlight & { date: Day; time?: Time }) | undefined {
+): When | undefined {
   const speech = readSpeech(text, setting);
-  const when = resolveWhen(speech, wholeOf(speech), future ? 'future' : 'past');
-  const [first] = when?.spans ?? [];
-  return when && first && { kind: 'when', start: first.start, end: first.end, date: when.date, time: when.time };
+  return resolveWhen(speech, wholeOf(speech), future ? 'future' : 'past');
 }
 
 export function findAmount(
@@ -28,6 +30,17 @@ export function findAmount(
   if (!amount) return undefined;
   const { span, amountMinor, currency } = amount;
   return { kind: 'amount', start: span.start, end: span.end, amountMinor, currency };
+}
+
+/** "By a week" or "back two days", as the day that far from today. */
+export function findDelay(speech: Speech, { from, to }: TokenRange): (TokenRange & { date: Day }) | undefined {
+  const cursor = new Cursor(speech, speech.setting);
+  for (let at = from; at < to; at++) {
+    cursor.at = at;
+    const length = cursor.readAfter(DELAYED, readLength);
+    if (length && !length.minutes) return { from: at, to: cursor.at, date: stepDay(cursor.today, length, 1) };
+  }
+  return undefined;
 }
 
 function highlightKind(speech: Speech, span: Span): Highlight['kind'] | undefined {

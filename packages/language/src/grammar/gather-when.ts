@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '../day';
 import type { Repeat } from '../record-rules';
 import type { Clock, Doubt, Span, WhenParts } from './types';
 import { RANK } from './when-rank';
@@ -55,9 +56,36 @@ function corrected(spans: Span[]): Gathered[] {
   return phrases;
 }
 
+/** Of "Monday or Tuesday", the first is the date, and both stay words. */
+function withChoicesJoined(phrases: Gathered[]): Gathered[] {
+  const joined: Gathered[] = [];
+  let end = -Infinity;
+  for (const phrase of phrases) {
+    const before = joined.at(-1);
+    const isWeekday = phrase.parts.day?.weekday !== undefined && !phrase.repeat;
+    if (before && isWeekday && phrase.spans[0]!.from - end <= 1) {
+      before.parts = { ...phrase.parts, ...before.parts };
+      before.spans = [];
+      before.doubts = ['rival'];
+    } else joined.push(phrase);
+    end = isWeekday && !phrase.parts.clock && phrase.rank > RANK.purpose ? phrase.spans.at(-1)!.to : -Infinity;
+  }
+  return joined;
+}
+
+/** A task cannot hold the end of its repeat, so "until Friday" and "for six weeks" stay words, and date nothing. */
+function withoutEndOfRepeat(phrases: Gathered[]): Gathered[] {
+  const repeating = phrases.find(({ repeat }) => repeat);
+  const others = phrases.filter(({ parts }) => !parts.until && (parts.minutes ?? 0) <= MINUTES_PER_DAY);
+  if (!repeating || others.length === phrases.length) return phrases;
+  repeating.doubts.push('pattern');
+  return others;
+}
+
 /** Joins the phrases of one record. Of rivals, the firmest wins, and then the later. */
 export function gatherWhen(spans: Span[], useMentions: boolean): Gathered {
-  const phrases = corrected(spans);
+  const said = corrected(spans);
+  const phrases = said.length > 1 ? withoutEndOfRepeat(withChoicesJoined(said)) : said;
   if (phrases.length === 1 && (useMentions || phrases[0]!.rank > RANK.mention)) return phrases[0]!;
   const result: Gathered = { parts: {}, spans: [], doubts: [], rank: RANK.mention };
   const firmestFirst = phrases

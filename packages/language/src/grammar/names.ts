@@ -6,9 +6,12 @@ import type { SpanValue, Speech, TokenRange } from './types';
 
 const ADD = clue('add|put|pop|stick|chuck');
 const LIST_LEAD = clue('(to|on|onto|on to|in|into|for|under) [my|the|our]');
+const MAKING = clue('(make|create|start) (an?|my) [new]');
+const ARTICLE = clue('an?|new');
+const AFTER_PURPOSE = clue(',|:|(i|we) (need|have)|add');
 const LIST_WORD = clue('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
 const LIST_NAMED = clue('list [called|named|:]');
-const AFTER_LIST_NAME = wordSet('list checklist tasks dos todos : add');
+const AFTER_LIST_NAME = wordSet('list checklist task tasks dos todos : add');
 const OWNER = clue('my|the|our');
 const ADDING = clue('add|put|pop|stick|chuck|throw|file|save|move');
 const GOAL_LEAD = clue(`
@@ -57,16 +60,20 @@ export function readList(cursor: Cursor): SpanValue | undefined {
   const opens = cursor.atOpening();
   const tagged = cursor.skip('#');
   const lead = cursor.word();
-  const led = cursor.take(LIST_LEAD);
+  const making = cursor.take(MAKING);
+  const led = making || cursor.take(LIST_LEAD);
   if (!led) cursor.take(OWNER);
   const named = led && cursor.take(LIST_NAMED);
   if (!led && !tagged && !cursor.nears(AFTER_LIST_NAME, 6)) return undefined;
   const from = cursor.at;
   const name = readName(cursor, names, (share) => {
-    if (cursor.take(LIST_WORD)) return led || opens || tagged || !cursor.sees(OWNER, from - cursor.at - 1);
+    // "Make a shopping list" alone is the thing to do.
+    if (making) return cursor.take(LIST_WORD) && Boolean(cursor.token(cursor.atStop() ? 1 : 0));
+    if (cursor.take(LIST_WORD)) return !cursor.sees(ARTICLE, from - cursor.at - 1) && (led || opens || tagged || !cursor.sees(OWNER, from - cursor.at - 1));
     if (share < 1) return false;
     if (tagged || named) return true;
-    if (!led) return opens && cursor.sees(HEADING);
+    if (!led) return opens && (cursor.sees(HEADING) || cursor.skip('task'));
+    if (opens && lead === 'for') return cursor.sees(AFTER_PURPOSE);
     // "Add milk to groceries", but not "take the laptop to work".
     return (
       lead === 'under' ||

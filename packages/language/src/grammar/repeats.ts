@@ -1,10 +1,10 @@
 import { partsOf } from '../day';
 import type { Repeat } from '../record-rules';
-import { nearest, nthWeekday, pluralWeekday, WEEKDAY_NAMES, WEEKDAYS } from './calendar';
+import { nearest, pluralWeekday, WEEKDAY_NAMES, WEEKDAYS } from './calendar';
 import { PARTS_OF_DAY } from './clocks';
 import type { Cursor } from './cursor';
-import { readDate } from './dates';
-import { readNumber, readOrdinal, readQuantity } from './numbers';
+import { readDate, readNthDay } from './dates';
+import { readNumber, readOrdinal, readQuantity, readSmall } from './numbers';
 import { clue, firstsOf, phrase, wordMap, wordSet, type Pattern } from './pattern';
 import type { SpanValue } from './types';
 
@@ -33,6 +33,14 @@ const DAY_SETS: [Pattern, number[]][] = [
   [phrase('weekdays?|workdays?|(week|work|working|business) days?|weeknights?'), WORKING_WEEK],
   [phrase('weekends?'), [0, 6]],
 ];
+const TIMES = wordMap([
+  ['twice', 2],
+  ['thrice', 3],
+]);
+const TIMES_WORD = phrase('times|x|days|nights');
+const PER = phrase('an?|per|every|each');
+const HOURS = phrase('hours?|hrs?');
+const RANKING = clue('first|1 st|last');
 const ALTERNATE = phrase('alternate');
 const OPENING = phrase('[[and] (repeat|repeats|repeating|recurring) [it|that|this]] [on|for]');
 const EVERY = phrase('(every|each) [single]');
@@ -52,7 +60,7 @@ const DESCRIBING = clue('the|a|an|my|our|your|his|her|their|this|that|for');
 export const REPEAT_SIGNS = new Set([
   ...firstsOf(ADVERBS),
   ...[...WEEKDAY_NAMES].filter((name) => name.endsWith('days')),
-  ...wordSet('every each once alternate weekdays workdays weekends weeknights mornings afternoons evenings nights'),
+  ...wordSet('every each once twice thrice times x days alternate weekdays workdays weekends weeknights mornings afternoons evenings nights'),
 ]);
 
 const repeating = (repeat: Repeat, rest?: Partial<RepeatValue>): RepeatValue => ({
@@ -90,19 +98,44 @@ function readWeekdays(cursor: Cursor): number[] | undefined {
   return [...weekdays].sort();
 }
 
-/** "the 1st", "the last day" or "the first Monday", followed by `ending`. */
-function readPlaceInMonth(cursor: Cursor, interval: number, ending?: Pattern): RepeatValue | undefined {
+/** "the first Monday". A task can only repeat on that date of each month. */
+function readNthDayOfMonth(cursor: Cursor, interval: number): RepeatValue | undefined {
+  cursor.skip('the');
+  const dayIn = readNthDay(cursor);
+  if (!dayIn) return undefined;
+  const { year, month } = partsOf(cursor.today);
+  const day = nearest(cursor.today, (step) => dayIn(year, month + step));
+  return repeating(pace('month', interval), { parts: { day }, doubt: 'pattern' });
+}
+
+/** "the 1st" or "the last day". Of "the 1st and 15th", a task can only hold the one that comes next. */
+function readDateOfMonth(cursor: Cursor, interval: number): RepeatValue | undefined {
   const lastDay = cursor.take(LAST_DAY);
   cursor.skip('the');
-  const nth = lastDay || cursor.skip('last') ? -1 : readOrdinal(cursor);
-  const weekday = lastDay ? undefined : cursor.pick(WEEKDAYS);
-  const another = weekday === undefined ? cursor.readAfter(AND_THE, readOrdinal) : undefined;
-  if (!nth || nth > (weekday === undefined ? 31 : 4) || (ending && !cursor.take(ending))) return undefined;
-  if (weekday === undefined)
-    return repeating({ every: 'month', interval, monthDay: nth }, { doubt: another ? 'pattern' : undefined });
-  const { year, month } = partsOf(cursor.today);
-  const day = nearest(cursor.today, (step) => nthWeekday(year, month + step, weekday, nth));
-  return repeating({ every: 'month', interval }, { parts: { day }, doubt: 'pattern' });
+  const date = lastDay || cursor.skip('last') ? -1 : readOrdinal(cursor);
+  if (!date || date > 31) return undefined;
+  const another = cursor.readAfter(AND_THE, readOrdinal);
+  if (!another || another > 31) return repeating({ every: 'month', interval, monthDay: date });
+  const dates = [date, another].sort((one, other) => one - other);
+  const monthDay = dates.find((each) => each >= partsOf(cursor.today).date) ?? dates[0];
+  return repeating({ every: 'month', interval, monthDay }, { doubt: 'pattern' });
+}
+
+function readPlaceInMonth(cursor: Cursor, interval: number, ending?: Pattern): RepeatValue | undefined {
+  const placed = cursor.read(readNthDayOfMonth, interval) ?? readDateOfMonth(cursor, interval);
+  return !ending || cursor.take(ending) ? placed : undefined;
+}
+
+/** "twice a day" or "three times a week", of which a task can hold only the first. */
+function readSeveralTimes(cursor: Cursor): RepeatValue | undefined {
+  const times = cursor.pick(TIMES) ?? cursor.read(() => {
+    const count = readSmall(cursor);
+    return cursor.take(TIMES_WORD) ? count : undefined;
+  });
+  if (!times || times < 2) return undefined;
+  const each = cursor.readAfter(PER, () => cursor.pick(UNITS)) ?? cursor.choose(ADVERBS);
+  if (each?.every === 'week' && times === 7) return repeating(pace('day'));
+  return each && repeating(each, { times, doubt: 'pattern' });
 }
 
 /** What may follow "every week" or "monthly" to say on which days. */
@@ -126,17 +159,23 @@ function withDays(cursor: Cursor, { every, interval }: Pace): RepeatValue {
 function readAfterEvery(cursor: Cursor): RepeatValue | undefined {
   const placed = cursor.read(() => readPlaceInMonth(cursor, 1, OF_THE_MONTH));
   if (placed) return placed;
+  // "Every first Monday" is of the month, and "every second Monday" is fortnightly.
+  const ranked = cursor.sees(RANKING) ? cursor.read(readNthDayOfMonth, 1) : undefined;
+  if (ranked) return ranked;
   const date = cursor.read(readDate);
   if (date) return repeating(pace('year'), { parts: { day: date } });
   const ordinal = cursor.read(readOrdinal);
   const count = ordinal ?? (cursor.take(OTHER) ? 2 : UNITS.has(cursor.word()) ? 1 : (cursor.read(readQuantity) ?? 1));
   if (!Number.isInteger(count) || count < 1 || count > 300) return undefined;
+  if (count < 24 && cursor.take(HOURS)) return repeating(pace('day'), { doubt: 'pattern' });
   const unit = cursor.pick(UNITS);
   if (unit) return withDays(cursor, pace(unit.every, unit.interval * count));
   const weekdays = readWeekdays(cursor);
   const partOfDay = cursor.pick(PARTS_OF_DAY);
   const parts = partOfDay ? { partOfDay } : {};
-  if (weekdays) return repeating({ every: 'week', interval: count, weekdays }, { parts });
+  // "Every third Thursday" may as well be of the month.
+  const doubt = ordinal && ordinal > 2 ? 'pattern' : undefined;
+  if (weekdays) return repeating({ every: 'week', interval: count, weekdays }, { parts, doubt });
   if (partOfDay) return repeating(pace('day', count), { parts });
   return ordinal && ordinal <= 31 && cursor.atBreak() ? repeating({ ...pace('month'), monthDay: ordinal }) : undefined;
 }
@@ -162,6 +201,8 @@ export function readRepeat(cursor: Cursor): RepeatValue | undefined {
   const led = cursor.at > from && cursor.word(-1) !== 'for';
   if (cursor.at > from && !led && !cursor.sees(EVERY)) return undefined;
   if (cursor.take(ONCE) || cursor.take(EVERY) || cursor.sees(ALTERNATE)) return readAfterEvery(cursor);
+  const several = cursor.read(readSeveralTimes);
+  if (several) return several;
   const describes = cursor.sees(DESCRIBING, -1);
   const opens = cursor.atOpening();
   const adverb = cursor.choose(ADVERBS);

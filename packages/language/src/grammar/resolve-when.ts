@@ -11,16 +11,19 @@ import {
   type Time,
 } from '../day';
 import type { Repeat } from '../record-rules';
+import { instantIn, wallTimeIn } from '../zone';
 import { onOrAfter } from './calendar';
 import { clockAt } from './clocks';
 import { gatherWhen } from './gather-when';
 import { wordMap } from './pattern';
 import { spansIn } from './spans';
-import type { Clock, Doubt, PartOfDay, Span, Speech, TokenRange, WhenParts } from './types';
+import type { Clock, Doubt, PartOfDay, Setting, Span, Speech, TokenRange, WhenParts } from './types';
 
 export type When = {
   date: Day;
   time?: Time;
+  /** The last day of a stretch such as "next year". */
+  lastDate?: Day;
   endDate?: Day;
   endTime?: Time;
   allDay?: boolean;
@@ -29,7 +32,7 @@ export type When = {
   /** The date was said, not worked out from a time or a repeat. */
   saidDay: boolean;
   doubts: Doubt[];
-  /** The phrases that were used, and those that corrections took back. */
+  /** The phrases that these fields hold in full, and those that corrections took back. Others stay in the title. */
   spans: Span[];
 };
 
@@ -137,6 +140,34 @@ function setTimes(when: When, { endClock, minutes }: WhenParts, start: number): 
   when.endTime = ends && ends > begins ? timeOf(ends) : undefined;
 }
 
+/** Puts times that were said in `zone` on the speaker's clock, unless that is unknown or would shift a date of the month. */
+function moveToOwnZone(when: When, zone: string, { zone: own }: Setting): boolean {
+  const said = `${when.date}T${when.time}`;
+  const start = own && wallTimeIn(instantIn(said, zone), own);
+  if (start === said) return true;
+  when.doubts = [...when.doubts.filter((doubt) => doubt !== 'meridiem'), 'zone'];
+  if (!start) return false;
+  const { repeat } = when;
+  const shift = daysBetween(when.date, dayOf(start));
+  if (shift && repeat?.monthDay) return false;
+  if (repeat?.weekdays) when.repeat = { ...repeat, weekdays: repeat.weekdays.map((day) => (day + shift + 7) % 7).sort() };
+  if (when.endTime) {
+    const end = wallTimeIn(instantIn(`${when.endDate ?? when.date}T${when.endTime}`, zone), own);
+    when.endTime = end > start ? timeOf(end) : undefined;
+    when.endDate = dayOf(end);
+  }
+  when.date = dayOf(start);
+  when.time = timeOf(start);
+  if (when.endDate && when.endDate <= when.date) when.endDate = undefined;
+  return true;
+}
+
+const namesNoZone = (span: Span): boolean => span.kind !== 'when' || !span.parts.zone;
+
+/** Whether a repeating task holds all that the phrase says. */
+const fitsRepeat = (span: Span): boolean =>
+  span.kind === 'when' ? !span.parts.endDay : span.kind === 'repeat' && !span.doubt;
+
 /** When the record in `range` is, or was. Mentions, such as "Friday's party", count only with `useMentions`. */
 export function resolveWhen(
   speech: Speech,
@@ -147,7 +178,9 @@ export function resolveWhen(
   const { parts, spans, doubts, repeat: said } = gatherWhen(spansIn(speech, range, skip), useMentions);
   const { day, clock, partOfDay, allDay } = parts;
   if (!(day ?? clock ?? partOfDay ?? said ?? allDay)) return undefined;
-  const { now } = speech.setting;
+  const { now: own, zone } = speech.setting;
+  // With no day, "9am Pacific" is the next such time over there.
+  const now = parts.zone && zone && !day ? wallTimeIn(instantIn(own, zone), parts.zone) : own;
   const today = dayOf(now);
   const elapsed = prefer === 'future' ? minutesOf(clockAt(now)) : -1;
   const repeat = said && withSaidDay(said, parts);
@@ -166,6 +199,7 @@ export function resolveWhen(
   const when: When = {
     date: days.date,
     endDate: days.endDate,
+    lastDate: day?.last,
     allDay,
     partOfDay,
     repeat,
@@ -174,5 +208,8 @@ export function resolveWhen(
     spans,
   };
   if (start !== undefined) setTimes(when, parts, start);
+  if (repeat && parts.endDay) doubts.push('pattern');
+  if (parts.zone && !moveToOwnZone(when, parts.zone, speech.setting)) when.spans = spans.filter(namesNoZone);
+  if (repeat) when.spans = when.spans.filter(fitsRepeat);
   return when;
 }

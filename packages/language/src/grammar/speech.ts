@@ -15,7 +15,7 @@ const RETRACTION = clue(`
   [(actually|no|wait|oh) [,]] [(no|wait) [,]]
   ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
 const WEAK_RETRACTION = clue('[(actually|no|wait|oh) [,]] [(no|wait) [,]] (forget|cancel|ignore|delete|drop) that');
-const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
+const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|make the (goal|target|amount|time|date)|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
 /** These take back what was said, whatever follows. */
 const CORRECTION = clue(`
   [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i meant?|correction|or rather|no [,] not _ ,|[no [,]] tell a lie)

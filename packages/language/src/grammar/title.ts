@@ -8,13 +8,16 @@ import {
   EVENT_CARRIERS,
   NEEDING,
   OPENERS,
+  OWN_VERB,
   PLACING,
   WEAK_OPENERS,
 } from './carriers';
 import { Cursor } from './cursor';
+import { isLink } from './links';
 import { clue, wordSet, type Pattern } from './pattern';
 import { spansIn } from './spans';
 import { lineUp } from './tokens';
+import { EDGE_MARKS, opensName, startOfEnding, unwrapped, type Wrapping } from './trim';
 import type { Setting, Span, Speech, Token, TokenLine, TokenRange } from './types';
 
 export type TitleOptions = {
@@ -26,22 +29,24 @@ export type TitleOptions = {
 };
 
 const RESTART_REACH = 6;
-const EDGE_MARKS = new Set(',.;:!?\n-');
 const LOOSE_MARK = clue(',|.|;|:|!|-|&');
 const LINK_TO_TITLE = clue('to|that|about|for|of');
 const ARTICLE = clue('an?');
 const COUNTING_ARTICLE = clue('a (few|couple|lot|dozen|hundred|half|quarter)');
+const CONDITIONS = wordSet('after before when once during while if at on');
+const GOING = wordSet('go get going drive come back way');
 const ARTICLES = wordSet('the a an my some');
-const LONGEST_CLOSER = 9;
 
 /** Takes back the words that those after a correction replace: "email Brian, I mean Ryan". */
 function takeBack(kept: Token[], replacement: Token | undefined, following: Token | undefined): void {
   while (kept.at(-1)?.kind === 'mark') kept.pop();
   const recent = kept.slice(-RESTART_REACH);
   const restart = recent.findLastIndex(({ word }) => word === replacement?.word);
-  // In "wash the car, no wait, mow the lawn" the phrase starts again one word before the shared "the".
+  // In "wash the car, no wait, mow the lawn" the phrase starts again one word before the shared "the",
+  // as it does before the shared "milk" of "oat milk, no wait, soy milk".
   const parallel = recent.findLastIndex(({ word }) => word === following?.word && ARTICLES.has(word));
   if (restart >= 0) kept.length -= recent.length - restart;
+  else if (recent.length > 1 && recent.at(-1)!.word === following?.word) kept.length -= 2;
   else if (parallel > 0) kept.length -= recent.length - parallel + 1;
   else if (kept.length > 1 || replacement) kept.pop();
 }
@@ -88,17 +93,19 @@ function withoutDestination(line: TokenLine, setting: Setting): Token[] {
   return tokens;
 }
 
+const takeCarrier = (cursor: Cursor): true | undefined => cursor.take(CARRIERS) || cursor.take(OPENERS) || undefined;
+
 /** Moves past all that comes before the title. `placed` says that the words named a list or the calendar. */
 function skipOpening(cursor: Cursor, { lifted = [], event }: TitleOptions, placed: boolean): void {
   const listed = lifted.some(({ kind }) => kind === 'list');
-  const takeCarrier = (): true | undefined => cursor.take(CARRIERS) || cursor.take(OPENERS) || undefined;
   // "Remind me tomorrow to call" has lost the words before its "to".
   const followsGap = (): boolean => (cursor.token()?.start ?? 0) > (cursor.token(-1)?.end ?? 0) + 2;
   let placing = placed || listed || (lifted.some(({ kind }) => kind === 'goal') && cursor.word() === 'add');
   for (;;) {
-    if (cursor.take(LOOSE_MARK) || takeCarrier() || cursor.readAfter(WEAK_OPENERS, takeCarrier)) continue;
+    if (opensName(cursor)) break;
+    if (cursor.take(LOOSE_MARK) || takeCarrier(cursor) || cursor.readAfter(WEAK_OPENERS, takeCarrier)) continue;
     if (followsGap() && cursor.take(LINK_TO_TITLE)) continue;
-    if (placing && (cursor.take(PLACING) || (listed && cursor.take(NEEDING)))) placing = false;
+    if (placing && ((!(listed && cursor.sees(OWN_VERB)) && cursor.take(PLACING)) || (listed && cursor.take(NEEDING)))) placing = false;
     else if (!event || !cursor.take(EVENT_CARRIERS)) break;
   }
   if (cursor.at > 0 && !listed && !cursor.sees(COUNTING_ARTICLE) && cursor.token(1)) cursor.take(ARTICLE);
@@ -110,14 +117,9 @@ function endOfTitle(cursor: Cursor, { lifted = [], event }: TitleOptions): numbe
   const from = cursor.at;
   let to = tokens.length;
   const dropLast = (pattern: Pattern): boolean => {
-    for (let start = Math.max(from + 1, to - LONGEST_CLOSER); start < to; start++) {
-      cursor.at = start;
-      if (cursor.take(pattern) && cursor.at === to) {
-        to = start;
-        return true;
-      }
-    }
-    return false;
+    const start = startOfEnding(cursor, pattern, from + 1, to);
+    to = start ?? to;
+    return start !== undefined;
   };
   const dropBeforeDate = (): boolean =>
     lifted.some(({ kind, start }) => kind !== 'list' && start === tokens[to - 1]!.end + 1) &&
@@ -155,17 +157,35 @@ function spell({ text }: Speech, tokens: Token[]): string {
   return title.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
+/** In "remind me after work to buy milk", where in `title` "buy milk" starts. */
+function doingAfterCondition(kept: Token[], title: Token[]): number | undefined {
+  if (!CONDITIONS.has(title[0]?.word ?? '') || kept[kept.indexOf(title[0]!) - 1]?.word !== 'me') return undefined;
+  const to = title.slice(0, -1).findIndex(({ word }, at) => word === 'to' && at > 1 && !GOING.has(title[at - 1]!.word));
+  return to < 0 ? undefined : to + 1;
+}
+
 export function titleOf(
   speech: Speech,
   range: TokenRange,
   options: TitleOptions,
 ): { title: string; reworded: boolean } {
   const [kept, reworded] = keptTokens(speech, range, options);
-  const title = spell(speech, withoutCarriers(speech, kept, options));
-  // "iPhone" and "eBay" keep their small first letter.
-  return { title: /^[a-z][A-Z]/.test(title) ? title : capitalise(title), reworded };
+  const tokens = withoutCarriers(speech, kept, options);
+  const doing = doingAfterCondition(kept, tokens);
+  const title = doing
+    ? `${spell(speech, tokens.slice(doing))} ${spell(speech, tokens.slice(0, doing - 1)).replace(/,$/, '')}`
+    : spell(speech, tokens);
+  // "iPhone" and an address keep their small first letter.
+  return { title: /^[a-z][A-Z]/.test(title) || isLink(tokens[0]?.text ?? '') ? title : capitalise(title), reworded };
 }
 
 /** The words of `range` without fillers, corrected words, carriers such as "remind me to", and `skip`. May be empty. */
 export const cleanTitle = (speech: Speech, range: TokenRange, skip?: TokenRange[]): string =>
   titleOf(speech, range, { skip }).title;
+
+/** The same without `wrapping`, in the case that it was said in, and with its offsets. */
+export function nameIn(speech: Speech, range: TokenRange, skip: TokenRange[], wrapping: Wrapping): { name: string; start: number; end: number } {
+  const [kept] = keptTokens(speech, range, { skip });
+  const tokens = unwrapped(withoutCarriers(speech, kept, {}), speech.setting, wrapping);
+  return { name: spell(speech, tokens), start: tokens[0]?.start ?? 0, end: tokens.at(-1)?.end ?? 0 };
+}

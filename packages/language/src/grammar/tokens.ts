@@ -1,12 +1,12 @@
 import { foldText } from '../text';
+import { withLinksBlanked } from './links';
 import type { Speech, Token, TokenLine, TokenRange } from './types';
 
 const TOKEN = new RegExp(
   [
     String.raw`([ap](?:\. ?m\b\.?| \. m\b(?: \.)?))`,
     String.raw`(\d+(?:[.,:]\d+)*)`,
-    // A web address is one word, so that "monday.com" is no date.
-    String.raw`([\p{L}\p{M}]+(?:['’]\p{L}+|\.(?:com|org|net|io|co|uk|app|gov|edu)\b)*)`,
+    String.raw`([\p{L}\p{M}]+(?:['’]\p{L}+)*)`,
     String.raw`[^\s]|\n`,
   ].join('|'),
   'giu',
@@ -21,11 +21,12 @@ const fold = (text: string): string =>
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
   let lastEnd = -1;
+  const blanked = withLinksBlanked(text);
   TOKEN.lastIndex = 0;
-  for (let found = TOKEN.exec(text); found; found = TOKEN.exec(text)) {
-    const said = found[0];
+  for (let found = TOKEN.exec(blanked); found; found = TOKEN.exec(blanked)) {
     const start = found.index;
-    const end = start + said.length;
+    const end = TOKEN.lastIndex;
+    const said = text.slice(start, end);
     const glued = start === lastEnd;
     lastEnd = end;
     if (said === '-' && glued && tokens.at(-1)?.kind === 'word' && LETTER.test(text.charAt(end))) continue;
@@ -51,6 +52,8 @@ export function lineUp(tokens: Token[]): TokenLine {
   }
   return { tokens, line, offsets };
 }
+
+export const isHyphenated = (token: Token | undefined): boolean => token?.kind === 'word' && token.glued;
 
 export const offsetsOf = ({ tokens }: TokenLine, { from, to }: TokenRange): { start: number; end: number } =>
   from < to ? { start: tokens[from]?.start ?? 0, end: tokens[to - 1]?.end ?? 0 } : { start: 0, end: 0 };

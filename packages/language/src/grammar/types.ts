@@ -3,7 +3,13 @@ import type { ParseContext } from '../parse-contract';
 import type { Repeat } from '../record-rules';
 
 /** What the grammar knows besides the words. */
-export type Setting = { now: WallTime; currency: string; context?: ParseContext };
+export type Setting = {
+  now: WallTime;
+  /** The zone of `now`. Without it, "3pm EST" stays in the title. */
+  zone?: string;
+  currency: string;
+  context?: ParseContext;
+};
 
 /** A stretch of text that the grammar understood, as offsets into that text. */
 export type Highlight = {
@@ -34,6 +40,7 @@ export type Doubt =
   | 'vague' // "next week" names no one day
   | 'rival' // two dates were said, and neither as a correction
   | 'pattern' // the repeat is only the nearest that a task can hold
+  | 'zone' // the time was said in another zone
   | 'reworded' // a correction replaced words of the title
   | 'leftover' // the title still holds a date
   | 'untitled'; // no words were left for a title
@@ -46,6 +53,8 @@ export type DayReading = {
   weekday?: number;
   /** Set when a day of the month was all that was said. */
   monthDay?: number;
+  /** The last day of a stretch such as "October", which is the one that a deadline means. */
+  last?: Day;
   doubt?: Doubt;
 };
 
@@ -71,6 +80,10 @@ export type WhenParts = {
   /** How long it lasts. */
   minutes?: number;
   allDay?: boolean;
+  /** The zone that the time was said in. */
+  zone?: string;
+  /** The phrase says when something stops, as "until Friday" does. */
+  until?: boolean;
 };
 
 export type Money = {
@@ -83,7 +96,8 @@ export type Money = {
 export type SpanValue =
   /** `rank` says how firmly the words date the record: 0 is a mention, as in "tomorrow's meeting". */
   | { kind: 'when'; parts: WhenParts; rank: number }
-  | { kind: 'repeat'; repeat: Repeat; parts: WhenParts; doubt?: Doubt }
+  /** `times` is the 2 of "twice a day". */
+  | { kind: 'repeat'; repeat: Repeat; parts: WhenParts; times?: number; doubt?: Doubt }
   | { kind: 'reminder'; minutes: number }
   | { kind: 'amount'; money: Money }
   | { kind: 'number'; value: number; money?: Money }

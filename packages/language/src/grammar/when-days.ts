@@ -1,8 +1,8 @@
-import { addDays, partsOf, weekdayOf } from '../day';
+import { addDays, partsOf, weekdayOf, type Day } from '../day';
 import { fixedDay, HOMONYM_WEEKDAYS, MONTHS, realDay, WEEKDAYS } from './calendar';
 import { PARTS_OF_DAY, readClock } from './clocks';
 import type { Cursor } from './cursor';
-import { monthDayReading, readDate, readWholeMonth } from './dates';
+import { monthDayReading, readDate, readWholeMonth, readWholeYear } from './dates';
 import { readDay, readMonthDay } from './days';
 import { readDigits, readOrdinal, readSmall } from './numbers';
 import { clue, phrase, wordSet } from './pattern';
@@ -10,6 +10,7 @@ import { DETERMINER, NAMING, takeRangeLink, type Place } from './place';
 import type { DayReading, WhenParts } from './types';
 
 const DAY_LEADS = wordSet('on by for from before until til till to between over around due starting starts than');
+const LIMITING_LEADS = wordSet('by before due than until til till');
 /** What an ordinal describes when it is no date. */
 const RANKED = clue(`
   floor|street|st|avenue|ave|grade|birthday|anniversary|hole|page|chapter|edition|time|try|attempt|row|shelf|level|round|
@@ -101,9 +102,19 @@ function readLoneMonthDay(cursor: Cursor, { lead, first, corrects }: Place): Day
   return the || DAY_LEADS.has(lead) || !first || corrects ? day : undefined;
 }
 
-function readVagueMonth(cursor: Cursor): DayReading | undefined {
-  const isDeadline = /^(?:by|before)$/.test(cursor.word(-1)) && MONTHS.has(cursor.word());
-  return isDeadline || cursor.take(IN_MONTH) || cursor.sees(STEPPED_MONTH) ? readWholeMonth(cursor) : undefined;
+/** "in March", "by 2028". */
+function readStretch(cursor: Cursor, { lead }: Place): DayReading | undefined {
+  const isLimit = LIMITING_LEADS.has(lead);
+  if (isLimit && !MONTHS.has(cursor.word()) && !cursor.sees(STEPPED_MONTH)) return readWholeYear(cursor);
+  if (cursor.take(IN_MONTH)) return cursor.read(readWholeMonth) ?? readWholeYear(cursor);
+  return isLimit || cursor.sees(STEPPED_MONTH) ? readWholeMonth(cursor) : undefined;
+}
+
+/** "By October" leaves all of October, and "before October" none of it. */
+function asDeadline(day: DayReading, { lead }: Place, today: Day): DayReading {
+  if (!day.last || (lead !== 'by' && lead !== 'before' && lead !== 'due' && lead !== 'than')) return day;
+  const future = lead !== 'before' ? day.last : day.future > today ? addDays(day.future, -1) : today;
+  return { future, past: day.past, doubt: day.doubt };
 }
 
 /** A date in the month of `other`, for the bare end of "March 3 to 5" or the bare start of "3 to 5 March". */
@@ -146,8 +157,8 @@ export function readDays(cursor: Cursor, place: Place): WhenParts | undefined {
   const day =
     cursor.read(readUnmistakableDay, place) ??
     cursor.read(readLoneMonthDay, place) ??
-    (place.first ? cursor.read(readVagueMonth) : undefined);
+    (place.first ? cursor.read(readStretch, place) : undefined);
   if (!day) return undefined;
   const endDay = cursor.read(() => readEndDay(cursor, day, place));
-  return endDay ? { day, endDay } : { day };
+  return endDay ? { day, endDay } : { day: asDeadline(day, place, cursor.today) };
 }

@@ -4,11 +4,12 @@ import { readDay } from './days';
 import { minutesIn, readLength } from './lengths';
 import { clue, phrase, wordSet } from './pattern';
 import type { Place } from './place';
-import { lineUp } from './tokens';
+import { isHyphenated, lineUp } from './tokens';
 import type { SpanValue, WhenParts } from './types';
 import { readClocks, readCountedTime, readEnd } from './when-clocks';
 import { readDays, readPartOfDay } from './when-days';
 import { RANK, rankOf } from './when-rank';
+import { readZone } from './zones';
 
 const NOT_LASTING = clue('from (now|today|tomorrow)|time');
 const LEAD = phrase(`
@@ -20,9 +21,10 @@ const ONE_DAY = clue('today|tomorrow');
 const NEAR_DAY = clue('today|tomorrow|tonight|next|this');
 const SWITCHING = clue('turn|switch|put|try|log|sign');
 const ALL_DAY = phrase("[for] [it's] [an|the] (all|whole|full|entire) day [long|event|thing]");
-const LASTING = phrase('(for|lasting) [about|around]');
+const LASTING = phrase('(for|lasting) [about|around|the next]');
 const JOINER = phrase(',|-');
 const POSSESSIVE = /^(?:(today|tonight|tomorrow|yesterday)'?s|(\w+day|night|morning)'s)$/;
+const ENDING_LEADS = wordSet('until til till');
 const OWNED_TODAY = wordSet('tonight morning');
 
 type Piece = { parts: WhenParts; lead: string };
@@ -33,6 +35,8 @@ const seesOneDay = (cursor: Cursor): true | undefined =>
 /** Takes the prepositions before a day or a time, and answers the one that matters. */
 function readLead(cursor: Cursor): string {
   const from = cursor.at;
+  // The "up" of "move the follow-up to Friday" leads nothing.
+  if (isHyphenated(cursor.token()) && cursor.token(-1)?.kind === 'word') return '';
   // In "turn the heating on tomorrow", "on" belongs to the verb.
   if (cursor.word() === 'on' && cursor.sees(NEAR_DAY, 1) && cursor.saw(SWITCHING, 5)) return '';
   cursor.take(LEAD);
@@ -62,6 +66,8 @@ function readPiece(cursor: Cursor, before: WhenParts, first: boolean, corrects?:
 
 /** A further piece of a phrase, which may not say again what `parts` holds. */
 function readMore(cursor: Cursor, parts: WhenParts, corrects?: WhenParts): WhenParts | undefined {
+  const zone = parts.clock && cursor.read(readZone);
+  if (zone) return { zone };
   cursor.take(JOINER);
   const more = cursor.mayStartValue() ? readPiece(cursor, parts, false, corrects)?.parts : undefined;
   return more && Object.keys(more).every((key) => !(key in parts)) ? more : undefined;
@@ -93,6 +99,7 @@ export function readWhen(cursor: Cursor, corrects?: WhenParts, said?: WhenParts)
   const opening = readPiece(cursor, said ?? {}, true, corrects);
   if (!opening) return undefined;
   const { parts } = opening;
+  if (ENDING_LEADS.has(opening.lead)) parts.until = true;
   for (let more; (more = cursor.read(() => readMore(cursor, parts, corrects)));) Object.assign(parts, more);
   return { kind: 'when', parts, rank: corrects ? RANK.led : rankOf(cursor, from, opening.lead, parts) };
 }

@@ -1,0 +1,126 @@
+import { describe, expect, test } from 'vitest';
+
+import { say } from '../../../test/speaker';
+import { summaryOf } from '../../../test/summary';
+
+const gives = (said: string, summary: string) => expect(summaryOf(say(said))).toBe(summary);
+
+describe('lists', () => {
+  test.each([
+    [
+      'add milk for tomorrow and eggs to groceries',
+      '**task** “Milk”, 2027-01-07, list Groceries<br>**task** “Eggs”, list Groceries',
+    ],
+    [
+      "add eggs and flour to groceries because we're baking",
+      "**task** “Eggs”, list Groceries, Because we're baking<br>**task** “Flour”, list Groceries, Because we're baking",
+    ],
+    [
+      'on the work list for Priya add the rota and the budget',
+      '**task** “The rota”, list Work, For Priya<br>**task** “The budget”, list Work, For Priya',
+    ],
+    [
+      'add oat milk no wait soy milk and bread to groceries',
+      '**task** “Soy milk”, list Groceries<br>**task** “Bread”, list Groceries',
+    ],
+    ['add milk and eggs to groceries no wait to home', '**task** “Milk”, list Home<br>**task** “Eggs”, list Home'],
+    ['make a shopping list with milk and eggs', '**task** “Milk”, list Groceries<br>**task** “Eggs”, list Groceries'],
+    ['to do list call the bank post the parcel', '**task** “Call the bank”<br>**task** “Post the parcel”'],
+    ['add Bob to the guest list', '**task** “Add Bob to the guest list”'],
+    ['print the shopping list', '**task** “Print the shopping list”'],
+  ])('%s', gives);
+
+  test('a bare name that may be a list is held for review', () => {
+    expect(say('add nails and glue to hardware')).toMatchObject([{ unsure: ['list'] }]);
+  });
+});
+
+describe('subtasks', () => {
+  test.each([
+    [
+      'move house with subtasks book the van and redirect the mail by March 1st',
+      '**task** “Move house”, 2027-03-01, subtasks Book the van / Redirect the mail',
+    ],
+    [
+      'paint the bedroom, with subtasks buy paint and tape the edges, for my home list',
+      '**task** “Paint the bedroom”, list Home, subtasks Buy paint / Tape the edges',
+    ],
+    [
+      'create a checklist for moving house: book van, pack boxes, change address',
+      '**task** “Moving house”, subtasks Book van / Pack boxes / Change address',
+    ],
+    ['clean the front steps and the porch', '**task** “Clean the front steps and the porch”'],
+  ])('%s', gives);
+
+  test.each(['add a subtask to plan the party: buy candles', 'add buy candles as a subtask of plan the party'])(
+    '"%s" names the parent, as a guess',
+    (said) => {
+      expect(say(said)).toMatchObject([
+        { fields: { title: 'Plan the party', subtasks: ['Buy candles'] }, unsure: ['title'] },
+      ]);
+    },
+  );
+});
+
+describe('a day’s plan', () => {
+  test.each([
+    [
+      'plan for tomorrow: laundry, email Sam, and dentist at 3',
+      '**task change** plan, “laundry”, 2027-01-07<br>**task change** plan, “email Sam”, 2027-01-07<br>**task** “Dentist”, 2027-01-07, 15:00',
+    ],
+    [
+      'on saturday wash the car mow the lawn and call mum',
+      '**task** “Wash the car”, 2027-01-09<br>**task** “Mow the lawn”, 2027-01-09<br>**task** “Call mum”, 2027-01-09',
+    ],
+    ["plan tomorrow's meeting", "**task** “Plan tomorrow's meeting”"],
+  ])('%s', gives);
+
+  test('each item is heard apart, so that one that matches no task can become one', () => {
+    expect(say("today's plan is laundry and taxes").map(({ heard }) => heard.fields.match)).toEqual([
+      'laundry',
+      'taxes',
+    ]);
+  });
+});
+
+describe('changes to tasks', () => {
+  test.each([
+    ["add the slide deck task to tomorrow's plan", '**task change** plan, “slide deck”, 2027-01-07'],
+    ["I've finished the quarterly report, you can tick that off.", '**task change** complete, “quarterly report”'],
+    ["I won't get to the blog post, so push it back to Monday.", '**task change** reschedule, “blog post”, 2027-01-11'],
+    ['move the dentist from tuesday to thursday at 4', '**task change** reschedule, “dentist”, 2027-01-14, 16:00'],
+  ])('%s', gives);
+
+  test('a delay counts from today, as a guess', () => {
+    expect(say('push the report back two days')).toMatchObject([
+      { fields: { action: 'reschedule', match: 'report', date: '2027-01-08' }, unsure: ['date'] },
+    ]);
+  });
+
+  test.each(["take the report off today's plan", 'mark the report as not done'])('"%s" is never its opposite', (said) =>
+    expect(say(said).map(({ type }) => type)).not.toContain('task_change'),
+  );
+});
+
+describe('goals, habits and money', () => {
+  test.each([
+    ['My long-term goal is to move to Portugal.', '**goal** “Move to Portugal”'],
+    ['my goal for 2027 is to run a marathon', '**goal** “Run a marathon”, 2027-12-31'],
+    ['my goal is to run a half marathon next year', '**goal** “Run a half marathon”, 2028-12-31'],
+    ['add run 10k on sunday to my marathon goal', '**task** “Run 10k”, 2027-01-10, goal Run a marathon'],
+    ['New savings goal called Rainy day, target $2,500.', '**money goal** “Rainy day”, 2500.00 USD'],
+    [
+      'New habit, three chess puzzles a day. Actually, make it five puzzles.',
+      '**habit** “Chess puzzles”, count, target 5, puzzles, every day',
+    ],
+    [
+      'Set up a habit called Cold shower, Monday, Wednesday and Friday.',
+      '**habit** “Cold shower”, check, target 1, Mon Wed Fri',
+    ],
+    ['new habit brush teeth twice a day', '**habit** “Brush teeth”, count, target 2, times, every day'],
+    ['new habit run 5k on saturdays', '**habit** “Run 5k”, check, target 1, Sat'],
+    ['Just Eat order 23 pounds', '**transaction** 23.00 GBP, expense, Food, 2027-01-06, “Just Eat order”'],
+    ['spent 12 at In-N-Out', '**transaction** 12.00 USD, expense, Food, 2027-01-06, “In-N-Out”'],
+    ['Venmo Carlos $40 tomorrow', '**task** “Venmo Carlos $40”, 2027-01-07'],
+  ])('%s', gives);
+});
