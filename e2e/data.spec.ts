@@ -48,6 +48,24 @@ test('a second tab waits for the first, and says so', async ({ page, context, us
 test.describe('in Germany', () => {
   test.use({ locale: 'de-DE' });
 
+  test('amounts are typed with a comma, in any currency, and Money turns to the month of a save', async ({
+    page,
+    user,
+  }) => {
+    await page.goto('/money');
+    await user.button('New transaction').click();
+    await user.field('Amount').fill('1,250');
+    await user.button('Save').click();
+    await expect(user.text(/could be thousands or a fraction/)).toBeVisible();
+    await user.button('Currency: EUR').click();
+    await user.field('Find a currency').fill('kuwait');
+    await page.getByRole('radio', { name: /^KWD/ }).click();
+    await user.field('Date').fill('2026-12-31');
+    await user.button('Save').click();
+    await user.button(/^Other\s*-1,250\sKWD/).click();
+    await expect(user.field('Amount')).toHaveValue('1,250');
+  });
+
   test('the currency starts from the region, and currency, theme and accent are kept', async ({ page, user }) => {
     await page.goto('/settings');
     await user.button(/^Currency\s*EUR/).click();

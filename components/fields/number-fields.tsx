@@ -1,5 +1,6 @@
-import { decimalText, readTypedAmount } from '@voice-planner/language';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+
+import { amountText, readAmount } from '@/lib/money/typed-amounts';
 
 import type { FieldProps } from './field';
 import { TextField } from './text-field';
@@ -10,21 +11,29 @@ type Props = FieldProps & {
   /** Gets `undefined` while the text cannot be read. */
   onChange: (value: number | undefined) => void;
   autoFocus?: boolean;
+  selectTextOnFocus?: boolean;
+  onSubmitEditing?: () => void;
 };
 
 /** Money, in minor units. */
 export function AmountField({ value, onChange, currency, error, ...field }: Props & { currency: string }): ReactNode {
-  const [text, setText] = useState(value === undefined ? '' : decimalText(value, currency));
+  const [text, setText] = useState(value === undefined ? '' : amountText(value, currency));
+  // The same figure is another number of minor units in another currency.
+  const readAgain = useEffectEvent((code: string) => {
+    const { amountMinor } = readAmount(text, code);
+    if (amountMinor !== value) onChange(amountMinor);
+  });
+  useEffect(() => readAgain(currency), [currency]);
   return (
     <TextField
       hint={currency}
       {...field}
       inputMode="decimal"
       value={text}
-      error={(text && error && readTypedAmount(text, currency).error) || error}
+      error={(text && error && readAmount(text, currency).error) || error}
       onChangeText={(typed) => {
         setText(typed);
-        onChange(readTypedAmount(typed, currency).amountMinor);
+        onChange(readAmount(typed, currency).amountMinor);
       }}
     />
   );
@@ -36,6 +45,7 @@ export function CountField({ value, onChange, ...field }: Props): ReactNode {
     <TextField
       {...field}
       inputMode="numeric"
+      selectTextOnFocus
       value={text}
       onChangeText={(typed) => {
         setText(typed);

@@ -8,24 +8,28 @@ import { Row } from '@/components/ui/row';
 import { Column } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { usePreferences } from '@/lib/common/preferences';
+import { useQuery } from '@/lib/db';
 import { currencyName, findCurrencies } from '@/lib/money/currencies';
+import { recentCurrencies } from '@/lib/money/transactions';
 
 const MOST_SHOWN = 12;
 
 type Props = { value: string | undefined; onChange: (currency: string) => void };
 
-/** The usual currencies, and a search for any other. */
+/** The currencies in use and the usual ones, and a search for any other. */
 export function CurrencyChoices({ value, onChange }: Props): ReactNode {
   const own = usePreferences(({ currency }) => currency);
   const [search, setSearch] = useState('');
-  const codes = findCurrencies(search, [value ?? own, own]).slice(0, MOST_SHOWN);
+  const recent = useQuery(recentCurrencies);
+  if (!recent) return null;
+  const codes = findCurrencies(search, [value ?? own, own, ...recent]).slice(0, MOST_SHOWN);
   const [first] = codes;
   return (
     <Column>
       <TextField
         label="Find a currency"
         hideLabel
-        placeholder="Search by name or code"
+        placeholder="Name or code"
         inputMode="search"
         autoCorrect={false}
         error={first ? undefined : 'No such currency. Try its code, such as CHF.'}

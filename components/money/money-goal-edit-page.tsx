@@ -1,11 +1,13 @@
-import { decimalText, type Day } from '@voice-planner/language';
+import type { Day } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
+import { Field } from '@/components/fields/field';
 import { AmountField } from '@/components/fields/number-fields';
 import { TextField } from '@/components/fields/text-field';
 import { DayField } from '@/components/fields/when-fields';
 import { EditorPage, WithRecord } from '@/components/records/editor-page';
 import { useEditor, type Errors } from '@/components/records/use-editor';
+import { ChipRow } from '@/components/ui/chip';
 import { fieldErrors } from '@/lib/common/errors';
 import { usePreferences } from '@/lib/common/preferences';
 import {
@@ -17,13 +19,16 @@ import {
   updateMoneyGoal,
   type MoneyGoal,
 } from '@/lib/money/money-goals';
+import { amountText } from '@/lib/money/typed-amounts';
+
+import { CurrencyChip } from './currency-chip';
 
 type Form = { name: string; targetMinor?: number; saved: string; currency: string; deadline?: Day };
 
 const formOf = ({ name, targetMinor, savedMinor, currency, deadline }: MoneyGoal): Form => ({
   name,
   targetMinor,
-  saved: savedMinor ? decimalText(savedMinor, currency) : '',
+  saved: savedMinor ? amountText(savedMinor, currency) : '',
   currency,
   deadline: deadline ?? undefined,
 });
@@ -61,6 +66,7 @@ function MoneyGoalEditor({ goal }: { goal?: MoneyGoal }): ReactNode {
       />
       <AmountField
         label="Target"
+        hint=""
         currency={form.currency}
         value={form.targetMinor}
         error={errors.targetMinor}
@@ -68,13 +74,17 @@ function MoneyGoalEditor({ goal }: { goal?: MoneyGoal }): ReactNode {
       />
       <TextField
         label="Saved so far"
-        hint={form.currency}
         placeholder="0"
         inputMode="decimal"
         value={form.saved}
         error={errors.saved}
         onChangeText={(saved) => change({ saved })}
       />
+      <Field label="Currency">
+        <ChipRow>
+          <CurrencyChip value={form.currency} onChange={(chosen) => change({ currency: chosen })} />
+        </ChipRow>
+      </Field>
       <DayField
         label="Deadline"
         hint="Optional."

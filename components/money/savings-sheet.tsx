@@ -27,6 +27,7 @@ export function SavingsSheet({ goal, onClose }: { goal: MoneyGoal; onClose: () =
         value={form.amountMinor}
         error={errors.amountMinor}
         onChange={(typed) => change({ amountMinor: typed })}
+        onSubmitEditing={submit}
       />
     </Sheet>
   );

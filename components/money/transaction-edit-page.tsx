@@ -7,8 +7,8 @@ import { TextField } from '@/components/fields/text-field';
 import { DayField } from '@/components/fields/when-fields';
 import { EditorPage, WithRecord } from '@/components/records/editor-page';
 import { useEditor } from '@/components/records/use-editor';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { Column } from '@/components/ui/stack';
+import { Chip, ChipRow, ChoiceChips } from '@/components/ui/chip';
+import { Column, Inline } from '@/components/ui/stack';
 import { fieldErrors } from '@/lib/common/errors';
 import { formatMoney } from '@/lib/common/format';
 import { usePreferences } from '@/lib/common/preferences';
@@ -22,8 +22,10 @@ import {
   updateTransaction,
   type Transaction,
 } from '@/lib/money/transactions';
+import { showDay } from '@/lib/records/shown-day';
 
 import { CategorySheet } from './category-sheet';
+import { CurrencyChip } from './currency-chip';
 import { DIRECTION_OPTIONS } from './directions';
 
 type Form = Omit<FieldsOf<'transaction'>, 'amountMinor'> & { amountMinor?: number };
@@ -40,11 +42,13 @@ function TransactionEditor({ transaction, day }: { transaction?: Transaction; da
   const names = useQuery(categoryNames)?.[form.direction] ?? [];
   const [addingCategory, setAddingCategory] = useState(false);
   const fields = { ...form, amountMinor: form.amountMinor ?? 0 };
-  const submit = (): unknown =>
-    save(
+  async function submit(): Promise<void> {
+    const saved = await save(
       (tx) => (transaction ? updateTransaction(tx, transaction.id, fields) : createTransaction(tx, fields)),
       `Saved ${formatMoney(fields.amountMinor, fields.currency)}`,
     );
+    if (saved) showDay('Money', fields.date);
+  }
   return (
     <EditorPage
       noun="transaction"
@@ -52,20 +56,26 @@ function TransactionEditor({ transaction, day }: { transaction?: Transaction; da
       onSave={submit}
       onDelete={transaction && (() => apply((tx) => deleteTransaction(tx, transaction.id), 'Transaction deleted'))}
     >
-      <AmountField
-        label="Amount"
-        autoFocus={!transaction}
-        currency={form.currency}
-        value={form.amountMinor}
-        error={errors.amountMinor}
-        onChange={(amountMinor) => change({ amountMinor })}
-      />
-      <ChoiceField
-        label="Direction"
-        options={DIRECTION_OPTIONS}
-        value={form.direction}
-        onChange={(direction) => direction !== form.direction && change({ direction, category: OTHER_CATEGORY })}
-      />
+      <Column gap="sm">
+        <AmountField
+          label="Amount"
+          hint=""
+          autoFocus={!transaction}
+          currency={form.currency}
+          value={form.amountMinor}
+          error={errors.amountMinor}
+          onChange={(amountMinor) => change({ amountMinor })}
+        />
+        <Inline spread wrap gap="none">
+          <ChoiceChips
+            label="Direction"
+            options={DIRECTION_OPTIONS}
+            value={form.direction}
+            onChange={(direction) => direction !== form.direction && change({ direction, category: OTHER_CATEGORY })}
+          />
+          <CurrencyChip value={form.currency} onChange={(currency) => change({ currency })} />
+        </Inline>
+      </Column>
       <Column gap="none">
         <ChoiceField
           label="Category"
@@ -77,8 +87,8 @@ function TransactionEditor({ transaction, day }: { transaction?: Transaction; da
           <Chip look="tinted" icon="add" label="New category" onPress={() => setAddingCategory(true)} />
         </ChipRow>
       </Column>
-      <DayField label="Date" value={form.date} error={errors.date} onChange={(date) => change({ date })} />
       <TextField label="Note" value={form.note} onChangeText={(note) => change({ note })} />
+      <DayField label="Date" value={form.date} error={errors.date} onChange={(date) => change({ date })} />
       {addingCategory && (
         <CategorySheet
           direction={form.direction}

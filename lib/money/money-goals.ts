@@ -3,7 +3,6 @@ import {
   fieldSchemas,
   MAX_AMOUNT_MINOR,
   MAX_TITLE_LENGTH,
-  readTypedAmount,
   requiredText,
   type TypedAmount,
 } from '@voice-planner/language';
@@ -14,6 +13,8 @@ import type { Db, Tx } from '@/lib/db';
 import { moneyGoals } from '@/lib/db/schema';
 import { newId } from '@/lib/device/ids';
 import { deleteRow, findRow, updateRow } from '@/lib/records/rows';
+
+import { readAmount } from './typed-amounts';
 
 export type MoneyGoal = typeof moneyGoals.$inferSelect;
 
@@ -26,7 +27,7 @@ export type MoneyGoalInput = z.input<typeof moneyGoalSchema>;
 
 /** Unlike any other amount, what has been saved may be blank or zero. */
 export const readSavedAmount = (typed: string, currency: string): TypedAmount =>
-  /^[\s0.,\p{Sc}]*$/u.test(typed) ? { amountMinor: 0 } : readTypedAmount(typed, currency);
+  /^[\s0.,\p{Sc}]*$/u.test(typed) ? { amountMinor: 0 } : readAmount(typed, currency);
 
 function columnsOf(input: MoneyGoalInput): Omit<MoneyGoal, 'id'> {
   const fields = moneyGoalSchema.parse(input);

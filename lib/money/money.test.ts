@@ -9,7 +9,7 @@ import { allCategories, categoryNames, createCategory, deleteCategory, renameCat
 import { findCurrencies } from './currencies';
 import { addSavings, allMoneyGoals, createMoneyGoal, readSavedAmount, updateMoneyGoal } from './money-goals';
 import { summarise } from './summary';
-import { createTransaction, spentOn, transactionsInMonth, updateTransaction } from './transactions';
+import { createTransaction, recentCurrencies, spentOn, transactionsInMonth, updateTransaction } from './transactions';
 
 beforeEach(freshPlanner);
 
@@ -124,4 +124,9 @@ test.each([
   ['doubloon', undefined],
 ])('someone who uses NZD and looks for “%s” finds %s first', (search, code) => {
   expect(findCurrencies(search, ['NZD'])[0]).toBe(code);
+});
+
+test('the currencies in recent use are listed once each, latest first', async () => {
+  for (const currency of ['KWD', 'USD', 'THB', 'KWD']) await add({ currency });
+  expect(await read(recentCurrencies)).toEqual(['KWD', 'THB', 'USD']);
 });

@@ -38,12 +38,14 @@ export const deleteTransaction = (tx: Tx, id: string): Promise<void> => deleteRo
 
 export const findTransaction = (db: Db, id: string): Promise<Transaction | null> => findRow(db, transactions, id);
 
+const NEWEST_FIRST = [desc(transactions.date), desc(sql`rowid`)];
+
 const transactionsBetween = (db: Db, first: Day, last: Day): Promise<Transaction[]> =>
   db
     .select()
     .from(transactions)
     .where(between(transactions.date, first, last))
-    .orderBy(desc(transactions.date), desc(sql`rowid`));
+    .orderBy(...NEWEST_FIRST);
 
 /** The month that holds `day`, newest first. */
 export const transactionsInMonth = (db: Db, day: Day): Promise<Transaction[]> =>
@@ -54,3 +56,15 @@ export const spentOn = async (db: Db, day: Day): Promise<{ currency: string; amo
   summarise(await transactionsBetween(db, day, day))
     .map(({ currency, expense }) => ({ currency, amountMinor: expense.totalMinor }))
     .filter(({ amountMinor }) => amountMinor > 0);
+
+const RECENT_TRANSACTIONS = 100;
+
+/** The currencies of the latest transactions, latest first. */
+export async function recentCurrencies(db: Db): Promise<string[]> {
+  const latest = await db
+    .select({ currency: transactions.currency })
+    .from(transactions)
+    .orderBy(...NEWEST_FIRST)
+    .limit(RECENT_TRANSACTIONS);
+  return [...new Set(latest.map(({ currency }) => currency))];
+}
