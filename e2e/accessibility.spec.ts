@@ -9,7 +9,7 @@ const data = history({ days: 10, tasks: 60 });
 const { tasks, goals, events, journalEntries, habits, transactions, moneyGoals, moodLogs } = data.records;
 tasks.at(-2).title = events.at(-1).title = journalEntries.at(-1).text = LONG;
 transactions.at(-1).note = moodLogs.at(-1).note = LONG;
-goals[0].name = habits[0].name = moneyGoals[0].name = LONG.slice(0, 50);
+goals[0].name = habits[0].name = moneyGoals[0].name = transactions.at(-2).category = LONG.slice(0, 50);
 
 const PATHS = {
   planner: [

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
@@ -17,7 +18,7 @@ const HEIGHT = 96;
 
 function Captions({ texts, color }: { texts: string[]; color?: 'text' }): ReactNode {
   return (
-    <Inline gap="none">
+    <Inline gap="xs" style={styles.captions}>
       {texts.map((text, place) => (
         <Column key={place} grow>
           <Txt kind="tab" color={color ?? 'textSoft'} center maxFontSizeMultiplier={1.2}>
@@ -41,3 +42,8 @@ export function BarChart({ label, bars, max, formatValue = String }: Props): Rea
     </Column>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // Half a gap at each end keeps every caption centred on its bar.
+  captions: { alignItems: 'flex-start', paddingHorizontal: theme.space.xs / 2 },
+}));

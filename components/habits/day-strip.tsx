@@ -11,7 +11,7 @@ import type { ColorName } from '@/constants/theme';
 import { formatDay, formatWeekday } from '@/lib/common/format';
 import { feel } from '@/lib/device/haptics';
 import { describeCount } from '@/lib/habits/describe';
-import { isComplete, isScheduled, STRIP_DAYS, valueOn, type TrackedHabit } from '@/lib/habits/progress';
+import { isComplete, isDue, isScheduled, STRIP_DAYS, valueOn, type TrackedHabit } from '@/lib/habits/progress';
 
 import { tickHabit } from './habit-row';
 
@@ -27,7 +27,7 @@ const LOOKS = {
 function lookOf(habit: TrackedHabit, day: Day): keyof typeof LOOKS {
   if (isComplete(habit, day)) return 'complete';
   if (valueOn(habit, day) > 0) return 'begun';
-  return isScheduled(habit, day) ? 'due' : 'rest';
+  return isDue(habit, day) ? 'due' : 'rest';
 }
 
 function StripDay({ habit, day, today, onCount }: Props & { day: Day }): ReactNode {

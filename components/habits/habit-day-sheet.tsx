@@ -22,7 +22,7 @@ export function HabitDaySheet({ habit, day, value, onClose }: HabitDay & { onClo
   const clear = (): unknown =>
     apply((tx) => setHabitDay(tx, habit.id, day, 0), `Cleared “${habit.name}”`).then(closeIfDone);
   return (
-    <Sheet title={`${habit.name}, ${formatDay(day, useToday())}`} onClose={onClose}>
+    <Sheet title={`${formatDay(day, useToday())} · ${habit.name}`} onClose={onClose}>
       {habit.type === 'count' && (
         <>
           <CountField
@@ -32,6 +32,7 @@ export function HabitDaySheet({ habit, day, value, onClose }: HabitDay & { onClo
             value={form.count}
             error={errors.count}
             onChange={(count) => change({ count })}
+            onSubmitEditing={submit}
           />
           <Button label="Save" onPress={submit} />
         </>

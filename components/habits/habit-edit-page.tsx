@@ -56,7 +56,6 @@ function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
         value={form.name}
         error={errors.name}
         onChangeText={(name) => change({ name })}
-        onSubmitEditing={submit}
       />
       <ChoiceField label="Kind" options={TYPES} value={form.type} onChange={(type) => change({ type })} />
       {form.type === 'count' && (
@@ -74,7 +73,6 @@ function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
             maxLength={30}
             value={form.unit}
             onChangeText={(unit) => change({ unit })}
-            onSubmitEditing={submit}
           />
         </>
       )}

@@ -1,19 +1,19 @@
-import { fieldSchemas, type JournalKind } from '@voice-planner/language';
+import { fieldSchemas, JOURNAL_KINDS, type JournalKind } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { ChoiceField } from '@/components/fields/choice-fields';
 import { TextField } from '@/components/fields/text-field';
 import { CrisisNotice } from '@/components/mood/crisis-notice';
 import { EditorPage, WithRecord } from '@/components/records/editor-page';
 import { useEditor } from '@/components/records/use-editor';
 import { useMomentFormat } from '@/components/records/use-moment';
+import { Column } from '@/components/ui/stack';
 import { fieldErrors } from '@/lib/common/errors';
 import { now } from '@/lib/device/clock';
 import { createEntry, deleteEntry, findEntry, updateEntry, type JournalEntry } from '@/lib/journal/entries';
 import { mentionsSelfHarm } from '@/lib/mood/crisis';
 
-import { KIND_OPTIONS } from './kinds';
+import { KIND_OPTIONS, KindChips } from './kinds';
 
 function EntryEditor({ entry, kind = 'diary' }: { entry?: JournalEntry; kind?: JournalKind }): ReactNode {
   const { form, change, errors, save, apply } = useEditor(
@@ -31,30 +31,29 @@ function EntryEditor({ entry, kind = 'diary' }: { entry?: JournalEntry; kind?: J
       }
       onDelete={entry && (() => apply((tx) => deleteEntry(tx, entry.id), 'Entry deleted'))}
     >
-      <ChoiceField
-        label="Kind"
-        options={KIND_OPTIONS}
-        value={form.kind}
-        error={errors.kind && 'Choose a kind.'}
-        onChange={(chosen) => change({ kind: chosen })}
-      />
-      <TextField
-        label="Text"
-        multiline
-        autoFocus={!entry}
-        style={styles.text}
-        value={form.text}
-        error={errors.text}
-        onChangeText={(text) => change({ text })}
-      />
+      <Column gap="sm">
+        <KindChips options={KIND_OPTIONS} value={form.kind} onChange={(chosen) => change({ kind: chosen })} />
+        <TextField
+          label="Text"
+          hideLabel
+          placeholder="What’s on your mind?"
+          multiline
+          autoFocus={!entry}
+          style={styles.text}
+          value={form.text}
+          error={errors.text}
+          onChangeText={(text) => change({ text })}
+        />
+      </Column>
       {mentionsSelfHarm(form.text) && <CrisisNotice />}
     </EditorPage>
   );
 }
 
-export const EntryEditPage = ({ id, kind }: { id?: string; kind?: JournalKind }): ReactNode => (
+/** A link may carry anything as its kind. */
+export const EntryEditPage = ({ id, kind }: { id?: string; kind?: string }): ReactNode => (
   <WithRecord noun="entry" id={id} find={findEntry}>
-    {(entry) => <EntryEditor entry={entry} kind={kind} />}
+    {(entry) => <EntryEditor entry={entry} kind={JOURNAL_KINDS.find((known) => known === kind)} />}
   </WithRecord>
 );
 

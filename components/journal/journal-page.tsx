@@ -1,12 +1,10 @@
 import { capitalise, type JournalKind } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { TextField } from '@/components/fields/text-field';
 import { RecordList, usePaging } from '@/components/records/record-list';
 import { useMomentFormat } from '@/components/records/use-moment';
 import { IconButton } from '@/components/ui/button';
-import { ChoiceChips } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
@@ -15,7 +13,7 @@ import { openScreen } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { searchEntries } from '@/lib/journal/entries';
 
-import { KIND_ICONS, KIND_OPTIONS } from './kinds';
+import { KIND_ICONS, KIND_OPTIONS, KindChips } from './kinds';
 
 export function JournalPage(): ReactNode {
   const [search, setSearch] = useState('');
@@ -45,14 +43,7 @@ export function JournalPage(): ReactNode {
               value={search}
               onChangeText={setSearch}
             />
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-              <ChoiceChips
-                label="Kind"
-                options={[{ value: null, label: 'All' }, ...KIND_OPTIONS]}
-                value={kind}
-                onChange={setKind}
-              />
-            </ScrollView>
+            <KindChips options={[{ value: null, label: 'All' }, ...KIND_OPTIONS]} value={kind} onChange={setKind} />
           </Column>
         }
         row={(entry) => (

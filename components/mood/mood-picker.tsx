@@ -41,7 +41,7 @@ export function MoodPicker({
             onPress={() => onChange(level)}
           >
             <Icon name={moodFace(level)} size={30} color={ink} />
-            <Txt kind="detail" color={ink} numberOfLines={1} adjustsFontSizeToFit>
+            <Txt kind="tab" color={ink} numberOfLines={1} adjustsFontSizeToFit>
               {name}
             </Txt>
           </Tap>

@@ -1,5 +1,6 @@
 import { setOwner } from '@/lib/account/owner';
 import { currentSession } from '@/lib/api/session';
+import { releaseAllWords } from '@/lib/capture/unstored';
 import { ask, confirmDanger } from '@/lib/common/ask';
 import { errorText } from '@/lib/common/errors';
 import { countOf } from '@/lib/common/format';
@@ -31,8 +32,10 @@ async function eraseEverything(owner?: string): Promise<boolean> {
     if (!choice) return false;
     if (choice === 'remove' && !(await removeMirroredItems().then(() => true, deleteAnyway))) return false;
   }
-  hideToast();
-  await eraseRecords(owner ? (tx) => setOwner(tx, owner) : undefined);
+  // Years of records take seconds. This also takes the place of any toast that offers Undo.
+  showToast({ message: 'Erasing…' });
+  await eraseRecords(owner ? (tx) => setOwner(tx, owner) : undefined).finally(hideToast);
+  releaseAllWords();
   setPreferences({ lastExportAt: null });
   const cleanUps = await Promise.allSettled([scrubFile(), clearSymptoms()]);
   if (cleanUps.some(({ status }) => status === 'rejected')) {

@@ -44,7 +44,7 @@ export const formOf = ({ title, allDay, startAt, endAt, ...event }: CalendarEven
 });
 
 /** Moves the start, and the end along with it, so that the event keeps its length. */
-export function withStart(form: EventForm, date: Day, time: Time): EventForm {
+export function withStart<T extends Times>(form: T, date: Day, time: Time): T {
   const shiftMs = Date.parse(`${date}T${time}:00Z`) - Date.parse(`${form.date}T${form.time}:00Z`);
   return { ...form, ...timesOf(`${date}T${time}`, addMinutes(`${form.endDate}T${form.endTime}`, shiftMs / 60_000)) };
 }

@@ -17,14 +17,13 @@ export const STRIP_DAYS = 7;
 const CHART_WEEKS = 6;
 
 export const isScheduled = (habit: Habit, day: Day): boolean => habit.weekdays.includes(weekdayOf(day));
+export const isDue = (habit: TrackedHabit, day: Day): boolean => habit.startsOn <= day && isScheduled(habit, day);
 export const valueOn = (habit: TrackedHabit, day: Day): number => habit.values[day] ?? 0;
 export const isComplete = (habit: TrackedHabit, day: Day): boolean => valueOn(habit, day) >= habit.target;
 
 /** Completed out of scheduled days in the week of `day`, up to and with today; `null` if none was scheduled. */
 export function weekPercent(habit: TrackedHabit, day: Day, today: Day): number | null {
-  const due = daysFrom(startOfWeek(day), 7).filter(
-    (one) => habit.startsOn <= one && one <= today && isScheduled(habit, one),
-  );
+  const due = daysFrom(startOfWeek(day), 7).filter((one) => one <= today && isDue(habit, one));
   return due.length ? Math.round((due.filter((one) => isComplete(habit, one)).length * 100) / due.length) : null;
 }
 
@@ -57,7 +56,7 @@ export const recentHabits = (db: Db, today: Day): Promise<TrackedHabit[]> =>
 /** The habits that are scheduled on a day, or were logged on it anyway. */
 export const habitsOn = async (db: Db, day: Day): Promise<TrackedHabit[]> =>
   (await track(db, eq(habits.archived, false), day, day)).filter(
-    (habit) => habit.startsOn <= day && (isScheduled(habit, day) || valueOn(habit, day) > 0),
+    (habit) => isDue(habit, day) || valueOn(habit, day) > 0,
   );
 
 /** Walks back from today inside SQLite and stops at the first missed day, so older history is never read. */

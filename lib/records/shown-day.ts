@@ -5,14 +5,14 @@ import { today, useToday } from '@/lib/device/clock';
 
 type PageName = 'Calendar' | 'Money';
 
-const usePicks = create<Partial<Record<PageName, { day: Day; madeOn: Day }>>>(() => ({}));
+const usePicks = create<Partial<Record<PageName, Day>>>(() => ({}));
 
 /** Editors call this too, so that a record is in view once it is saved. */
-export const showDay = (page: PageName, day: Day): void => usePicks.setState({ [page]: { day, madeOn: today() } });
+export const showDay = (page: PageName, day: Day): void =>
+  usePicks.setState({ [page]: day === today() ? undefined : day });
 
-/** The day that a page shows. A pick lasts until the day turns, and then it is the new today. */
+/** The day that a page shows. With no other day picked, it follows today past midnight. */
 export function useShownDay(page: PageName): Day {
   const current = useToday();
-  const pick = usePicks((picks) => picks[page]);
-  return pick?.madeOn === current ? pick.day : current;
+  return usePicks((picks) => picks[page]) ?? current;
 }
