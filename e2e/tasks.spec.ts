@@ -1,6 +1,7 @@
 import { history } from '../test/history';
 
 import { expect, test } from './support/fixtures';
+import { centreOf, holdDown, slideFinger } from './support/gestures';
 import { fillWith } from './support/restore';
 
 test.use({ hasTouch: true });
@@ -16,26 +17,6 @@ const expectOrder = (screen, titles) =>
 async function quickAdd(user, text) {
   await user.field('Add a task').fill(text);
   await user.field('Add a task').press('Enter');
-}
-
-async function centreOf(target) {
-  const { x, y, width, height } = await target.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** A real touch, so that the browser's own scrolling competes for it. */
-async function slideFinger(page, target, dx, dy) {
-  await target.hover();
-  const { x, y } = await centreOf(target);
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', { x, y });
-  for (let step = 0; step <= 16; step++) {
-    await page.waitForTimeout(step ? 16 : 150);
-    await touch('touchMove', { x: x + (dx * step) / 16, y: y + (dy * step) / 16 });
-  }
-  await page.waitForTimeout(150);
-  await touch('touchEnd');
 }
 
 test('tasks are typed, pasted, dragged, swiped, selected, found and restored', async ({ page, user }) => {
@@ -60,10 +41,8 @@ test('tasks are typed, pasted, dragged, swiped, selected, found and restored', a
   await expectOrder(screen, [cafe, milk, dentist, film]);
 
   await test.step('a long press picks a task up', async () => {
-    const [from, to] = [await centreOf(user.text(cafe)), await centreOf(user.text(film))];
-    await page.mouse.move(from.x, from.y);
-    await page.mouse.down();
-    await page.waitForTimeout(900);
+    const to = await centreOf(user.text(film));
+    await holdDown(page, user.text(cafe));
     await page.mouse.move(to.x, to.y + 10, { steps: 20 });
     await page.waitForTimeout(150);
     await page.mouse.up();
@@ -120,6 +99,8 @@ test('tasks are typed, pasted, dragged, swiped, selected, found and restored', a
 
   await box(page, cafe).click();
   await expectOrder(screen, [dentist, film, milk]);
+  await user.button(/^1 done today/).click();
+  await expect(box(page, cafe)).toBeChecked();
   await user.button('Search tasks').click();
   for (const words of ['CAFE', '%']) {
     await user.field('Search tasks').fill('_');
@@ -228,4 +209,8 @@ test('a long list scrolls under a finger and is read a page at a time', async ({
     await expect(box(page, 'Task 99')).toBeInViewport({ timeout: 200 });
   }).toPass();
   await expect(box(page, 'Task 50')).toHaveCount(0);
+  await page.reload();
+  await user.button('Select and reorder').click();
+  await user.button('Select all').click();
+  await expect(user.text('100 selected')).toBeVisible();
 });

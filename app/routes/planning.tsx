@@ -2,7 +2,8 @@ import { GoalEditPage } from '@/components/goals/goal-edit-page';
 import { GoalPage } from '@/components/goals/goal-page';
 import { PlanPage } from '@/components/plan/plan-page';
 import { ProgressPage } from '@/components/plan/progress-page';
-import { DayListPage, type DayListName } from '@/components/today/day-list-page';
+import { DayListPage } from '@/components/today/day-list-page';
+import type { DayListName } from '@/components/today/day-lists';
 
 import type { RouteTable } from './route-table';
 

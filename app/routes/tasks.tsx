@@ -7,7 +7,7 @@ import type { RouteTable } from './route-table';
 
 declare module '@/lib/common/navigation' {
   interface Routes {
-    TaskEdit: { id?: string; listId?: string; goalId?: string; planDay?: string } | undefined;
+    TaskEdit: { id?: string; listId?: string } | undefined;
     Lists: undefined;
     TaskSearch: undefined;
     Upcoming: undefined;

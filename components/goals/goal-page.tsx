@@ -2,7 +2,6 @@ import { dayOf } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
 import { SectionLink } from '@/components/plan/section-link';
-import { TaskFinder } from '@/components/plan/task-finder';
 import { AbsentRecord } from '@/components/records/editor-page';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, RowCard, Section } from '@/components/ui/card';
@@ -14,17 +13,17 @@ import { formatDay } from '@/lib/common/format';
 import { goBack, openScreen } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { toWallTime, useToday } from '@/lib/device/clock';
-import { feel } from '@/lib/device/haptics';
-import { commitAchieved, commitDeleteGoal, commitLink, commitNewSteps } from '@/lib/goals/actions';
+import { commitAchieved, commitDeleteGoal } from '@/lib/goals/actions';
 import { doneSteps, goalProgress, openSteps, type GoalProgress } from '@/lib/goals/progress';
 import { useLingering } from '@/lib/tasks/ticks';
 import { useTaskPages } from '@/lib/tasks/use-task-pages';
 
 import { GoalStatus } from './goal-status';
+import { StepFinder } from './step-finder';
 import { StepRow } from './step-row';
 
 function Steps({ query, goalId, total }: { query: typeof openSteps; goalId: string; total: number }): ReactNode {
-  const { tasks, loadMore } = useTaskPages(query, goalId);
+  const { tasks, loadMore } = useTaskPages(query, goalId, useToday());
   const steps = useLingering(tasks ?? []);
   if (!steps.length) return null;
   return (
@@ -63,13 +62,12 @@ function Summary({ goal }: { goal: GoalProgress }): ReactNode {
 }
 
 export function GoalPage({ id }: { id: string }): ReactNode {
-  const goal = useQuery(goalProgress, id);
+  const goal = useQuery(goalProgress, id, useToday());
   const [showDone, setShowDone] = useState(false);
   if (!goal) return <AbsentRecord noun="goal" gone={goal === null} />;
   const achieved = !!goal.achievedAt;
   const finished = goal.steps > 0 && !goal.next;
   const remove = async (): Promise<unknown> => (await commitDeleteGoal(goal)) && goBack();
-  const toggleAchieved = async (): Promise<unknown> => (await commitAchieved(goal, !achieved)) && feel('saved');
   return (
     <Page
       title="Goal"
@@ -85,13 +83,9 @@ export function GoalPage({ id }: { id: string }): ReactNode {
         <Section title="Steps">
           <Steps query={openSteps} goalId={id} total={goal.steps - goal.stepsDone} />
           {!achieved && (
-            <TaskFinder
-              label="Add a step or link a task"
-              verb="Link"
-              has={({ goalId }) => goalId === id}
-              onChoose={(task) => commitLink(goal, task)}
-              onCreate={(steps) => commitNewSteps(goal, steps)}
-            />
+            <RowCard>
+              <StepFinder goal={goal} />
+            </RowCard>
           )}
         </Section>
       )}
@@ -109,7 +103,7 @@ export function GoalPage({ id }: { id: string }): ReactNode {
         look={finished && !achieved ? 'primary' : 'tinted'}
         icon={achieved ? 'replay' : 'emoji-events'}
         label={achieved ? 'Reopen goal' : 'Mark as achieved'}
-        onPress={toggleAchieved}
+        onPress={() => commitAchieved(goal, !achieved)}
       />
     </Page>
   );

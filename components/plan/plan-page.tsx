@@ -2,11 +2,13 @@ import { addDays, daySchema, type Day } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { DragHandle, DragList } from '@/components/tasks/drag-list';
+import { DragHandle, DragList, MoveButtons } from '@/components/tasks/drag-list';
 import { TaskText } from '@/components/tasks/task-row';
+import { TaskSheet } from '@/components/tasks/task-sheet';
 import { Button, IconButton } from '@/components/ui/button';
-import { CardSlice } from '@/components/ui/card';
+import { CardSlice, RowCard } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
+import { Row } from '@/components/ui/row';
 import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { formatCalendar } from '@/lib/common/format';
@@ -17,8 +19,7 @@ import { stillToDo } from '@/lib/plan/day-plan';
 import { commitPlan } from '@/lib/tasks/actions';
 import { useTaskPages } from '@/lib/tasks/use-task-pages';
 
-import { planTitle } from './plan-title';
-import { PlannedTaskSheet } from './planned-task-sheet';
+import { planTitle } from './day-names';
 import { Suggestions } from './suggestions';
 import { TaskFinder } from './task-finder';
 
@@ -30,6 +31,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
   const { tasks, loadMore } = useTaskPages(stillToDo, day);
   const [openId, setOpenId] = useState<string>();
   const open = tasks?.find(({ id }) => id === openId);
+  const place = (id: string, afterId: string | null): Promise<boolean> => commitPlaceInPlan(day, id, afterId);
   return (
     <Page
       title={planTitle(day, today)}
@@ -42,7 +44,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
               look="neutral"
               label="Move rest to tomorrow"
               style={styles.wide}
-              onPress={() => commitRestToNextDay(day)}
+              onPress={async () => (await commitRestToNextDay(day)) && goBack()}
             />
           )}
           <Button label="Done" style={styles.wide} onPress={goBack} />
@@ -63,7 +65,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
       {tasks && (
         <DragList
           items={tasks}
-          onPlace={(id, afterId) => commitPlaceInPlan(day, id, afterId)}
+          onPlace={place}
           onEndReached={loadMore}
           renderRow={(task, edges) => (
             <CardSlice {...edges}>
@@ -81,19 +83,33 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
           }
           ListFooterComponent={
             <Column gap="page" style={styles.below}>
-              <TaskFinder
-                label="Add or find a task"
-                verb="Plan"
-                has={(task) => tasks.some(({ id }) => id === task.id)}
-                onChoose={(task) => commitPlan([task], day)}
-                onCreate={(added) => commitNewPlanned(added, day)}
-              />
+              <RowCard>
+                <TaskFinder
+                  label="Add or find a task"
+                  verb="Plan"
+                  has={(task) => tasks.some(({ id }) => id === task.id)}
+                  onChoose={(task) => commitPlan([task], day)}
+                  onCreate={(added) => commitNewPlanned(added, day)}
+                />
+              </RowCard>
               <Suggestions day={day} />
             </Column>
           }
         />
       )}
-      {open && tasks && <PlannedTaskSheet task={open} plan={tasks} day={day} onClose={() => setOpenId(undefined)} />}
+      {open && tasks && (
+        <TaskSheet
+          task={open}
+          order={
+            <Row
+              icon="swap-vert"
+              title={`${tasks.indexOf(open) + 1} of ${tasks.length}`}
+              end={<MoveButtons items={tasks} id={open.id} onPlace={place} />}
+            />
+          }
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
     </Page>
   );
 }

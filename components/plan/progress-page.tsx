@@ -17,7 +17,7 @@ import { weeklyCompletion } from '@/lib/plan/completion';
 const WEEKS = 5;
 
 const asPercent = (value: number): string => `${value}%`;
-const shortDate = (day: Day): string => formatCalendar(day, { month: 'short', day: 'numeric' });
+const shortDate = (day: Day, year?: 'numeric'): string => formatCalendar(day, { month: 'short', day: 'numeric', year });
 
 export function ProgressPage(): ReactNode {
   const today = useToday();
@@ -26,11 +26,11 @@ export function ProgressPage(): ReactNode {
   const weeks = useQuery(weeklyCompletion, monday, WEEKS, today);
   const week = weeks?.at(-1);
   const sunday = addDays(monday, 6);
-  const year = sunday.slice(0, 4) < today.slice(0, 4) ? `, ${sunday.slice(0, 4)}` : '';
+  const year = sunday.slice(0, 4) < today.slice(0, 4) ? 'numeric' : undefined;
   return (
     <Page
       title="Progress"
-      subtitle={`${shortDate(monday)} – ${shortDate(sunday)}${year}`}
+      subtitle={`${shortDate(monday)} – ${shortDate(sunday, year)}`}
       actions={
         <>
           <IconButton label="Week before" icon="chevron-left" onPress={() => setWeeksBack(weeksBack + 1)} />

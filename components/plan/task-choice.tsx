@@ -9,13 +9,13 @@ import { Txt } from '@/components/ui/txt';
 import { feel } from '@/lib/device/haptics';
 import type { Task } from '@/lib/tasks/tasks';
 
-type Props = { task: Task; verb: string; note?: string; onChoose: (task: Task) => void };
+type Props = { task: Task; verb: string; note?: string; onChoose: () => void };
 
 /** A task on offer, which one tap anywhere on it takes. */
 export function TaskChoice({ task, verb, note, onChoose }: Props): ReactNode {
   function choose(): void {
     feel('tick');
-    onChoose(task);
+    onChoose();
   }
   return (
     <Tap aria-label={`${verb} ${task.title}`} style={styles.row} onPress={choose}>

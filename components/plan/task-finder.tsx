@@ -1,17 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
+import { Fragment, type ReactNode } from 'react';
 
-import { Field } from '@/components/fields/field';
 import { EntryPreview } from '@/components/tasks/entry-preview';
-import { LineInput } from '@/components/tasks/line-input';
+import { EntryRow } from '@/components/tasks/entry-row';
 import { useTaskEntry } from '@/components/tasks/use-task-entry';
-import { IconButton } from '@/components/ui/button';
-import { RowCard } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Column, Inline } from '@/components/ui/stack';
+import { Divider } from '@/components/ui/card';
 import { useQuery } from '@/lib/db';
-import { searchTasks } from '@/lib/tasks/queries';
-import type { NewTask, Task } from '@/lib/tasks/tasks';
+import { searchOpenTasks } from '@/lib/tasks/queries';
+import type { TypedTask } from '@/lib/tasks/quick-add';
+import type { Task } from '@/lib/tasks/tasks';
 
 import { TaskChoice } from './task-choice';
 
@@ -25,49 +21,32 @@ type Props = {
   /** Tasks that are here already, and so are not offered. */
   has: (task: Task) => boolean;
   onChoose: (task: Task) => Promise<boolean>;
-  onCreate: (tasks: NewTask[]) => Promise<boolean>;
+  onCreate: (tasks: TypedTask[]) => Promise<boolean>;
 };
 
-/** One field that finds an open task in any list, or makes a new one of each line. */
+/** A card's row that finds an open task in any list, or makes a new one of each line. */
 export function TaskFinder({ label, verb, has, onChoose, onCreate }: Props): ReactNode {
   const entry = useTaskEntry(onCreate);
-  const { text, tasks, error } = entry;
-  const words = tasks.length === 1 ? text : '';
-  const found = useQuery(searchTasks, MATCHES_READ, words) ?? [];
-  const matches = words ? found.filter((task) => !task.done && !has(task)).slice(0, MATCHES_SHOWN) : [];
-
-  const create = (): void => entry.add(tasks);
+  const words = entry.tasks.length === 1 ? (entry.tasks[0]?.title ?? '') : '';
+  const found = useQuery(searchOpenTasks, MATCHES_READ, words) ?? [];
+  const matches = words ? found.filter((task) => !has(task)).slice(0, MATCHES_SHOWN) : [];
   return (
-    <Column gap="xs">
-      <RowCard>
-        <Inline gap="md" style={styles.entry}>
-          <Icon name="add" color="accentText" />
-          <Column grow>
-            <Field label={label} hideLabel error={error}>
-              <Inline>
-                <LineInput label={label} placeholder={label} value={text} onChangeText={entry.type} onSubmit={create} />
-              </Inline>
-            </Field>
-          </Column>
-          {tasks.length > 0 && (
-            <IconButton
-              label="Add as new"
-              icon="arrow-circle-up"
-              color="accentText"
-              disabled={!!error}
-              onPress={create}
-            />
-          )}
-        </Inline>
-        {matches.map((task) => (
-          <TaskChoice key={task.id} task={task} verb={verb} onChoose={() => entry.spend(() => onChoose(task))} />
-        ))}
-      </RowCard>
+    <>
+      <EntryRow
+        label={label}
+        submitLabel="Add as new"
+        text={entry.text}
+        error={entry.error}
+        onChangeText={entry.type}
+        onSubmit={entry.add}
+      />
       <EntryPreview entry={entry} />
-    </Column>
+      {matches.map((task) => (
+        <Fragment key={task.id}>
+          <Divider />
+          <TaskChoice task={task} verb={verb} onChoose={() => entry.spend(() => onChoose(task))} />
+        </Fragment>
+      ))}
+    </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  entry: { padding: theme.space.xs, paddingLeft: theme.space.lg },
-}));

@@ -40,28 +40,22 @@ export function OptionSheet<T>({
   );
 }
 
-type ChipsProps = { value: Day | null | undefined; noneLabel: string; onChange: (day: Day | null) => void };
+type ChipsProps = { label?: string; value: Day | null | undefined; onChange: (day: Day | null) => void };
 
-export function DayChips({ value, noneLabel, onChange }: ChipsProps): ReactNode {
+export function DayChips({ label = 'Common days', value, onChange }: ChipsProps): ReactNode {
   const today = useToday();
   const [tomorrow, monday] = [addDays(today, 1), addDays(startOfWeek(today), 7)];
   const options: Option<Day | null>[] = [
     { value: today, label: 'Today' },
     { value: tomorrow, label: 'Tomorrow' },
     ...(monday === tomorrow ? [] : [{ value: monday, label: 'Next week' }]),
-    { value: null, label: noneLabel },
+    { value: null, label: 'None' },
   ];
-  return <ChoiceChips label="Common days" options={options} value={value} onChange={onChange} />;
+  return <ChoiceChips label={label} options={options} value={value} onChange={onChange} />;
 }
 
 /** A common day takes one tap, and any other is picked and confirmed. */
-export function DaySheet({
-  title,
-  value,
-  noneLabel,
-  onChoose,
-  onClose,
-}: SheetProps<Day | null> & { noneLabel: string }): ReactNode {
+export function DaySheet({ title, value, onChoose, onClose }: SheetProps<Day | null>): ReactNode {
   const [picked, setPicked] = useState(value ?? undefined);
   function choose(day: Day | null): void {
     onClose();
@@ -73,7 +67,7 @@ export function DaySheet({
       onClose={onClose}
       footer={<Button label="Done" disabled={!picked} onPress={() => choose(picked ?? null)} />}
     >
-      <DayChips value={value} noneLabel={noneLabel} onChange={choose} />
+      <DayChips value={value} onChange={choose} />
       <DayField label="Day" value={picked} onChange={setPicked} />
     </Sheet>
   );

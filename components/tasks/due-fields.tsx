@@ -6,17 +6,27 @@ import { useToday } from '@/lib/device/clock';
 
 import { DayChips } from './choice-sheets';
 
-type Props = { value: string | null; onChange: (dueAt: string | null) => void };
+type Props = {
+  value: string | null;
+  onChange: (dueAt: string | null) => void;
+  /** Called after a choice that leaves nothing to type. */ onSettled?: () => void;
+};
 
 /** A day, and a time if one is wanted. A time by itself means today. */
-export function DueFields({ value, onChange }: Props): ReactNode {
+export function DueFields({ value, onChange, onSettled }: Props): ReactNode {
   const today = useToday();
   const day = value && dayOf(value);
   const time = timeOf(value ?? '');
   const setDay = (next: string | null): void => onChange(next && joinDayAndTime(next, time));
   return (
     <>
-      <DayChips value={day} noneLabel="No date" onChange={setDay} />
+      <DayChips
+        value={day}
+        onChange={(next) => {
+          setDay(next);
+          onSettled?.();
+        }}
+      />
       <DayField label="Due date" value={day ?? undefined} onChange={setDay} />
       <TimeField
         label="Time"

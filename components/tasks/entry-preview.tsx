@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -6,23 +8,21 @@ import type { IconName } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/stack';
 import { countOf, formatReminder, formatWhen } from '@/lib/common/format';
 import { useToday } from '@/lib/device/clock';
-import { nameIn } from '@/lib/tasks/names';
-import { readingsOf, type Known, type Reading } from '@/lib/tasks/quick-add';
+import { readingsOf, type Reading, type TypedTask } from '@/lib/tasks/quick-add';
 import { describeRepeat } from '@/lib/tasks/repeat';
-import type { NewTask } from '@/lib/tasks/tasks';
 
 import type { TaskEntry } from './use-task-entry';
 
-type ChipsProps = { task: NewTask; known: Known; onRefuse: (reading: Reading) => void };
+type ChipsProps = { task: TypedTask; onRefuse: (reading: Reading) => void };
 
-function Understood({ task, known, onRefuse }: ChipsProps): ReactNode {
+function Understood({ task, onRefuse }: ChipsProps): ReactNode {
   const today = useToday();
   const chips: Record<Reading, [IconName, string | null | undefined]> = {
     when: ['event', task.dueAt && formatWhen(task.dueAt, today)],
     repeat: ['repeat', task.repeat && describeRepeat(task.repeat)],
     reminder: ['notifications-none', formatReminder(task.reminderMinutesBefore ?? null)],
-    list: ['list', nameIn(known.lists, task.listId)],
-    goal: ['outlined-flag', nameIn(known.goals, task.goalId)],
+    list: ['list', task.list],
+    goal: ['outlined-flag', task.goal],
     details: ['notes', task.subtasks?.length ? countOf(task.subtasks.length, 'subtask') : 'Notes'],
   };
   return (
@@ -47,21 +47,23 @@ function Understood({ task, known, onRefuse }: ChipsProps): ReactNode {
 
 /** What was made of one typed line, to take back; or the two ways to add several. */
 export function EntryPreview({ entry }: { entry: TaskEntry }): ReactNode {
-  const { tasks, lines, known, error, add, refuse } = entry;
+  const { tasks, error, add, addAsOne, refuse } = entry;
   const [first] = tasks;
-  if (!first) return null;
-  if (tasks.length === 1)
-    return readingsOf(first).length > 0 && <Understood task={first} known={known} onRefuse={refuse} />;
+  if (!first || (tasks.length === 1 ? !readingsOf(first).length : error)) return null;
   return (
-    !error && (
-      <Inline wrap>
-        <Button look="tinted" label={`Add ${tasks.length} tasks`} onPress={() => add(tasks)} />
-        <Button
-          look="plain"
-          label="One task with subtasks"
-          onPress={() => add([{ ...first, subtasks: [...(first.subtasks ?? []), ...lines.slice(1)] }])}
-        />
-      </Inline>
-    )
+    <View style={styles.preview}>
+      {tasks.length === 1 ? (
+        <Understood task={first} onRefuse={refuse} />
+      ) : (
+        <Inline wrap>
+          <Button look="tinted" label={`Add ${tasks.length} tasks`} onPress={add} />
+          <Button look="plain" label="One task with subtasks" onPress={addAsOne} />
+        </Inline>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  preview: { paddingHorizontal: theme.space.md, paddingBottom: theme.space.sm },
+}));

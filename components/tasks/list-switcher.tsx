@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -17,16 +17,23 @@ type Props = { lists: TaskList[]; currentId: string; onChoose: (id: string) => v
 /** A segmented control that scrolls once the lists outgrow it. */
 export function ListSwitcher({ lists, currentId, onChoose }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
-  const [widths, setWidths] = useState<Record<string, number>>({});
-  const earlier = lists.slice(
-    0,
-    Math.max(
+  const widths = useRef(new Map<string, number>());
+  function reveal(): void {
+    const earlier = lists.slice(
       0,
       lists.findIndex(({ id }) => id === currentId),
-    ),
-  );
-  const start = earlier.reduce((sum, { id }) => sum + (widths[id] ?? 0), 0);
-  useEffect(() => scroller.current?.scrollTo({ x: Math.max(0, start - PEEK) }), [start]);
+    );
+    const start = earlier.reduce((sum, { id }) => sum + (widths.current.get(id) ?? 0), 0);
+    scroller.current?.scrollTo({ x: Math.max(0, start - PEEK) });
+  }
+  function measure(id: string, width: number): void {
+    // A hidden screen measures nothing.
+    if (!width) return;
+    widths.current.set(id, width);
+    reveal();
+  }
+  const revealLatest = useEffectEvent(reveal);
+  useEffect(() => revealLatest(), [currentId]);
   return (
     <Inline gap="none" style={styles.track}>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
@@ -37,9 +44,7 @@ export function ListSwitcher({ lists, currentId, onChoose }: Props): ReactNode {
               role="tab"
               aria-selected={id === currentId}
               style={styles.tab}
-              onLayout={({ nativeEvent: { layout } }) =>
-                layout.width > 0 && setWidths((known) => ({ ...known, [id]: layout.width }))
-              }
+              onLayout={({ nativeEvent }) => measure(id, nativeEvent.layout.width)}
               onPress={() => onChoose(id)}
             >
               <View style={[styles.segment, id === currentId && styles.current]}>

@@ -44,20 +44,10 @@ export function SelectionBar({ chosen, onFinish }: { chosen: Task[]; onFinish: (
         </Inline>
       </RowCard>
       {open === 'plan' && (
-        <DaySheet
-          title="Plan for"
-          noneLabel="Not planned"
-          onClose={close}
-          onChoose={(day) => finish(commitPlan(stillOpen, day))}
-        />
+        <DaySheet title="Plan for" onClose={close} onChoose={(day) => finish(commitPlan(stillOpen, day))} />
       )}
       {open === 'due' && (
-        <DaySheet
-          title="Due on"
-          noneLabel="No date"
-          onClose={close}
-          onChoose={(day) => finish(commitDueDay(stillOpen, day))}
-        />
+        <DaySheet title="Due on" onClose={close} onChoose={(day) => finish(commitDueDay(stillOpen, day))} />
       )}
       {open === 'move' && (
         <OptionSheet

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { Day } from '@voice-planner/language';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button, IconButton } from '@/components/ui/button';
@@ -11,22 +10,28 @@ import { Column } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { commit } from '@/lib/common/commit';
 import { formatDay } from '@/lib/common/format';
-import { hideToast } from '@/lib/common/toast';
 import { useToday } from '@/lib/device/clock';
 import type { Task } from '@/lib/tasks/tasks';
 import { useLingering } from '@/lib/tasks/ticks';
 import { placeTask } from '@/lib/tasks/tree';
 import type { TaskPages } from '@/lib/tasks/use-task-pages';
 
-import { DragList, MoveButtons } from './drag-list';
+import { DragList, MoveButtons, useDrag } from './drag-list';
+import { SelectableTask } from './selectable-task';
 import { SelectionBar } from './selection-bar';
 import type { Extra } from './task-facts';
-import { SelectableTask, SwipeableTask } from './task-item';
+import { TaskRow } from './task-row';
+import type { Shift } from './task-swipes';
+import { useSelection } from './use-selection';
 
 const NO_TASKS: Task[] = [];
 const ACROSS_LISTS: Extra[] = ['plan', 'list'];
 
 const place = (id: string, afterId: string | null): Promise<boolean> => commit((tx) => placeTask(tx, id, afterId));
+
+const DraggableTask = (props: ComponentProps<typeof TaskRow>): ReactNode => (
+  <TaskRow {...props} onLongPress={useDrag()} />
+);
 
 type Props = {
   title: string;
@@ -36,6 +41,8 @@ type Props = {
   /** Puts the tasks under a heading for each day. */
   dayOf?: (task: Task) => Day;
   extras?: Extra[];
+  /** What a swipe to the right does, if not plan the task for today. */
+  shift?: Shift;
   actions?: ReactNode;
   /** Stays above the tasks. */
   top?: ReactNode;
@@ -50,35 +57,26 @@ export function TaskBrowser({
   listId,
   dayOf,
   extras = ACROSS_LISTS,
+  shift,
   actions,
   top,
   empty,
   end,
 }: Props): ReactNode {
   const today = useToday();
+  const swipe: Shift = shift ?? { of: 'plan', to: today };
   const tasks = useLingering(pages.tasks ?? NO_TASKS);
-  const [selection, setSelection] = useState<string[]>();
-  const chosen = tasks.filter(({ id }) => selection?.includes(id));
-  const stopSelecting = (): void => setSelection(undefined);
-  function toggle(id: string): void {
-    // A toast would cover the actions.
-    hideToast();
-    setSelection((ids = []) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  const { chosen, choose, toggle, stop } = useSelection(tasks);
+  function chooseAll(): void {
+    pages.loadAll();
+    choose('all');
   }
-
-  useFocusEffect(() => {
-    if (!selection || Platform.OS !== 'android') return undefined;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      stopSelecting();
-      return true;
-    }).remove;
-  });
 
   function renderRow(task: Task, edges: { first: boolean; last: boolean }, index: number): ReactElement {
     const day = dayOf?.(task);
     const differs = (neighbour?: Task): boolean => !!neighbour && dayOf?.(neighbour) !== day;
     const first = edges.first || differs(tasks[index - 1]);
-    const item = { task, extras, draggable: !!listId, onToggle: toggle };
+    const item = { task, extras };
     return (
       <View>
         {first && !!day && (
@@ -87,26 +85,34 @@ export function TaskBrowser({
           </Txt>
         )}
         <CardSlice first={first} last={edges.last || differs(tasks[index + 1])}>
-          {selection ? (
-            <SelectableTask {...item} selected={selection.includes(task.id)} />
+          {chosen ? (
+            <SelectableTask {...item} draggable={!!listId} selected={chosen.includes(task)} onToggle={toggle} />
+          ) : listId ? (
+            <DraggableTask {...item} shift={swipe} />
           ) : (
-            <SwipeableTask {...item} />
+            <TaskRow {...item} shift={swipe} onLongPress={() => toggle(task.id)} />
           )}
         </CardSlice>
       </View>
     );
   }
 
-  const single = listId && chosen.length === 1 ? chosen[0] : undefined;
+  const single = listId && chosen?.length === 1 ? chosen[0] : undefined;
   return (
     <Page
-      title={selection ? `${chosen.length} selected` : title}
+      title={chosen ? `${chosen.length} selected` : title}
       scroll={false}
       actions={
-        selection ? (
+        chosen ? (
           <>
-            {single && <MoveButtons items={tasks} id={single.id} onPlace={place} />}
-            <Button look="plain" label="Done" onPress={stopSelecting} />
+            {single ? (
+              <MoveButtons items={tasks} id={single.id} onPlace={place} />
+            ) : (
+              chosen.length < tasks.length && (
+                <Button look="plain" label="All" aria-label="Select all" onPress={chooseAll} />
+              )
+            )}
+            <Button look="plain" label="Done" onPress={stop} />
           </>
         ) : (
           <>
@@ -115,12 +121,12 @@ export function TaskBrowser({
               label={listId ? 'Select and reorder' : 'Select'}
               icon="edit-note"
               disabled={!tasks.length}
-              onPress={() => setSelection([])}
+              onPress={() => choose([])}
             />
           </>
         )
       }
-      footer={selection && <SelectionBar chosen={chosen} onFinish={stopSelecting} />}
+      footer={chosen && <SelectionBar chosen={chosen} onFinish={stop} />}
     >
       {top && (
         <Column gap="sm" style={styles.top}>
@@ -136,7 +142,7 @@ export function TaskBrowser({
           onEndReached={pages.loadMore}
           windowSize={3}
           ListEmptyComponent={empty}
-          ListFooterComponent={selection ? undefined : end}
+          ListFooterComponent={chosen ? undefined : end}
         />
       )}
     </Page>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/notice';
 import { Page } from '@/components/ui/page';
 import { useQuery } from '@/lib/db';
-import { blankForm, loadForm, type FormPresets } from '@/lib/tasks/form';
+import { blankForm, loadForm } from '@/lib/tasks/form';
 
 import { TaskEditor } from './task-editor';
 
@@ -23,6 +23,6 @@ function StoredTask({ id }: { id: string }): ReactNode {
   );
 }
 
-export function TaskEditPage({ id, ...presets }: FormPresets & { id?: string }): ReactNode {
-  return id ? <StoredTask id={id} /> : <TaskEditor stored={blankForm(presets)} />;
+export function TaskEditPage({ id, listId }: { id?: string; listId?: string }): ReactNode {
+  return id ? <StoredTask id={id} /> : <TaskEditor stored={blankForm(listId)} />;
 }

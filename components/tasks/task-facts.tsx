@@ -11,8 +11,8 @@ import { useToday } from '@/lib/device/clock';
 import type { RowDetails } from '@/lib/tasks/row-details';
 import type { Task } from '@/lib/tasks/tasks';
 
-/** A row names its list and its planned day only if asked. `timeOnly` is for a row under its due day. */
-export type Extra = 'list' | 'plan' | 'timeOnly';
+/** A row names its list, its goal and its planned day only if asked. `timeOnly` is for a row under its due day. */
+export type Extra = 'list' | 'goal' | 'plan' | 'timeOnly';
 
 type FactProps = { icon?: IconName; text?: string; label?: string; color?: ColorName };
 
@@ -47,6 +47,7 @@ export function TaskFacts({ task, details, extras, nested }: Props): ReactNode {
     !done && task.reminderMinutesBefore !== null && { icon: 'notifications-none', label: 'Has a reminder' },
     !!task.notes && { icon: 'notes', label: 'Has notes' },
     !!planned && planned >= today && { icon: 'wb-sunny', text: `Planned: ${formatDay(planned, today)}` },
+    extras.includes('goal') && !!details?.goalName && { icon: 'outlined-flag', text: details.goalName },
     extras.includes('list') && !!details && { icon: 'list', text: details.listName },
   ];
   if (!candidates.some(Boolean)) return null;

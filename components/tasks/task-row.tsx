@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Check } from '@/components/ui/check';
 import { Icon } from '@/components/ui/icon';
-import { Column, Inline } from '@/components/ui/stack';
+import { Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { commit } from '@/lib/common/commit';
@@ -18,23 +18,24 @@ import { useTick } from '@/lib/tasks/ticks';
 
 import { SubtaskEntry } from './subtask-entry';
 import { TaskFacts, type Extra } from './task-facts';
+import { TaskSwipes, type Shift } from './task-swipes';
 
 const NO_EXTRAS: Extra[] = [];
 
-type Props = {
+type TextProps = {
   task: Task;
   extras?: Extra[];
   /** Under its parent, which it then need not name. */
   nested?: boolean;
-  onLongPress?: () => void;
 };
+type Props = TextProps & { /** Lets it, and its subtasks, be swiped. */ shift?: Shift; onLongPress?: () => void };
 
 export function TaskText({
   task,
   done = task.done,
   extras = NO_EXTRAS,
   nested = false,
-}: Props & { done?: boolean }): ReactNode {
+}: TextProps & { done?: boolean }): ReactNode {
   const details = useRowDetails(task.id);
   return (
     <>
@@ -46,7 +47,7 @@ export function TaskText({
   );
 }
 
-function Subtasks({ parent }: { parent: Task }): ReactNode {
+function Subtasks({ parent, shift }: { parent: Task; shift?: Shift }): ReactNode {
   const subtasks = useQuery(subtasksOf, parent.id);
   const [text, setText] = useState('');
   async function add(titles: string[]): Promise<void> {
@@ -61,7 +62,7 @@ function Subtasks({ parent }: { parent: Task }): ReactNode {
   return (
     <View style={styles.subtasks}>
       {subtasks.map((subtask) => (
-        <TaskRow key={subtask.id} task={subtask} nested />
+        <TaskRow key={subtask.id} task={subtask} shift={shift} nested />
       ))}
       {!parent.done && <SubtaskEntry text={text} onChangeText={setText} onAdd={add} />}
     </View>
@@ -69,33 +70,41 @@ function Subtasks({ parent }: { parent: Task }): ReactNode {
 }
 
 /** A task in any list: tick it, tap to edit it, or unfold its subtasks in place. */
-export function TaskRow({ task, extras, nested = false, onLongPress }: Props): ReactNode {
+export function TaskRow({ task, extras, nested = false, shift, onLongPress }: Props): ReactNode {
   const details = useRowDetails(task.id);
   const [done, setDone] = useTick(task);
-  // Kept as an id, because a recycling list gives this row other tasks.
-  const [unfoldedId, setUnfoldedId] = useState<string>();
-  const unfolded = unfoldedId === task.id && !!details?.subtasks;
-  return (
-    <Column gap="none">
-      <Inline gap="xs" style={[styles.row, nested && styles.nested]}>
-        <Check label={task.title} checked={done} onChange={setDone} />
-        <Tap style={styles.text} onPress={() => openScreen('TaskEdit', { id: task.id })} onLongPress={onLongPress}>
-          <TaskText task={task} done={done} extras={extras} nested={nested} />
+  const [wanted, setWanted] = useState(false);
+  const unfolded = wanted && !!details?.subtasks;
+  const line = (
+    <Inline gap="xs" style={[styles.row, nested && styles.nested]}>
+      <Check label={task.title} checked={done} onChange={setDone} />
+      <Tap style={styles.text} onPress={() => openScreen('TaskEdit', { id: task.id })} onLongPress={onLongPress}>
+        <TaskText task={task} done={done} extras={extras} nested={nested} />
+      </Tap>
+      {!!details?.subtasks && (
+        <Tap
+          aria-label={`Subtasks of ${task.title}, ${details.subtasksDone} of ${details.subtasks} done`}
+          aria-expanded={unfolded}
+          style={styles.count}
+          onPress={() => setWanted(!unfolded)}
+        >
+          <Txt kind="detail">{`${details.subtasksDone}/${details.subtasks}`}</Txt>
+          <Icon name={unfolded ? 'expand-less' : 'expand-more'} size={20} />
         </Tap>
-        {!!details?.subtasks && (
-          <Tap
-            aria-label={`Subtasks of ${task.title}, ${details.subtasksDone} of ${details.subtasks} done`}
-            aria-expanded={unfolded}
-            style={styles.count}
-            onPress={() => setUnfoldedId(unfolded ? undefined : task.id)}
-          >
-            <Txt kind="detail">{`${details.subtasksDone}/${details.subtasks}`}</Txt>
-            <Icon name={unfolded ? 'expand-less' : 'expand-more'} size={20} />
-          </Tap>
-        )}
-      </Inline>
-      {unfolded && <Subtasks key={task.id} parent={task} />}
-    </Column>
+      )}
+    </Inline>
+  );
+  return (
+    <>
+      {shift ? (
+        <TaskSwipes task={task} shift={shift}>
+          {line}
+        </TaskSwipes>
+      ) : (
+        line
+      )}
+      {unfolded && <Subtasks parent={task} shift={shift} />}
+    </>
   );
 }
 

@@ -87,7 +87,7 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
 
       {open === 'due' && (
         <Sheet {...sheet} footer={done}>
-          <DueFields value={dueAt} onChange={(next) => onChange(withDue(form, next))} />
+          <DueFields value={dueAt} onChange={(next) => onChange(withDue(form, next))} onSettled={sheet.onClose} />
         </Sheet>
       )}
       {open === 'reminder' && (
@@ -105,14 +105,7 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
           <RepeatField value={repeat} onChange={(next) => onChange(withRepeat(form, next, today))} />
         </Sheet>
       )}
-      {open === 'plan' && (
-        <DaySheet
-          {...sheet}
-          noneLabel="Not planned"
-          value={form.planDay}
-          onChoose={(planDay) => onChange({ planDay })}
-        />
-      )}
+      {open === 'plan' && <DaySheet {...sheet} value={form.planDay} onChoose={(planDay) => onChange({ planDay })} />}
       {open === 'list' && (
         <OptionSheet
           {...sheet}

@@ -1,10 +1,8 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
-import { Inline } from '@/components/ui/stack';
 import { openScreen, type TabRoutes } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { INBOX_ID } from '@/lib/db/schema';
@@ -12,6 +10,7 @@ import { allLists } from '@/lib/tasks/lists';
 import { listedTasks } from '@/lib/tasks/queries';
 import { useTaskPages } from '@/lib/tasks/use-task-pages';
 
+import { ListEnd } from './list-end';
 import { ListSwitcher } from './list-switcher';
 import { QuickAdd } from './quick-add';
 import { TaskBrowser } from './task-browser';
@@ -28,7 +27,7 @@ export function TasksPage(): ReactNode {
       title="Tasks"
       listId={listId}
       pages={pages}
-      extras={['plan']}
+      extras={['plan', 'goal']}
       actions={
         <>
           <IconButton label="Search tasks" icon="search" onPress={() => openScreen('TaskSearch')} />
@@ -52,14 +51,7 @@ export function TasksPage(): ReactNode {
           text="Type “dentist fri 3pm” above, or tap the mic and say what needs doing."
         />
       }
-      end={
-        <Inline wrap style={styles.links}>
-          <Button look="plain" label="Completed" onPress={() => openScreen('Completed')} />
-          <Button look="plain" label="Recently deleted" onPress={() => openScreen('DeletedTasks')} />
-        </Inline>
-      }
+      end={<ListEnd listId={listId} />}
     />
   );
 }
-
-const styles = StyleSheet.create((theme) => ({ links: { justifyContent: 'center', paddingTop: theme.space.sm } }));

@@ -1,42 +1,36 @@
 import { useState } from 'react';
 
-import { knownNames } from '@/lib/capture/known-names';
+import { useKnownNames } from '@/lib/capture/known-names';
 import { usePreferences } from '@/lib/common/preferences';
-import { useQuery } from '@/lib/db';
 import { wallNow } from '@/lib/device/clock';
 import { feel } from '@/lib/device/haptics';
-import { openGoals } from '@/lib/goals/goals';
 import { linesError, linesOf } from '@/lib/tasks/lines';
-import { allLists } from '@/lib/tasks/lists';
-import { readLines, type Known, type Reading } from '@/lib/tasks/quick-add';
-import type { NewTask } from '@/lib/tasks/tasks';
+import { readLines, type Reading, type TypedTask } from '@/lib/tasks/quick-add';
 
 export type TaskEntry = {
   text: string;
-  lines: string[];
   /** What each line was read as. */
-  tasks: NewTask[];
-  known: Known;
+  tasks: TypedTask[];
   error: string | undefined;
   type: (text: string) => void;
   refuse: (reading: Reading) => void;
-  add: (tasks: NewTask[]) => void;
+  /** A task for each line. */
+  add: () => void;
+  /** The first line as a task, and the rest as its subtasks. */
+  addAsOne: () => void;
   /** Empties the field for some work, and puts the words back if that fails. */
   spend: (work: () => Promise<boolean>) => Promise<void>;
 };
 
 /** The state of any field in which tasks are typed or pasted. */
-export function useTaskEntry(save: (tasks: NewTask[], known: Known) => Promise<boolean>): TaskEntry {
-  const context = useQuery(knownNames);
-  const lists = useQuery(allLists) ?? [];
-  const goals = useQuery(openGoals) ?? [];
+export function useTaskEntry(save: (tasks: TypedTask[]) => Promise<boolean>): TaskEntry {
+  const context = useKnownNames((known) => known.names);
   const currency = usePreferences((preferences) => preferences.currency);
   // The time is that of the last keystroke, so that what is saved is what was shown.
   const [{ text, at }, setTyped] = useState({ text: '', at: '' });
   const [refused, setRefused] = useState<Reading[]>([]);
-  const known: Known = { setting: { now: at, currency, context }, lists, goals };
   const lines = linesOf(text);
-  const tasks = readLines(lines, known, refused);
+  const tasks = readLines(lines, { now: at, currency, context }, refused);
   const error = linesError(tasks.map(({ title }) => title));
 
   function type(next: string): void {
@@ -50,9 +44,16 @@ export function useTaskEntry(save: (tasks: NewTask[], known: Known) => Promise<b
     setTyped((latest) => ({ text: `${text}\n${latest.text}`.trim(), at }));
     setRefused(refused);
   }
-  function add(adding: NewTask[]): void {
-    if (adding.length && !error) void spend(() => save(adding, known));
+  function addAll(adding: TypedTask[]): void {
+    if (adding.length && !error) void spend(() => save(adding));
   }
-  const refuse = (reading: Reading): void => setRefused([...refused, reading]);
-  return { text, lines, tasks, known, error, type, refuse, add, spend };
+  return {
+    ...{ text, tasks, error, type, spend },
+    refuse: (reading) => setRefused([...refused, reading]),
+    add: () => addAll(tasks),
+    addAsOne: () =>
+      addAll(
+        tasks.slice(0, 1).map((first) => ({ ...first, subtasks: [...(first.subtasks ?? []), ...lines.slice(1)] })),
+      ),
+  };
 }

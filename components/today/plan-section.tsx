@@ -2,19 +2,29 @@ import type { Day } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { planTitle } from '@/components/plan/plan-title';
+import { dayInSentence, planTitle } from '@/components/plan/day-names';
 import { SectionLink } from '@/components/plan/section-link';
-import { TaskRow } from '@/components/tasks/task-row';
+import { TaskFinder } from '@/components/plan/task-finder';
+import { WithTodayChip } from '@/components/plan/with-today-chip';
+import type { Extra } from '@/components/tasks/task-facts';
 import { RowCard, Section } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/row';
 import { Column, Inline } from '@/components/ui/stack';
+import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
 import { openScreen } from '@/lib/common/navigation';
 import { useToday } from '@/lib/device/clock';
+import { commitNewOnDay } from '@/lib/plan/actions';
 import type { DayTally } from '@/lib/plan/completion';
 import type { PastEntry } from '@/lib/plan/day-plan';
-import type { Overview } from '@/lib/today/overview';
+import { commitPlan } from '@/lib/tasks/actions';
+import type { Overview, Preview } from '@/lib/today/overview';
+
+import { putOff } from './day-lists';
+import { DayTask } from './day-task';
+
+const EXTRAS: Extra[] = ['goal'];
 
 function Progress({ tally: { day, planned, done, carried }, today }: { tally: DayTally; today: Day }): ReactNode {
   return (
@@ -43,26 +53,32 @@ function PastRow({ entry: { done, task } }: { entry: PastEntry }): ReactNode {
   );
 }
 
+function LeftOver({ preview: { tasks, more }, onOpen }: { preview: Preview; onOpen: () => void }): ReactNode {
+  return (
+    <WithTodayChip tasks={tasks} name="the unfinished">
+      <Tap style={styles.leftOver} onPress={onOpen}>
+        <Txt>{`${tasks.length}${more ? '+' : ''} left unfinished`}</Txt>
+        <Txt kind="detail" numberOfLines={2}>
+          {tasks.map(({ title }) => title).join(' · ')}
+        </Txt>
+      </Tap>
+    </WithTodayChip>
+  );
+}
+
 export function PlanSection({ overview }: { overview: Overview }): ReactNode {
   const { day, tally, plan, past, leftOver } = overview;
   const today = useToday();
-  const title = planTitle(day, today);
+  const over = day < today;
+  if (over && !tally.planned) return <Txt kind="detail">Nothing was planned for this day.</Txt>;
   const openPlan = (): void => openScreen('Plan', { day });
-  if (!tally.planned) {
-    if (day < today) return <Txt kind="detail">Nothing was planned for this day.</Txt>;
-    const detail = leftOver ? 'Pick up what you left unfinished' : 'Choose what you mean to get done';
-    return (
-      <RowCard>
-        <Row icon="wb-sunny" title={title} detail={detail} onPress={openPlan} />
-      </RowCard>
-    );
-  }
+  const shift = putOff('Plan', day);
   return (
-    <Section title="Plan" action={day >= today && <SectionLink label={title} onPress={openPlan} />}>
+    <Section title="Plan" action={!over && <SectionLink label={planTitle(day, today)} onPress={openPlan} />}>
       <RowCard>
-        <Progress tally={tally} today={today} />
+        {tally.planned > 0 && <Progress tally={tally} today={today} />}
         {plan.tasks.map((task) => (
-          <TaskRow key={task.id} task={task} />
+          <DayTask key={task.id} task={task} extras={EXTRAS} shift={shift} />
         ))}
         {past.map((entry) => (
           <PastRow key={entry.id} entry={entry} />
@@ -70,7 +86,16 @@ export function PlanSection({ overview }: { overview: Overview }): ReactNode {
         {plan.more && (
           <Row title="See the rest of the plan" onPress={() => openScreen('DayList', { list: 'Plan', day })} />
         )}
-        {leftOver && <Row icon="history" title="Unfinished from earlier days" onPress={openPlan} />}
+        {leftOver.tasks.length > 0 && <LeftOver preview={leftOver} onOpen={openPlan} />}
+        {!over && (
+          <TaskFinder
+            label={`Add a task for ${dayInSentence(day, today)}`}
+            verb="Plan"
+            has={(task) => plan.tasks.some(({ id }) => id === task.id)}
+            onChoose={(task) => commitPlan([task], day)}
+            onCreate={(tasks) => commitNewOnDay(tasks, day)}
+          />
+        )}
       </RowCard>
     </Section>
   );
@@ -78,4 +103,5 @@ export function PlanSection({ overview }: { overview: Overview }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   progress: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.md, paddingBottom: theme.space.lg },
+  leftOver: { minHeight: theme.size.header, paddingHorizontal: theme.space.lg, paddingVertical: theme.space.sm },
 }));

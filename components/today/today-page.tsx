@@ -22,7 +22,7 @@ import { EmptyDay } from './empty-day';
 import { Glance } from './glance';
 import { PlanSection } from './plan-section';
 import { SectionTiles } from './section-tiles';
-import { TaskPreview } from './task-preview';
+import { TaskPreviews } from './task-previews';
 
 export function TodayPage(): ReactNode {
   const today = useToday();
@@ -50,14 +50,14 @@ export function TodayPage(): ReactNode {
         <>
           {overview.day === today && hasNoTasks(overview) && <EmptyDay day={today} withExamples={!overview.anyOpen} />}
           <PlanSection overview={overview} />
-          <TaskPreview key={overview.day} list="Due" day={day} preview={overview.due} />
-          <TaskPreview list="Overdue" day={day} preview={overview.overdue} />
+          <TaskPreviews key={overview.day} overview={overview}>
+            <DayEvents day={overview.day} />
+            {overview.day <= today && <DayHabits day={overview.day} />}
+          </TaskPreviews>
+          {overview.day <= today && <Glance day={overview.day} always={overview.anyOpen || !hasNoTasks(overview)} />}
+          <SectionTiles />
         </>
       )}
-      <DayEvents day={day} />
-      {day <= today && <DayHabits day={day} />}
-      {overview && day <= today && <Glance day={day} always={overview.anyOpen || overview.tally.planned > 0} />}
-      {overview && <SectionTiles />}
     </Page>
   );
 }

@@ -1,20 +1,24 @@
 import { commit } from '@/lib/common/commit';
+import { feel } from '@/lib/device/haptics';
 import { nameOf } from '@/lib/tasks/actions';
-import { createTask, updateTask, type NewTask, type Task } from '@/lib/tasks/tasks';
+import { createTyped, type TypedTask } from '@/lib/tasks/quick-add';
+import { updateTask, type Task } from '@/lib/tasks/tasks';
 
 import { deleteGoal, setGoalAchieved, type Goal } from './goals';
 
-export const commitAchieved = ({ id, name }: Goal, achieved: boolean): Promise<boolean> =>
-  commit((tx) => setGoalAchieved(tx, id, achieved), `${achieved ? 'Achieved' : 'Reopened'} “${name}”`);
+export async function commitAchieved({ id, name }: Goal, achieved: boolean): Promise<void> {
+  const message = `${achieved ? 'Achieved' : 'Reopened'} “${name}”`;
+  if (await commit((tx) => setGoalAchieved(tx, id, achieved), message)) feel('saved');
+}
 
 export const commitDeleteGoal = ({ id, name }: Goal): Promise<boolean> =>
   commit((tx) => deleteGoal(tx, id), `Deleted “${name}”. Its tasks stay in their lists.`);
 
 /** The new tasks go to Inbox and to this goal, unless they name another. */
-export const commitNewSteps = (goal: Goal, steps: NewTask[]): Promise<boolean> =>
+export const commitNewSteps = (goal: Goal, steps: TypedTask[]): Promise<boolean> =>
   commit(
     async (tx) => {
-      for (const step of steps) await createTask(tx, { ...step, goalId: step.goalId ?? goal.id });
+      for (const step of steps) await createTyped(tx, step, { goalId: goal.id });
     },
     `Added ${nameOf(steps)}`,
   );

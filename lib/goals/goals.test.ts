@@ -13,23 +13,29 @@ import { goalProgress, openGoalProgress, openSteps } from './progress';
 beforeEach(freshPlanner);
 
 const newGoal = (fields = {}) => act((tx) => createGoal(tx, { name: 'Marathon', ...fields }));
-const progressOf = (id) => read((db) => goalProgress(db, id));
-const openNames = async () => (await read(openGoalProgress)).map(({ name }) => name);
+const progressOf = (id) => read((db) => goalProgress(db, id, today()));
+const openNames = async () => (await read((db) => openGoalProgress(db, today()))).map(({ name }) => name);
 
-test('progress counts linked tasks from any list, and the next step is the soonest due, then the oldest', async () => {
+test('progress counts linked tasks from any list, and the next step is one due within a week, then the oldest', async () => {
   const goalId = await newGoal();
   expect(await progressOf(goalId)).toMatchObject({ steps: 0, stepsDone: 0, next: null });
   const listId = await act((tx) => createList(tx, 'Sport'));
   await add({ title: 'Shoes', goalId, listId });
   await add({ title: 'Run 5k', goalId });
   await add('Unrelated');
-  const enter = await add({ title: 'Enter', goalId, dueAt: '2027-03-01' });
+  await add({ title: 'Race', goalId, dueAt: '2027-01-14' });
+  const enter = await add({ title: 'Enter', goalId, dueAt: '2027-01-13T23:59' });
   const dropped = await add({ title: 'Dropped', goalId, dueAt: '2027-01-07' });
   await act((tx) => deleteTasks(tx, [dropped]));
-  expect(titlesOf(await read((db) => openSteps(db, 10, goalId)))).toEqual(['Enter', 'Shoes', 'Run 5k']);
-  expect(await progressOf(goalId)).toMatchObject({ steps: 3, stepsDone: 0, next: { task: { title: 'Enter' } } });
+  expect(titlesOf(await read((db) => openSteps(db, 10, goalId, today())))).toEqual([
+    'Enter',
+    'Shoes',
+    'Run 5k',
+    'Race',
+  ]);
+  expect(await progressOf(goalId)).toMatchObject({ steps: 4, stepsDone: 0, next: { task: { title: 'Enter' } } });
   await tick(enter);
-  expect(await progressOf(goalId)).toMatchObject({ steps: 3, stepsDone: 1, next: { task: { title: 'Shoes' } } });
+  expect(await progressOf(goalId)).toMatchObject({ steps: 4, stepsDone: 1, next: { task: { title: 'Shoes' } } });
 });
 
 test('a goal stalls after two weeks without a step done, and a step done revives it', async () => {

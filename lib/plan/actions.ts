@@ -1,10 +1,10 @@
-import { addDays, type Day } from '@voice-planner/language';
+import { addDays, dayOf, type Day } from '@voice-planner/language';
 
 import { commit } from '@/lib/common/commit';
-import { countOf, formatDay } from '@/lib/common/format';
+import { countOf, formatDay, formatWhen } from '@/lib/common/format';
 import { today } from '@/lib/device/clock';
 import { nameOf } from '@/lib/tasks/actions';
-import { createTask, type NewTask } from '@/lib/tasks/tasks';
+import { createTyped, type TypedTask } from '@/lib/tasks/quick-add';
 
 import { carryOver, placeInPlan, planTask } from './entries';
 
@@ -20,10 +20,25 @@ export const commitPlaceInPlan = (day: Day, id: string, afterId: string | null):
   commit((tx) => placeInPlan(tx, day, id, afterId));
 
 /** The new tasks go to Inbox, unless they name a list. */
-export const commitNewPlanned = (tasks: NewTask[], day: Day): Promise<boolean> =>
+export const commitNewPlanned = (tasks: TypedTask[], day: Day): Promise<boolean> =>
   commit(
     async (tx) => {
-      for (const task of tasks) await planTask(tx, await createTask(tx, task), day);
+      for (const task of tasks) await planTask(tx, await createTyped(tx, task), day);
     },
     `Planned ${nameOf(tasks)} for ${formatDay(day, today())}`,
   );
+
+/** The same, but a task that names a later day is meant for that day, and stays off this one's plan. */
+export function commitNewOnDay(tasks: TypedTask[], day: Day): Promise<boolean> {
+  const isLater = ({ dueAt }: TypedTask): boolean => !!dueAt && dayOf(dueAt) > day;
+  const laterDue = tasks.length === 1 && tasks.find(isLater)?.dueAt;
+  return commit(
+    async (tx) => {
+      for (const task of tasks) {
+        const id = await createTyped(tx, task);
+        if (!isLater(task)) await planTask(tx, id, day);
+      }
+    },
+    `Added ${nameOf(tasks)}${laterDue ? ` for ${formatWhen(laterDue, today())}` : ''}`,
+  );
+}

@@ -1,5 +1,5 @@
 import type { Day } from '@voice-planner/language';
-import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
 import { planEntries, tasks } from '@/lib/db/schema';
@@ -16,7 +16,7 @@ export const isPlanned = (day?: Day): SQL =>
   )})`;
 
 /** A cross join makes SQLite start from the few entries, and not from the many tasks. */
-export async function tasksOfEntries(db: Db, limit: number, filter: SQL | undefined, ...order: SQL[]): Promise<Task[]> {
+async function tasksOfEntries(db: Db, limit: number, filter: SQL | undefined, ...order: SQL[]): Promise<Task[]> {
   const rows = await db
     .select({ task: tasks })
     .from(planEntries)
@@ -33,6 +33,10 @@ export const plannedTasks = (db: Db, limit: number, day: Day): Promise<Task[]> =
 
 export const stillToDo = (db: Db, limit: number, day: Day): Promise<Task[]> =>
   tasksOfEntries(db, limit, and(eq(planEntries.day, day), isWaiting, isOpen));
+
+/** Still open from the plans before `day`, the latest first. */
+export const unfinishedBefore = (db: Db, limit: number, day: Day): Promise<Task[]> =>
+  tasksOfEntries(db, limit, and(isWaiting, lt(planEntries.day, day), isOpen), desc(planEntries.day));
 
 /** `task` is null once it has been deleted. */
 export type PastEntry = { id: string; done: boolean; task: Pick<Task, 'id' | 'title'> | null };

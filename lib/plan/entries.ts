@@ -16,6 +16,9 @@ export const isWaiting = isNull(planEntries.outcome);
 export const isShelved = sql`(${isWaiting} and exists
   (select 1 from ${tasks} owner where owner.id = plan_entries.task_id and owner.deleted_at is not null))`;
 
+/** In a query of tasks: the day on whose plan each is waiting, which may be over. */
+export const waitingDay = sql<Day | null>`(select max(day) from ${planEntries} where task_id = tasks.id and outcome is null)`;
+
 const ofTask = (taskId: string): SQL => eq(planEntries.taskId, taskId);
 
 /** The day, from today on, for which an open task is planned. */

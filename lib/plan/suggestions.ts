@@ -1,15 +1,14 @@
 import { addDays, type Day } from '@voice-planner/language';
-import { and, desc, lt, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
-import { INBOX_ID, planEntries, tasks } from '@/lib/db/schema';
+import { INBOX_ID, tasks } from '@/lib/db/schema';
 import { openGoalProgress } from '@/lib/goals/progress';
 import { firstRows } from '@/lib/tasks/queries';
-import { isOpen, siblingsAt, type Task } from '@/lib/tasks/rows';
+import { siblingsAt, type Task } from '@/lib/tasks/rows';
 
-import { isPlanned, tasksOfEntries } from './day-plan';
-import { dueBefore, dueBetween } from './due';
-import { isWaiting } from './entries';
+import { isPlanned, unfinishedBefore } from './day-plan';
+import { dueBefore, dueBetween } from './beside-plan';
 
 const DAYS_AHEAD = 3;
 
@@ -18,28 +17,21 @@ export type Suggestion = { task: Task; goalName?: string };
 /** `more` says that the limit cut the group short. */
 export type SuggestionGroup = { reason: Reason; suggestions: Suggestion[]; more: boolean };
 
-/** Still open from the plans before `day`, the latest first. Days that have not begun have left nothing unfinished. */
-export const unfinishedTasks = (db: Db, limit: number, day: Day, today: Day): Promise<Task[]> =>
-  tasksOfEntries(
-    db,
-    limit,
-    and(isWaiting, lt(planEntries.day, day > today ? addDays(today, 1) : day), isOpen),
-    desc(planEntries.day),
-  );
-
 /** What is worth planning for a day. A task is offered once, and not at all if a coming day has it. */
 export async function suggestionsFor(db: Db, limit: number, day: Day, today: Day): Promise<SuggestionGroup[]> {
   const plain = (rows: Task[]): Suggestion[] => rows.map((task) => ({ task }));
   const unplanned = async (filter: SQL | undefined, order: SQL): Promise<Suggestion[]> =>
     plain(await firstRows(db, limit + 1, and(filter, not(isPlanned())), order));
-  const nextSteps = (await openGoalProgress(db)).flatMap(({ name, next }) =>
+  const nextSteps = (await openGoalProgress(db, today)).flatMap(({ name, next }) =>
     next && !next.plannedDay ? [{ task: next.task, goalName: name }] : [],
   );
   const undatedInInbox = and(siblingsAt({ listId: INBOX_ID, parentId: null }), sql`+${tasks.dueAt} is null`);
+  const tomorrow = addDays(today, 1);
   // Tomorrow's plan is the last chance for what is due today; a later day's is too late.
-  const soonFrom = day > addDays(today, 1) ? day : today;
+  const soonFrom = day > tomorrow ? day : today;
   const found: [Reason, Suggestion[]][] = [
-    ['unfinished', plain(await unfinishedTasks(db, limit + 1, day, today))],
+    // Days that have not begun have left nothing unfinished.
+    ['unfinished', plain(await unfinishedBefore(db, limit + 1, day > today ? tomorrow : today))],
     ['due', await unplanned(dueBetween(soonFrom, addDays(day, DAYS_AHEAD)), sql`${tasks.dueAt}`)],
     ['goal', nextSteps],
     ['overdue', await unplanned(dueBefore(today), desc(tasks.dueAt))],

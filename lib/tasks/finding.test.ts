@@ -5,7 +5,7 @@ import { freshPlanner } from '@/test/planner';
 import { act, add, tick, titlesOf } from '@/test/tasks';
 
 import { findOpenTasks } from './match';
-import { completedTasks, listedTasks, prepareSearch, searchTasks, upcomingTasks } from './queries';
+import { completedInList, completedTasks, listedTasks, prepareSearch, searchTasks, upcomingTasks } from './queries';
 import { deletedTasks, deleteTasks } from './trash';
 
 beforeEach(freshPlanner);
@@ -52,6 +52,7 @@ test.each([
   ['a list', 'tasks_by_list', (db) => listedTasks(db, 30, INBOX_ID)],
   ['Upcoming', 'tasks_by_due', (db) => upcomingTasks(db, 30, '2027-01-06')],
   ['Completed', 'tasks_by_done', (db) => completedTasks(db, 30)],
+  ['a list’s day of ticks', 'tasks_by_done', (db) => completedInList(db, 30, INBOX_ID, '2027-01-06')],
   ['a search', 'tasks_by_done', (db) => searchTasks(db, 30, 'milk')],
   ['Recently deleted', 'tasks_in_trash', (db) => deletedTasks(db, 30)],
 ])('%s is read in order from %s, with no sort', async (_, index, query) => {

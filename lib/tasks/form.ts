@@ -24,9 +24,7 @@ export type TaskForm = Pick<
   subtasks: SubtaskDraft[];
 };
 
-export type FormPresets = { listId?: string; goalId?: string; planDay?: Day };
-
-export const blankForm = ({ listId = INBOX_ID, goalId, planDay }: FormPresets): TaskForm => ({
+export const blankForm = (listId = INBOX_ID): TaskForm => ({
   title: '',
   notes: '',
   done: false,
@@ -34,9 +32,9 @@ export const blankForm = ({ listId = INBOX_ID, goalId, planDay }: FormPresets): 
   reminderMinutesBefore: null,
   repeat: null,
   listId,
-  goalId: goalId ?? null,
+  goalId: null,
   syncToDevice: false,
-  planDay: planDay ?? null,
+  planDay: null,
   parent: null,
   subtasks: [],
 });
@@ -49,7 +47,7 @@ export async function loadForm(db: Db, id: string): Promise<TaskForm | null> {
   return {
     ...{ title, done, dueAt, reminderMinutesBefore, repeat, listId, goalId, syncToDevice },
     notes: task.notes ?? '',
-    planDay: (await plannedDayOf(db, id)) ?? null,
+    planDay: await plannedDayOf(db, id),
     parent: parent && { id: parent.id, title: parent.title },
     subtasks: (await subtasksOf(db, id)).map((row) => ({
       id: row.id,

@@ -1,8 +1,9 @@
-import { foldText, type Day } from '@voice-planner/language';
-import { and, desc, eq, gte, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { addDays, foldText, type Day } from '@voice-planner/language';
+import { and, desc, eq, gte, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
 import { tasks } from '@/lib/db/schema';
+import { toInstant } from '@/lib/device/clock';
 
 import { isOpen, notDeleted, siblingsAt, type Task } from './rows';
 
@@ -20,6 +21,8 @@ export const firstRows = (db: Db, limit: number, filter: SQL | undefined, ...ord
 
 const isCompleted = and(eq(tasks.done, true), notDeleted);
 const latestFirst = desc(tasks.doneAt);
+// A plus before a column keeps SQLite off that column's index, and so on the one that is in the wanted order.
+const isTopLevel = sql`+${tasks.parentId} is null`;
 const byText = sql`${tasks.doneAt}, ${tasks.searchText}`;
 
 /** `instr`, unlike `like`, has no wildcards to escape. */
@@ -34,15 +37,30 @@ export const listedTasks = (db: Db, limit: number, listId: string): Promise<Task
 export const upcomingTasks = (db: Db, limit: number, from: Day): Promise<Task[]> =>
   firstRows(db, limit, and(isOpen, gte(tasks.dueAt, from)), sql`${tasks.dueAt}`);
 
-/** Subtasks are shown under their parents. The plus keeps SQLite on the index that is in this order. */
+/** Subtasks are shown under their parents. */
 export const completedTasks = (db: Db, limit: number): Promise<Task[]> =>
-  firstRows(db, limit, and(isCompleted, sql`+${tasks.parentId} is null`), latestFirst);
+  firstRows(db, limit, and(isCompleted, isTopLevel), latestFirst);
 
-/** Tasks whose title or notes hold every word: the open ones, then the most lately completed. */
+/** What was completed on a day, the latest first. */
+export function completedOn(db: Db, limit: number, day: Day, filter: SQL | undefined): Promise<Task[]> {
+  const [start, end] = [toInstant(`${day}T00:00`), toInstant(`${addDays(day, 1)}T00:00`)];
+  return firstRows(db, limit, and(isCompleted, gte(tasks.doneAt, start), lt(tasks.doneAt, end), filter), latestFirst);
+}
+
+export const completedInList = (db: Db, limit: number, listId: string, day: Day): Promise<Task[]> =>
+  completedOn(db, limit, day, and(sql`+${tasks.listId} = ${listId}`, isTopLevel));
+
+/** Open tasks whose title or notes hold every word. */
+export async function searchOpenTasks(db: Db, limit: number, text: string): Promise<Task[]> {
+  const words = mentionsAll(text);
+  return words ? firstRows(db, limit, and(isOpen, words), byText) : [];
+}
+
+/** The open tasks that hold every word, then the most lately completed. */
 export async function searchTasks(db: Db, limit: number, text: string): Promise<Task[]> {
   const words = mentionsAll(text);
   if (!words) return [];
-  const open = await firstRows(db, limit, and(isOpen, words), byText);
+  const open = await searchOpenTasks(db, limit, text);
   return [...open, ...(await firstRows(db, limit - open.length, and(isCompleted, words), latestFirst))];
 }
 

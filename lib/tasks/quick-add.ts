@@ -9,16 +9,19 @@ import {
 } from '@voice-planner/language';
 
 import type { Tx } from '@/lib/db';
+import { openGoals } from '@/lib/goals/goals';
 
 import { titleError } from './form';
 import { MAX_LINES } from './lines';
-import { idNamed, type Named } from './names';
+import { allLists } from './lists';
+import { idNamed } from './names';
 import { createTask, type NewTask } from './tasks';
 
 /** Something that typed words can say besides the title. */
 export type Reading = 'when' | 'repeat' | 'reminder' | 'list' | 'goal' | 'details';
 
-export type Known = { setting: Setting; lists: Named[]; goals: Named[] };
+/** A task as typed, which knows its list and goal by name. */
+export type TypedTask = NewTask & { list?: string; goal?: string };
 
 /** Letters that mean nothing to the grammar. */
 const standIn = (index: number): string => `Zqx${'q'.repeat(index)}xqz`;
@@ -51,20 +54,20 @@ function draftWithout(text: string, refused: Reading[], setting: Setting): Field
 }
 
 /** The readings that a task holds, in the order in which they are shown. */
-export function readingsOf(task: NewTask): Reading[] {
+export function readingsOf(task: TypedTask): Reading[] {
   const held: [Reading, unknown][] = [
     ['when', task.dueAt],
     ['repeat', task.repeat],
     ['reminder', task.reminderMinutesBefore !== undefined],
-    ['list', task.listId],
-    ['goal', task.goalId],
+    ['list', task.list],
+    ['goal', task.goal],
     ['details', task.notes || task.subtasks?.length],
   ];
   return held.filter(([, value]) => value).map(([reading]) => reading);
 }
 
 /** Reads one typed line as a task, on the phone. Words whose reading is refused stay in the title. */
-export function readLine(text: string, { setting, lists, goals }: Known, refused: Reading[] = []): NewTask {
+export function readLine(text: string, setting: Setting, refused: Reading[] = []): TypedTask {
   const { title, notes, subtasks, date, time, repeat, reminderMinutesBefore, list, goal } = draftWithout(
     text,
     refused,
@@ -73,27 +76,42 @@ export function readLine(text: string, { setting, lists, goals }: Known, refused
   // The grammar fits long speech into a title and notes. Someone who is typing is told of the limit instead.
   if (notes && titleError(text)) return { title: text };
   const day = date ?? (time && dayOf(setting.now));
-  const task: NewTask = {
-    ...{ title, notes, subtasks, repeat },
+  const task: TypedTask = {
+    ...{ title, notes, subtasks, repeat, list, goal },
     dueAt: day && joinDayAndTime(day, time),
     reminderMinutesBefore: day ? reminderMinutesBefore : undefined,
-    listId: idNamed(lists, list),
-    goalId: idNamed(goals, goal),
   };
   // Words that were lifted out and then found no use would otherwise be lost.
-  const lost = (list && !task.listId) || (goal && !task.goalId) || (!day && reminderMinutesBefore !== undefined);
+  const lost =
+    (list && !setting.context?.lists.includes(list)) ||
+    (goal && !setting.context?.goals.includes(goal)) ||
+    (!day && reminderMinutesBefore !== undefined);
   return lost || readingsOf(task).some((reading) => refused.includes(reading)) ? { title: asTitle(text) } : task;
 }
 
 /** A task for each line. Text that is far too long to be added is not worth reading at each keystroke. */
-export function readLines(lines: string[], known: Known, refused: Reading[]): NewTask[] {
+export function readLines(lines: string[], setting: Setting, refused: Reading[]): TypedTask[] {
   const readable = (line: string): boolean => lines.length <= MAX_LINES && line.length <= LONGEST_READ;
   return lines.map((line) =>
-    readable(line) ? readLine(line, known, lines.length > 1 ? [] : refused) : { title: line },
+    readable(line) ? readLine(line, setting, lines.length > 1 ? [] : refused) : { title: line },
   );
 }
 
+type Defaults = Pick<NewTask, 'listId' | 'goalId'>;
+
+/** A list or goal that the words name wins over the default. */
+export async function createTyped(
+  tx: Tx,
+  { list, goal, ...task }: TypedTask,
+  defaults: Defaults = {},
+  edge?: 'top',
+): Promise<string> {
+  const listId = (list && idNamed(await allLists(tx), list)) || defaults.listId;
+  const goalId = (goal && idNamed(await openGoals(tx), goal)) || defaults.goalId;
+  return createTask(tx, { ...task, listId, goalId }, edge);
+}
+
 /** They go to the top of their lists, in the order given. */
-export async function addAtTop(tx: Tx, tasks: NewTask[], listId: string): Promise<void> {
-  for (const task of [...tasks].reverse()) await createTask(tx, { ...task, listId: task.listId ?? listId }, 'top');
+export async function addAtTop(tx: Tx, tasks: TypedTask[], listId: string): Promise<void> {
+  for (const task of [...tasks].reverse()) await createTyped(tx, task, { listId }, 'top');
 }

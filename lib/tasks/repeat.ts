@@ -53,6 +53,14 @@ export function keepingDate(repeat: Repeat, day: Day): Repeat {
   return byDate && !repeat.monthDay && date > SHORTEST_MONTH ? { ...repeat, monthDay: date } : repeat;
 }
 
+/** Notes the weekday or date that the rule takes from `day`, so that putting off one occurrence leaves the rest. */
+export function keepingRhythm(repeat: Repeat, day: Day): Repeat {
+  // Longer intervals are counted from the due date, and so move with it.
+  if (repeat.interval > 1) return repeat;
+  if (repeat.every === 'week') return { ...repeat, weekdays: repeat.weekdays ?? [weekdayOf(day)] };
+  return repeat.every === 'month' ? { ...repeat, monthDay: repeat.monthDay || partsOf(day).date } : repeat;
+}
+
 export function describeMonthDay(monthDay: number): string {
   if (monthDay === LAST_DAY) return 'the last day';
   const suffix = monthDay >= 11 && monthDay <= 13 ? undefined : ['th', 'st', 'nd', 'rd'][monthDay % 10];

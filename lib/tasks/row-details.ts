@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { showError } from '@/lib/common/errors';
 import { watch, type Db } from '@/lib/db';
 import { tasks } from '@/lib/db/schema';
+import { waitingDay } from '@/lib/plan/entries';
 
 /** What a row shows that is not in its task's own columns. */
 export type RowDetails = {
@@ -14,6 +15,7 @@ export type RowDetails = {
   subtasksDone: number;
   parentTitle: string | null;
   listName: string;
+  goalName: string | null;
   plannedDay: Day | null;
 };
 
@@ -26,7 +28,8 @@ export const detailsOf = (db: Db, ids: string[]): Promise<RowDetails[]> =>
         where child.parent_id = tasks.id and child.deleted_at is null and child.done = 1)`,
       parentTitle: sql<string | null>`(select title from tasks parent where parent.id = tasks.parent_id)`,
       listName: sql<string>`(select name from task_lists where task_lists.id = tasks.list_id)`,
-      plannedDay: sql<Day | null>`(select max(day) from plan_entries where task_id = tasks.id and outcome is null)`,
+      goalName: sql<string | null>`(select name from goals where goals.id = tasks.goal_id)`,
+      plannedDay: waitingDay,
     })
     .from(tasks)
     .where(inArray(tasks.id, ids));

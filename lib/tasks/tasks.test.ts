@@ -153,7 +153,7 @@ test('a deleted task can be restored for 30 days, with the subtasks that went wi
 
 describe('the editor', () => {
   test('saves every field of a new task, and a reminder that was turned off stays off', async () => {
-    const blank = blankForm({ planDay: '2027-01-07' });
+    const blank = blankForm();
     const timed = { ...blank, ...withDue(blank, '2027-01-08T15:00') };
     expect(timed.reminderMinutesBefore).toBe(0);
     const subtasks = [{ id: 'new', title: 'Pack', done: true, dueAt: '2027-01-07' }];
@@ -161,6 +161,7 @@ describe('the editor', () => {
       ...timed,
       title: 'Trip',
       notes: 'By train',
+      planDay: '2027-01-07',
       reminderMinutesBefore: null,
       syncToDevice: true,
       subtasks,
@@ -197,4 +198,15 @@ test('limits count characters as people see them, and bad values are refused by 
   expect(await refusal(add({ title: 'When', dueAt: '2027-02-30' }))).toBe('Choose a day.');
   expect(await refusal(add({ title: 'When', dueAt: '2027-02-03T25:00' }))).toBe('Choose a time.');
   expect(await sortedRows()).toHaveLength(3);
+});
+
+test.each([
+  ['week', '2027-01-11', '2027-01-12', '2027-01-18'],
+  ['month', '2027-01-31', '2027-02-01', '2027-02-28'],
+  ['week', '2027-01-11', '2027-01-09', '2027-01-16'],
+])('a task of every %s, due %s and moved to %s, is next due %s', async (every, dueAt, movedTo, next) => {
+  const id = await add({ title: 'Bins', dueAt, repeat: { every, interval: 1 } });
+  await act((tx) => rescheduleTask(tx, id, movedTo));
+  await tick(id);
+  expect(await listed()).toMatchObject([{ dueAt: next }]);
 });

@@ -17,7 +17,7 @@ import { newId } from '@/lib/device/ids';
 import { recordCompletion } from '@/lib/plan/entries';
 
 import { makeSuccessor, withdrawSuccessor } from './occurrences';
-import { firstOccurrence } from './repeat';
+import { firstOccurrence, keepingRhythm } from './repeat';
 import { changeTasks, findTask, idsOf, orderAt, requireTask, subtasksOf, taskSearchText, type Task } from './rows';
 
 export { findTask, type Task } from './rows';
@@ -101,9 +101,12 @@ export async function updateTask(tx: Tx, id: string, change: TaskChange): Promis
   });
 }
 
-/** Taking the date away takes the reminder and the repeat with it. */
-export const rescheduleTask = (tx: Tx, id: string, dueAt: string | null): Promise<void> =>
-  updateTask(tx, id, { dueAt });
+/** Taking the date away takes the reminder and the repeat with it. Putting a repeat off moves only this occurrence. */
+export async function rescheduleTask(tx: Tx, id: string, dueAt: string | null): Promise<void> {
+  const { repeat, dueAt: before } = await requireTask(tx, id);
+  const putOff = repeat && before && dueAt && dayOf(dueAt) > dayOf(before);
+  await updateTask(tx, id, { dueAt, repeat: putOff ? keepingRhythm(repeat, dayOf(before)) : undefined });
+}
 
 /** Does nothing to a task that is done or gone, since a notification can outlive it. */
 export async function snoozeTask(tx: Tx, id: string, until: Instant): Promise<void> {

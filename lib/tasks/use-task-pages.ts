@@ -5,6 +5,8 @@ import { watch, type Db } from '@/lib/db';
 import type { Task } from './rows';
 
 const PAGE_SIZE = 30;
+/** As many as are worth changing in one transaction. */
+const MOST_AT_ONCE = 500;
 
 export type TaskPages = {
   /** Those of the previous arguments, until the next are ready. */
@@ -14,6 +16,7 @@ export type TaskPages = {
   /** Whether they are the present arguments. */
   current: boolean;
   loadMore: () => void;
+  loadAll: () => void;
 };
 
 /** A task that did not change keeps its identity, so that one tick draws one row. */
@@ -46,5 +49,6 @@ export function useTaskPages<Args extends string[]>(
     if (loaded.key === key && loaded.tasks?.length === limit)
       setReach({ key, limit: limit + Math.max(PAGE_SIZE, Math.round(limit / 2)) });
   }
-  return { tasks: loaded.tasks, key: loaded.key, current: loaded.key === key, loadMore };
+  const loadAll = (): void => setReach({ key, limit: Math.max(limit, MOST_AT_ONCE) });
+  return { tasks: loaded.tasks, key: loaded.key, current: loaded.key === key, loadMore, loadAll };
 }

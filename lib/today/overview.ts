@@ -3,13 +3,12 @@ import type { Day } from '@voice-planner/language';
 import type { Db } from '@/lib/db';
 import { tasks } from '@/lib/db/schema';
 import { dayTallies, type DayTally } from '@/lib/plan/completion';
-import { pastPlan, plannedTasks, type PastEntry } from '@/lib/plan/day-plan';
-import { dueTasks, overdueTasks } from '@/lib/plan/due';
-import { unfinishedTasks } from '@/lib/plan/suggestions';
+import { pastPlan, plannedTasks, unfinishedBefore, type PastEntry } from '@/lib/plan/day-plan';
+import { doneTasks, dueTasks, overdueTasks } from '@/lib/plan/beside-plan';
 import { isOpen, type Task } from '@/lib/tasks/rows';
 
 /** The most rows that each list draws, so that Today costs the same however many tasks there are. */
-export const SHOWN = { plan: 30, due: 6, overdue: 3 };
+export const SHOWN = { plan: 30, due: 6, overdue: 3, done: 3, leftOver: 20 };
 
 /** `more` says that the limit cut it short. */
 export type Preview = { tasks: Task[]; more: boolean };
@@ -21,8 +20,10 @@ export type Overview = {
   past: PastEntry[];
   due: Preview;
   overdue: Preview;
-  /** Whether earlier plans left anything open. */
-  leftOver: boolean;
+  /** Completed that day, outside its plan. */
+  done: Preview;
+  /** What earlier plans left open. */
+  leftOver: Preview;
   anyOpen: boolean;
 };
 
@@ -43,12 +44,13 @@ export async function overviewOf(db: Db, day: Day, today: Day): Promise<Overview
     past: day < today ? await pastPlan(db, SHOWN.plan, day) : [],
     due: await preview(dueTasks, SHOWN.due),
     overdue: day === today ? await preview(overdueTasks, SHOWN.overdue) : NOTHING,
-    leftOver: day === today && (await unfinishedTasks(db, 1, day, today)).length > 0,
+    done: day <= today ? await preview(doneTasks, SHOWN.done) : NOTHING,
+    leftOver: day === today ? await preview(unfinishedBefore, SHOWN.leftOver) : NOTHING,
     anyOpen:
       plan.tasks.some(({ done }) => !done) ||
       (await db.select({ id: tasks.id }).from(tasks).where(isOpen).limit(1)).length > 0,
   };
 }
 
-export const hasNoTasks = ({ tally, due, overdue, leftOver }: Overview): boolean =>
-  !tally.planned && !due.tasks.length && !overdue.tasks.length && !leftOver;
+export const hasNoTasks = ({ tally, due, overdue, done, leftOver }: Overview): boolean =>
+  !tally.planned && [due, overdue, done, leftOver].every((list) => !list.tasks.length);

@@ -2,8 +2,8 @@ import { addDays, type Day } from '@voice-planner/language';
 import { and, desc, gte, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/lib/db';
-import { tasks } from '@/lib/db/schema';
-import { firstRows } from '@/lib/tasks/queries';
+import { planEntries, tasks } from '@/lib/db/schema';
+import { completedOn, firstRows } from '@/lib/tasks/queries';
 import { isOpen, type Task } from '@/lib/tasks/rows';
 
 import { isPlanned } from './day-plan';
@@ -28,3 +28,14 @@ export const dueTasks = (db: Db, limit: number, day: Day): Promise<Task[]> =>
 /** The latest first, since what slipped yesterday matters more than what slipped last year. */
 export const overdueTasks = (db: Db, limit: number, today: Day): Promise<Task[]> =>
   firstRows(db, limit, and(dueBefore(today), not(isPlanned(today))), desc(tasks.dueAt));
+
+/** A subtask is listed only if it had a date of its own, and was not just finished along with its parent. */
+export const doneTasks = (db: Db, limit: number, day: Day): Promise<Task[]> =>
+  completedOn(
+    db,
+    limit,
+    day,
+    sql`not exists (select 1 from ${planEntries} where task_id = tasks.id and day = ${day})
+      and not exists (select 1 from ${tasks} parent
+        where parent.id = tasks.parent_id and (tasks.due_at is null or parent.done_at = tasks.done_at))`,
+  );

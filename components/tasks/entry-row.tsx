@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Txt } from '@/components/ui/txt';
+
+import { LineInput } from './line-input';
+
+type Props = {
+  label: string;
+  submitLabel: string;
+  text: string;
+  error: string | undefined;
+  /** Takes the place of the submit button while the field is empty. */
+  idle?: ReactNode;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+};
+
+/** A row in which things are typed one after another, with its plus in line with the checkboxes around it. */
+export function EntryRow({ label, submitLabel, text, error, idle, onChangeText, onSubmit }: Props): ReactNode {
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.plus}>
+          <Icon name="add" color="accentText" />
+        </View>
+        <LineInput label={label} placeholder={label} value={text} onChangeText={onChangeText} onSubmit={onSubmit} />
+        {text.trim() ? (
+          <IconButton
+            label={submitLabel}
+            icon="arrow-circle-up"
+            color="accentText"
+            disabled={!!error}
+            onPress={onSubmit}
+          />
+        ) : (
+          idle
+        )}
+      </View>
+      {!!error && (
+        <Txt kind="detail" color="danger" role="alert" style={styles.error}>
+          {error}
+        </Txt>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs, padding: theme.space.xs },
+  plus: { width: theme.size.touch, alignItems: 'center' },
+  error: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.sm },
+}));
