@@ -80,6 +80,9 @@ test('tasks are typed, pasted, dragged, swiped, selected, found and restored', a
     await user.field('List name').fill('Shop');
     await user.button('Save').click();
     await user.button('Shop').click();
+    await user.tab('Today');
+    await user.tab('Tasks');
+    await expect(page.getByRole('tab', { name: 'Shop' })).toHaveAttribute('aria-selected', 'true');
     await expect(user.text('Shop is clear')).toBeVisible();
     await user.tab('Inbox');
     await user.button('Select and reorder').click();

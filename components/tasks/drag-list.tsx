@@ -41,8 +41,9 @@ export function DragList<T extends Item>({ items, renderRow, onPlace, ...list }:
 
   // A browser reports a row's layout when its size changes, but not when it merely moves, which leaves
   // the library with stale positions. Changing every row's width invisibly has them all measured again.
+  const remeasures = Platform.OS === 'web' && !!onPlace;
   const [height, setHeight] = useState(0);
-  const arrangement = Platform.OS === 'web' ? `${height} ${data.map(({ id }) => id).join()}` : '';
+  const arrangement = remeasures ? `${height} ${data.map(({ id }) => id).join()}` : '';
   const [measured, setMeasured] = useState({ arrangement, turn: 0 });
   if (measured.arrangement !== arrangement) setMeasured({ arrangement, turn: (measured.turn + 1) % 5 });
 
@@ -59,7 +60,7 @@ export function DragList<T extends Item>({ items, renderRow, onPlace, ...list }:
       renderItem={({ item, index }) => renderRow(item, { first: index === 0, last: index === data.length - 1 }, index)}
       panGesture={pan}
       onReorder={drop}
-      onContentSizeChange={(_, next) => Platform.OS === 'web' && setHeight(Math.round(next))}
+      onContentSizeChange={(_, next) => remeasures && setHeight(Math.round(next))}
       contentContainerStyle={{ ...padding, paddingRight: padding.paddingHorizontal + measured.turn / 32 }}
       keyboardShouldPersistTaps="handled"
       {...list}

@@ -18,13 +18,17 @@ type Props = { lists: TaskList[]; currentId: string; onChoose: (id: string) => v
 export function ListSwitcher({ lists, currentId, onChoose }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const widths = useRef(new Map<string, number>());
+  const revealedAt = useRef(0);
   function reveal(): void {
     const earlier = lists.slice(
       0,
       lists.findIndex(({ id }) => id === currentId),
     );
     const start = earlier.reduce((sum, { id }) => sum + (widths.current.get(id) ?? 0), 0);
-    scroller.current?.scrollTo({ x: Math.max(0, start - PEEK) });
+    const x = Math.max(0, start - PEEK);
+    // Even a scroll to where it already is makes a browser lay the page out.
+    if (x !== revealedAt.current) scroller.current?.scrollTo({ x });
+    revealedAt.current = x;
   }
   function measure(id: string, width: number): void {
     // A hidden screen measures nothing.

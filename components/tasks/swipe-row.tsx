@@ -62,9 +62,8 @@ export function SwipeRow({ left, right, children }: Props): ReactNode {
       <View collapsable={false}>
         {side && swipe && <Behind swipe={swipe} side={side} />}
         <Animated.View style={pulled}>
-          <View style={styles.front}>{children}</View>
-          {/* A mouse that lets go over the row would otherwise also click it. */}
-          {side && <View style={styles.cover} />}
+          {/* In a browser, a mouse that lets go of the row would otherwise also click it. */}
+          <View style={styles.front} {...{ inert: !!side }}>{children}</View>
         </Animated.View>
       </View>
     </GestureDetector>
@@ -73,7 +72,6 @@ export function SwipeRow({ left, right, children }: Props): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   front: { backgroundColor: theme.colors.card },
-  cover: { position: 'absolute', inset: 0 },
   behind: (side: Side, danger: boolean) => ({
     position: 'absolute',
     inset: 0,

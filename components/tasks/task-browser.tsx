@@ -138,7 +138,7 @@ export function TaskBrowser({
           key={listId && pages.key}
           items={tasks}
           renderRow={renderRow}
-          onPlace={place}
+          onPlace={listId ? place : undefined}
           onEndReached={pages.loadMore}
           windowSize={3}
           ListEmptyComponent={empty}

@@ -8,7 +8,7 @@ import { Txt } from '@/components/ui/txt';
 import type { ColorName } from '@/constants/theme';
 import { formatDay, formatTime, formatWhen } from '@/lib/common/format';
 import { useToday } from '@/lib/device/clock';
-import type { RowDetails } from '@/lib/tasks/row-details';
+import { useRowDetails } from '@/lib/tasks/row-details';
 import type { Task } from '@/lib/tasks/tasks';
 
 /** A row names its list, its goal and its planned day only if asked. `timeOnly` is for a row under its due day. */
@@ -29,11 +29,12 @@ function Fact({ icon, text, label, color = 'textSoft' }: FactProps): ReactNode {
   );
 }
 
-type Props = { task: Task; details: RowDetails | undefined; extras: Extra[]; nested: boolean };
+type Props = { task: Task; extras: Extra[]; nested: boolean };
 
 /** The line under a task's title. */
-export function TaskFacts({ task, details, extras, nested }: Props): ReactNode {
+export function TaskFacts({ task, extras, nested }: Props): ReactNode {
   const today = useToday();
+  const details = useRowDetails(task.id);
   const { dueAt, done } = task;
   const planned = extras.includes('plan') && !done ? details?.plannedDay : null;
   const overdue = !done && !!dueAt && dayOf(dueAt) < today;

@@ -11,7 +11,7 @@ import { commit } from '@/lib/common/commit';
 import { countOf } from '@/lib/common/format';
 import { openScreen } from '@/lib/common/navigation';
 import { useQuery, type Tx } from '@/lib/db';
-import { useRowDetails } from '@/lib/tasks/row-details';
+import { useSubtaskCounts } from '@/lib/tasks/row-details';
 import { subtasksOf } from '@/lib/tasks/rows';
 import { createTask, type Task } from '@/lib/tasks/tasks';
 import { useTick } from '@/lib/tasks/ticks';
@@ -32,17 +32,17 @@ type Props = TextProps & { /** Lets it, and its subtasks, be swiped. */ shift?: 
 
 export function TaskText({
   task,
-  done = task.done,
   extras = NO_EXTRAS,
   nested = false,
-}: TextProps & { done?: boolean }): ReactNode {
-  const details = useRowDetails(task.id);
+  ticked,
+}: TextProps & { ticked?: boolean }): ReactNode {
+  const done = ticked ?? task.done;
   return (
     <>
       <Txt color={done ? 'textSoft' : 'text'} numberOfLines={3} style={done && styles.struck}>
         {task.title}
       </Txt>
-      <TaskFacts task={task} details={details} extras={extras} nested={nested} />
+      <TaskFacts task={task} extras={extras} nested={nested} />
     </>
   );
 }
@@ -71,24 +71,24 @@ function Subtasks({ parent, shift }: { parent: Task; shift?: Shift }): ReactNode
 
 /** A task in any list: tick it, tap to edit it, or unfold its subtasks in place. */
 export function TaskRow({ task, extras, nested = false, shift, onLongPress }: Props): ReactNode {
-  const details = useRowDetails(task.id);
+  const [subtasksDone, subtasks] = useSubtaskCounts(task.id);
   const [done, setDone] = useTick(task);
   const [wanted, setWanted] = useState(false);
-  const unfolded = wanted && !!details?.subtasks;
+  const unfolded = wanted && subtasks > 0;
   const line = (
     <Inline gap="xs" style={[styles.row, nested && styles.nested]}>
       <Check label={task.title} checked={done} onChange={setDone} />
       <Tap style={styles.text} onPress={() => openScreen('TaskEdit', { id: task.id })} onLongPress={onLongPress}>
-        <TaskText task={task} done={done} extras={extras} nested={nested} />
+        <TaskText task={task} ticked={done} extras={extras} nested={nested} />
       </Tap>
-      {!!details?.subtasks && (
+      {subtasks > 0 && (
         <Tap
-          aria-label={`Subtasks of ${task.title}, ${details.subtasksDone} of ${details.subtasks} done`}
+          aria-label={`Subtasks of ${task.title}, ${subtasksDone} of ${subtasks} done`}
           aria-expanded={unfolded}
           style={styles.count}
           onPress={() => setWanted(!unfolded)}
         >
-          <Txt kind="detail">{`${details.subtasksDone}/${details.subtasks}`}</Txt>
+          <Txt kind="detail">{`${subtasksDone}/${subtasks}`}</Txt>
           <Icon name={unfolded ? 'expand-less' : 'expand-more'} size={20} />
         </Tap>
       )}

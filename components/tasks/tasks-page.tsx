@@ -1,5 +1,5 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/notice';
@@ -17,7 +17,10 @@ import { TaskBrowser } from './task-browser';
 
 export function TasksPage(): ReactNode {
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Tasks'>>();
-  const wanted = useRoute<RouteProp<TabRoutes, 'Tasks'>>().params?.listId ?? INBOX_ID;
+  const asked = useRoute<RouteProp<TabRoutes, 'Tasks'>>().params?.listId;
+  // The tab bar asks for no list, and a look at Today must not lose a shopper's place.
+  const [wanted, setWanted] = useState(asked ?? INBOX_ID);
+  if (asked && asked !== wanted) setWanted(asked);
   const lists = useQuery(allLists);
   const list = lists?.find(({ id }) => id === wanted);
   const listId = lists && !list ? INBOX_ID : wanted;

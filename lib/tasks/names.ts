@@ -1,6 +1,6 @@
 import { foldText } from '@voice-planner/language';
 
-type Named = { id: string; name: string };
+export type Named = { id: string; name: string };
 
 /** The id of the row that has this name, whatever its case or accents. */
 export const idNamed = (rows: Named[], name: string | undefined): string | undefined =>

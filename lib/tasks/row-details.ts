@@ -2,6 +2,7 @@ import type { Day } from '@voice-planner/language';
 import { inArray, sql } from 'drizzle-orm';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { showError } from '@/lib/common/errors';
 import { watch, type Db } from '@/lib/db';
@@ -9,7 +10,7 @@ import { tasks } from '@/lib/db/schema';
 import { waitingDay } from '@/lib/plan/entries';
 
 /** What a row shows that is not in its task's own columns. */
-export type RowDetails = {
+type RowDetails = {
   id: string;
   subtasks: number;
   subtasksDone: number;
@@ -39,14 +40,8 @@ const useDetails = create<Record<string, RowDetails | undefined>>(() => ({}));
 const shown = new Map<string, number>();
 let stopWatching: (() => void) | undefined;
 
-function keep(found: RowDetails[]): void {
-  const before = useDetails.getState();
-  // An unchanged value keeps its identity, so its row is not drawn again.
-  const stable = found.map((next) =>
-    JSON.stringify(before[next.id]) === JSON.stringify(next) ? before[next.id] : next,
-  );
-  useDetails.setState(Object.fromEntries(stable.map((details) => [details?.id, details])), true);
-}
+const keep = (found: RowDetails[]): void =>
+  useDetails.setState(Object.fromEntries(found.map((details) => [details.id, details])), true);
 
 function show(id: string): () => void {
   const count = shown.get(id) ?? 0;
@@ -65,7 +60,13 @@ function show(id: string): () => void {
 }
 
 /** One live query serves every row on screen, whichever list it is in. */
-export function useRowDetails(id: string): RowDetails | undefined {
+function usePart<T>(id: string, pick: (details: RowDetails | undefined) => T): T {
   useEffect(() => show(id), [id]);
-  return useDetails((all) => all[id]);
+  return useDetails(useShallow((all) => pick(all[id])));
 }
+
+export const useRowDetails = (id: string): RowDetails | undefined => usePart(id, (details) => details);
+
+/** Most rows have none, and so are not drawn again when their details arrive. */
+export const useSubtaskCounts = (id: string): [done: number, all: number] =>
+  usePart(id, (details) => [details?.subtasksDone ?? 0, details?.subtasks ?? 0]);
