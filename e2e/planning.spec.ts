@@ -1,6 +1,6 @@
 import { history } from '../test/history';
 import { expect, test } from './support/fixtures';
-import { holdDown, slideFinger } from './support/gestures';
+import { dragMouse, holdFingerUntil, slideFinger } from './support/gestures';
 import { fillWith } from './support/restore';
 
 const boxesOn = (user) => user.screen('Today').getByRole('checkbox');
@@ -90,11 +90,7 @@ test.describe('from Monday morning', () => {
       await add('Clean the bike', 'Send invoices');
       const handles = user.screen('Plan').getByTestId('drag-handle');
       await expect(handles).toHaveCount(2);
-      const { x, y } = await handles.last().boundingBox();
-      await page.mouse.move(x + 20, y + 20);
-      await page.mouse.down();
-      await page.mouse.move(x + 20, y - 50, { steps: 20 });
-      await page.mouse.up();
+      await dragMouse(page, handles.last(), 0, -70);
       await expect(user.screen('Plan')).toContainText(/Send invoices.*Clean the bike/);
       await done();
       await expect.poll(() => orderOn(user)).toEqual(['Send invoices', 'Clean the bike']);
@@ -210,10 +206,9 @@ test.describe('by touch', () => {
     await expect(today).toContainText('0 of 1 done');
     await expect(user.field('Add a task for today')).toBeFocused();
     await slideFinger(page, user.text('Iron'), 150, 0);
-    await expect(user.text('Planned “Iron” for Tomorrow')).toBeVisible();
+    await expect(user.text('Planned “Iron” for tomorrow')).toBeVisible();
     await page.getByRole('radio', { name: /^Tomorrow/ }).click();
-    await holdDown(page, user.text('Iron'));
-    await page.mouse.up();
+    await holdFingerUntil(page, user.text('Iron'), page.getByRole('dialog'));
     await page.getByRole('radiogroup', { name: 'Plan for' }).getByRole('radio', { name: 'Today' }).click();
     await user.tab('Today');
     await expect(today).toContainText(/January 6.*0 of 1 done.*Iron/);

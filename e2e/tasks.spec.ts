@@ -1,7 +1,7 @@
 import { history } from '../test/history';
 
 import { expect, test } from './support/fixtures';
-import { centreOf, holdDown, slideFinger } from './support/gestures';
+import { centreOf, dragMouse, slideFinger } from './support/gestures';
 import { fillWith } from './support/restore';
 
 test.use({ hasTouch: true });
@@ -41,11 +41,8 @@ test('tasks are typed, pasted, dragged, swiped, selected, found and restored', a
   await expectOrder(screen, [cafe, milk, dentist, film]);
 
   await test.step('a long press picks a task up', async () => {
-    const to = await centreOf(user.text(film));
-    await holdDown(page, user.text(cafe));
-    await page.mouse.move(to.x, to.y + 10, { steps: 20 });
-    await page.waitForTimeout(150);
-    await page.mouse.up();
+    const [from, to] = [await centreOf(user.text(cafe)), await centreOf(user.text(film))];
+    await dragMouse(page, user.text(cafe), 0, to.y + 10 - from.y, 900);
     await expectOrder(screen, [milk, dentist, film, cafe]);
   });
 
@@ -159,6 +156,10 @@ test('a repeating task with subtasks is edited, completed, undone and skipped', 
   await expect(user.screen('Today').getByRole('button', { name: /^Bins/ })).toContainText('Clean');
   await user.tab('Tasks');
   await user.button('Subtasks of Clean, 0 of 3 done').click();
+  await dragMouse(page, screen.getByText('Mop'), -150, 0);
+  await expect(user.text('Deleted “Mop”')).toBeVisible();
+  await expectOrder(screen, ['Clean', 'Bins', 'Dust']);
+  await user.button('Undo').click();
   await box(screen, 'Dust').click();
   await expect(user.text('1/3')).toBeVisible();
   await box(screen, 'Clean').click();

@@ -65,5 +65,10 @@ const styles = StyleSheet.create((theme) => ({
   summary: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.sm, paddingBottom: theme.space.md },
   name: { paddingTop: theme.space.sm, paddingBottom: theme.space.md },
   caption: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.md, marginBottom: -theme.space.xs },
-  stuck: { minHeight: theme.size.touch, paddingLeft: theme.space.lg, paddingRight: theme.space.sm },
+  stuck: {
+    alignContent: 'center',
+    minHeight: theme.size.touch,
+    paddingLeft: theme.space.lg,
+    paddingRight: theme.space.sm,
+  },
 }));

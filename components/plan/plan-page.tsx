@@ -15,11 +15,11 @@ import { formatCalendar } from '@/lib/common/format';
 import { goBack } from '@/lib/common/navigation';
 import { useToday } from '@/lib/device/clock';
 import { commitNewPlanned, commitPlaceInPlan, commitRestToNextDay } from '@/lib/plan/actions';
+import { planTitle } from '@/lib/plan/day-names';
 import { stillToDo } from '@/lib/plan/day-plan';
 import { commitPlan } from '@/lib/tasks/actions';
 import { useTaskPages } from '@/lib/tasks/use-task-pages';
 
-import { planTitle } from './day-names';
 import { Suggestions } from './suggestions';
 import { TaskFinder } from './task-finder';
 

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
@@ -21,10 +21,13 @@ function Behind({ swipe: { label, icon, danger = false }, side }: { swipe: Swipe
   const ink = danger ? 'danger' : 'accentText';
   return (
     <View aria-hidden style={styles.behind(side, danger)}>
-      <Icon name={icon} color={ink} />
-      <Txt kind="label" color={ink} numberOfLines={1}>
-        {label}
-      </Txt>
+      <View style={styles.sign}>
+        {' '}
+        <Icon name={icon} size={20} color={ink} />
+        <Txt kind="tab" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {label}
+        </Txt>
+      </View>
     </View>
   );
 }
@@ -37,6 +40,16 @@ export function SwipeRow({ left, right, children }: Props): ReactNode {
   const offset = useSharedValue(0);
   const [side, setSide] = useState<Side>();
   const twoWay = !!right;
+
+  // In a browser, a mouse that lets go of the row would also click it.
+  const front = useRef<View>(null);
+  useEffect(() => {
+    if (!side || Platform.OS !== 'web') return undefined;
+    const element = front.current as unknown as HTMLElement;
+    const swallow = (click: Event): void => click.stopPropagation();
+    element.addEventListener('click', swallow, true);
+    return () => element.removeEventListener('click', swallow, true);
+  }, [side]);
 
   async function release(pulled: number): Promise<void> {
     if (Math.abs(pulled) >= REACH) {
@@ -62,8 +75,9 @@ export function SwipeRow({ left, right, children }: Props): ReactNode {
       <View collapsable={false}>
         {side && swipe && <Behind swipe={swipe} side={side} />}
         <Animated.View style={pulled}>
-          {/* In a browser, a mouse that lets go of the row would otherwise also click it. */}
-          <View style={styles.front} {...{ inert: !!side }}>{children}</View>
+          <View style={styles.front} ref={front}>
+            {children}
+          </View>
         </Animated.View>
       </View>
     </GestureDetector>
@@ -72,13 +86,12 @@ export function SwipeRow({ left, right, children }: Props): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   front: { backgroundColor: theme.colors.card },
+  sign: { minWidth: REACH, alignItems: 'center', paddingHorizontal: theme.space.xs },
   behind: (side: Side, danger: boolean) => ({
     position: 'absolute',
     inset: 0,
     flexDirection: side === 'left' ? 'row-reverse' : 'row',
     alignItems: 'center',
-    gap: theme.space.sm,
-    paddingHorizontal: theme.space.lg,
     backgroundColor: danger ? theme.colors.dangerTint : theme.colors.accentTint,
   }),
 }));

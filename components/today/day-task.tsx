@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { Extra } from '@/components/tasks/task-facts';
 import { TaskRow } from '@/components/tasks/task-row';
@@ -16,7 +17,11 @@ export function DayTask({ task, extras, shift }: { task: Task; extras: Extra[]; 
   }
   return (
     <>
-      <TaskRow task={task} extras={extras} shift={shift} onLongPress={task.done ? undefined : offer} />
+      {/* A browser would take the end of the long press for a tap on the sheet that it has opened. */}
+      <View onTouchEnd={(touch) => open && touch.preventDefault()}>
+        {' '}
+        <TaskRow task={task} extras={extras} shift={shift} onLongPress={task.done ? undefined : offer} />
+      </View>
       {open && <TaskSheet task={task} onClose={() => setOpen(false)} />}
     </>
   );

@@ -15,6 +15,7 @@ import { useQuery } from '@/lib/db';
 import { useClock } from '@/lib/device/clock';
 import { spentOn } from '@/lib/money/transactions';
 import { latestMood, MOOD_NAMES } from '@/lib/mood/moods';
+import { dayInSentence } from '@/lib/plan/day-names';
 
 type FigureProps = { icon: IconName; label: string; values: string[]; note?: string; onPress: () => void };
 
@@ -59,7 +60,7 @@ export function Glance({ day, always }: { day: Day; always: boolean }): ReactNod
       />
       <Figure
         icon="payments"
-        label={`Spent ${formatDay(day, today).toLowerCase()}`}
+        label={`Spent ${dayInSentence(day, today)}`}
         values={totals.map((total) => formatMoney(total.amountMinor, total.currency))}
         onPress={() => openScreen('Money')}
       />

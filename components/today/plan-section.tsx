@@ -2,7 +2,6 @@ import type { Day } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { dayInSentence, planTitle } from '@/components/plan/day-names';
 import { SectionLink } from '@/components/plan/section-link';
 import { TaskFinder } from '@/components/plan/task-finder';
 import { WithTodayChip } from '@/components/plan/with-today-chip';
@@ -17,6 +16,7 @@ import { openScreen } from '@/lib/common/navigation';
 import { useToday } from '@/lib/device/clock';
 import { commitNewOnDay } from '@/lib/plan/actions';
 import type { DayTally } from '@/lib/plan/completion';
+import { dayInSentence, planTitle } from '@/lib/plan/day-names';
 import type { PastEntry } from '@/lib/plan/day-plan';
 import { commitPlan } from '@/lib/tasks/actions';
 import type { Overview, Preview } from '@/lib/today/overview';

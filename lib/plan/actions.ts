@@ -1,18 +1,19 @@
 import { addDays, dayOf, type Day } from '@voice-planner/language';
 
 import { commit } from '@/lib/common/commit';
-import { countOf, formatDay, formatWhen } from '@/lib/common/format';
+import { countOf, formatWhen } from '@/lib/common/format';
 import { today } from '@/lib/device/clock';
 import { nameOf } from '@/lib/tasks/actions';
 import { createTyped, type TypedTask } from '@/lib/tasks/quick-add';
 
+import { dayInSentence } from './day-names';
 import { carryOver, placeInPlan, planTask } from './entries';
 
 export function commitRestToNextDay(day: Day): Promise<boolean> {
   const next = addDays(day, 1);
   return commit(
     (tx) => carryOver(tx, day, next),
-    (moved) => `Moved ${countOf(moved, 'task')} to ${formatDay(next, today())}`,
+    (moved) => `Moved ${countOf(moved, 'task')} to ${dayInSentence(next, today())}`,
   );
 }
 
@@ -25,7 +26,7 @@ export const commitNewPlanned = (tasks: TypedTask[], day: Day): Promise<boolean>
     async (tx) => {
       for (const task of tasks) await planTask(tx, await createTyped(tx, task), day);
     },
-    `Planned ${nameOf(tasks)} for ${formatDay(day, today())}`,
+    `Planned ${nameOf(tasks)} for ${dayInSentence(day, today())}`,
   );
 
 /** The same, but a task that names a later day is meant for that day, and stays off this one's plan. */

@@ -1,9 +1,10 @@
 import { joinDayAndTime, timeOf, type Day } from '@voice-planner/language';
 
 import { commit } from '@/lib/common/commit';
-import { countOf, formatDay, formatWhen } from '@/lib/common/format';
+import { countOf, formatWhen } from '@/lib/common/format';
 import type { Tx } from '@/lib/db';
 import { today } from '@/lib/device/clock';
+import { dayInSentence } from '@/lib/plan/day-names';
 import { planTask, unplanTask } from '@/lib/plan/entries';
 
 import type { TaskList } from './lists';
@@ -42,7 +43,7 @@ export const commitPlan = (chosen: Task[], day: Day | null): Promise<boolean> =>
   commitEach(
     chosen,
     (tx, { id }) => (day ? planTask(tx, id, day) : unplanTask(tx, id)),
-    day ? `Planned ${nameOf(chosen)} for ${formatDay(day, today())}` : `Took ${nameOf(chosen)} off the plan`,
+    day ? `Planned ${nameOf(chosen)} for ${dayInSentence(day, today())}` : `Took ${nameOf(chosen)} off the plan`,
   );
 
 /** Each task keeps its time of day. */
@@ -50,7 +51,9 @@ export const commitDueDay = (chosen: Task[], day: Day | null): Promise<boolean> 
   commitEach(
     chosen,
     (tx, { id, dueAt }) => rescheduleTask(tx, id, day && joinDayAndTime(day, timeOf(dueAt ?? ''))),
-    day ? `Rescheduled ${nameOf(chosen)} to ${formatDay(day, today())}` : `Removed the due date of ${nameOf(chosen)}`,
+    day
+      ? `Rescheduled ${nameOf(chosen)} to ${dayInSentence(day, today())}`
+      : `Removed the due date of ${nameOf(chosen)}`,
   );
 
 export const commitSkip = (task: Named): Promise<boolean> =>

@@ -1,12 +1,12 @@
 import { daysBetween, type Day } from '@voice-planner/language';
 
-import { formatCalendar } from '@/lib/common/format';
+import { formatCalendar, formatDay } from '@/lib/common/format';
 
-/** Today or a coming day, as it reads after "for". */
+/** A day as it reads after "for" or "to". */
 export function dayInSentence(day: Day, today: Day): string {
   const ahead = daysBetween(today, day);
-  if (ahead <= 1) return ahead === 1 ? 'tomorrow' : 'today';
-  return formatCalendar(day, ahead < 7 ? { weekday: 'long' } : { month: 'short', day: 'numeric' });
+  if (Math.abs(ahead) <= 1) return formatDay(day, today).toLowerCase();
+  return ahead > 0 && ahead < 7 ? formatCalendar(day, { weekday: 'long' }) : formatDay(day, today);
 }
 
 export const planTitle = (day: Day, today: Day): string => `Plan ${day > today ? dayInSentence(day, today) : 'my day'}`;
