@@ -33,7 +33,6 @@ await build({
   splitting: true,
   platform: 'node',
   format: 'esm',
-  keepNames: true,
   // Optional packages that Nest and pg look for, and that this backend does not use.
   external: ['@nestjs/microservices', '@nestjs/websockets', 'class-transformer', 'class-validator', 'pg-native'],
   banner: {

@@ -8,10 +8,11 @@ import helmet from 'helmet';
 import { AppModule } from './app.module';
 import type { Config } from './config/config';
 import { ErrorsFilter } from './http/errors.filter';
+import { ExpressServer } from './http/express-server';
 import { serveWebApp } from './http/web-app';
 
 export async function createApp(config: Config): Promise<NestExpressApplication> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(config), {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(config), new ExpressServer(), {
     logger: ['error', 'warn'],
     bodyParser: false,
   });

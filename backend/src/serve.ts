@@ -3,6 +3,13 @@ import type { AddressInfo } from 'node:net';
 import { ConfigError, readConfig } from './config/config';
 import { createApp } from './create-app';
 
+/** The setting to blame when the server cannot listen. */
+function blameFor({ code, syscall }: NodeJS.ErrnoException): string | undefined {
+  if (syscall !== 'listen' && syscall !== 'getaddrinfo') return undefined;
+  if (code === 'EADDRINUSE') return 'PORT: Already in use.';
+  return code === 'EACCES' ? 'PORT: Not allowed for this user.' : 'HOST: Not an address of this machine.';
+}
+
 export async function serve(environment: NodeJS.ProcessEnv): Promise<void> {
   try {
     const config = readConfig(environment);
@@ -10,11 +17,12 @@ export async function serve(environment: NodeJS.ProcessEnv): Promise<void> {
     app.enableShutdownHooks();
     await app.listen(config.PORT, config.HOST);
     const { port } = app.getHttpServer().address() as AddressInfo;
-    console.log(`Voice Planner is at http://${config.HOST === '127.0.0.1' ? 'localhost' : config.HOST}:${port}`);
+    const host = config.HOST === '127.0.0.1' ? 'localhost' : config.HOST.replace(/.*:.*/, '[$&]');
+    console.log(`Voice Planner is at http://${host}:${port}`);
   } catch (error) {
-    const portTaken = (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
-    if (!portTaken && !(error instanceof ConfigError)) throw error;
-    console.error(`Voice Planner cannot start.\n${portTaken ? 'PORT: Already in use.' : (error as Error).message}`);
+    const reason = error instanceof ConfigError ? error.message : blameFor(error as Error);
+    if (!reason) throw error;
+    console.error(`Voice Planner cannot start.\n${reason}`);
     process.exit(1);
   }
 }

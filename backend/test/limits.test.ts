@@ -1,4 +1,4 @@
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { startBackend } from './backend';
 
@@ -8,13 +8,16 @@ const backend = await startBackend({
   CLIENT_CODES_PER_HOUR: '6',
 });
 afterAll(backend.stop);
+afterEach(() => vi.useRealTimers());
 const sessions = [await backend.signIn(), await backend.signIn()];
 
-test('a user over the limit gets 429 with Retry-After, and others carry on', async () => {
+test('a user over the limit gets 429 with Retry-After for a minute, and others carry on', async () => {
   const call = ({ token }) => backend.call('GET', '/auth/passkey', undefined, token);
   const answers = [await call(sessions[0]), await call(sessions[0]), await call(sessions[0]), await call(sessions[1])];
   expect(answers.map(({ status }) => status)).toEqual([200, 200, 429, 200]);
   expect(Number(answers[2].headers.get('retry-after'))).toBeGreaterThan(0);
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 61_000 });
+  expect((await call(sessions[0])).status).toBe(200);
 });
 
 test('codes are limited by address, then by client whatever it forwards, for an hour', async () => {
@@ -28,5 +31,4 @@ test('codes are limited by address, then by client whatever it forwards, for an 
   ]);
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 3_601_000 });
   expect(await send('a@example.com')).toBe(200);
-  vi.useRealTimers();
 });

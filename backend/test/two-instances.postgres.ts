@@ -5,7 +5,7 @@ import { startBackend } from './backend';
 const DATABASE_URL = process.env.DATABASE_URL;
 if (!DATABASE_URL) throw new Error('Set DATABASE_URL to an empty PostgreSQL database.');
 
-const settings = { DATABASE_URL, SECRET: 's'.repeat(32), ADDRESS_CODES_PER_HOUR: '2' };
+const settings = { DATABASE_URL, SECRET: 's'.repeat(32), ADDRESS_CODES_PER_HOUR: '2', USER_CALLS_PER_MINUTE: '30' };
 const [one, other] = await Promise.all([startBackend(settings), startBackend(settings)]);
 afterAll(() => Promise.all([one.stop(), other.stop()]));
 
@@ -38,4 +38,13 @@ test('the limit on sending holds across both', async () => {
   const { email } = await codeFromOne();
   expect((await other.post('/auth/otp/request', { email })).status).toBe(200);
   expect((await one.post('/auth/otp/request', { email })).status).toBe(429);
+});
+
+test('a user’s calls to one count on the other, and no other user’s do', async () => {
+  const [busy, quiet] = [await one.signIn(), await one.signIn()];
+  const call = async (backend, { token }) => (await backend.call('GET', '/auth/passkey', undefined, token)).status;
+  for (let i = 0; i < 30; i++) expect(await call(one, busy)).toBe(200);
+  // These are too few to reach the limit by themselves.
+  await expect.poll(() => call(other, busy), { interval: 500, timeout: 10_000 }).toBe(429);
+  expect(await call(other, quiet)).toBe(200);
 });

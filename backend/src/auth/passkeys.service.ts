@@ -11,6 +11,7 @@ import {
 } from '@simplewebauthn/server';
 import type { Passkey } from '@voice-planner/language';
 import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import { z } from 'zod';
 
 import { CONFIG, type Config } from '../config/config';
 import { DbService } from '../db/db.service';
@@ -18,6 +19,12 @@ import { passkeyChallenges, passkeys } from '../db/schema';
 import type { UserRow } from '../users/users.service';
 
 const CHALLENGE_MS = 5 * 60_000;
+
+/** The library passes on whatever the client put here. */
+const transportsSchema = z
+  .array(z.enum(['ble', 'cable', 'hybrid', 'internal', 'nfc', 'smart-card', 'usb']))
+  .max(7)
+  .catch([]);
 
 const refuse = (): never => {
   throw new BadRequestException('That passkey was not accepted. Use an email code instead.');
@@ -35,12 +42,7 @@ export class PasskeysService {
   }
 
   async list(userId: string): Promise<Passkey[]> {
-    const rows = await this.store.db
-      .select()
-      .from(passkeys)
-      .where(eq(passkeys.userId, userId))
-      .orderBy(passkeys.createdAt);
-    return rows.map(({ id, createdAt }) => ({ id, createdAt: createdAt.toISOString() }));
+    return (await this.rowsOf(userId)).map(({ id, createdAt }) => ({ id, createdAt: createdAt.toISOString() }));
   }
 
   async remove(userId: string, id: string): Promise<void> {
@@ -54,7 +56,10 @@ export class PasskeysService {
       userName: user.email,
       userDisplayName: user.email,
       userID: new TextEncoder().encode(user.authSubject),
-      excludeCredentials: (await this.list(user.id)).map(({ id }) => ({ id })),
+      excludeCredentials: (await this.rowsOf(user.id)).map(({ id, transports }) => ({
+        id,
+        transports: transports ?? [],
+      })),
       authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
     });
     await this.remember(options.challenge, user.id);
@@ -69,7 +74,13 @@ export class PasskeysService {
     const { id, publicKey, counter, transports } = registrationInfo?.credential ?? refuse();
     const added = await this.store.db
       .insert(passkeys)
-      .values({ id, userId, counter, transports, publicKey: Buffer.from(publicKey).toString('base64url') })
+      .values({
+        id,
+        userId,
+        counter,
+        transports: transportsSchema.parse(transports),
+        publicKey: Buffer.from(publicKey).toString('base64url'),
+      })
       .onConflictDoNothing()
       .returning();
     if (!added.length) refuse();
@@ -94,6 +105,10 @@ export class PasskeysService {
     if (!verified) refuse();
     await this.store.db.update(passkeys).set({ counter: authenticationInfo.newCounter }).where(eq(passkeys.id, id));
     return userId;
+  }
+
+  private rowsOf(userId: string): Promise<(typeof passkeys.$inferSelect)[]> {
+    return this.store.db.select().from(passkeys).where(eq(passkeys.userId, userId)).orderBy(passkeys.createdAt);
   }
 
   private async remember(challenge: string, userId?: string): Promise<void> {

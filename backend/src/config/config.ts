@@ -4,10 +4,13 @@ import { join, resolve } from 'node:path';
 
 import { z } from 'zod';
 
+const SHORTEST_SECRET = 32;
+
 const list = z
   .string()
-  .transform((text) => text.split(',').map((entry) => entry.trim()))
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
   .default([]);
+const webAddress = z.url({ protocol: /^https?$/ });
 const count = z.coerce.number().int().positive();
 
 const settingsSchema = z
@@ -23,14 +26,15 @@ const settingsSchema = z
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().default('Voice Planner <voice-planner@localhost>'),
-    SECRET: z.string().min(32).optional(),
-    CORS_ORIGINS: list,
+    SECRET: z.string().min(SHORTEST_SECRET).optional(),
+    // Browsers send an origin with no path, not even a closing slash.
+    CORS_ORIGINS: list.pipe(z.array(webAddress.transform((address) => new URL(address).origin))),
     TRUST_PROXY_HOPS: z.coerce.number().int().min(0).default(0),
-    PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+    PUBLIC_URL: webAddress.optional(),
     APPLE_APP_IDS: list,
     ANDROID_PACKAGE: z.string().default('app.voiceplanner'),
     ANDROID_CERT_SHA256: list.pipe(z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/i))),
-    LLM_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
+    LLM_BASE_URL: webAddress.optional(),
     LLM_MODEL: z.string().default('default'),
     LLM_API_KEY: z.string().optional(),
     USER_CALLS_PER_MINUTE: count.default(120),
@@ -52,11 +56,17 @@ export class ConfigError extends Error {}
 
 function keptSecret(dataDir: string): string {
   const file = join(dataDir, 'secret');
-  if (!existsSync(file)) {
+  try {
+    const kept = existsSync(file) ? readFileSync(file, 'utf8') : '';
+    // A file that a crash or a full disk cut short must never become the key.
+    if (kept.length >= SHORTEST_SECRET) return kept;
+    const secret = randomBytes(32).toString('hex');
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
+    writeFileSync(file, secret, { mode: 0o600 });
+    return secret;
+  } catch (error) {
+    throw new ConfigError(`DATA_DIR: Cannot be used (${(error as Error).message}).`);
   }
-  return readFileSync(file, 'utf8');
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {

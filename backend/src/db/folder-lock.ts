@@ -5,8 +5,9 @@ import { ConfigError } from '../config/config';
 function isAnotherLiveProcess(pid: number): boolean {
   try {
     return pid > 0 && pid !== process.pid && process.kill(pid, 0);
-  } catch {
-    return false;
+  } catch (error) {
+    // Another user's process may not be signalled, but it is there.
+    return (error as NodeJS.ErrnoException).code === 'EPERM';
   }
 }
 
@@ -16,7 +17,8 @@ export function lockFolder(folder: string): () => void {
   const claim = (flag: string): void => writeFileSync(file, String(process.pid), { flag });
   try {
     claim('wx');
-  } catch {
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EEXIST') throw error;
     const holder = Number(readFileSync(file, 'utf8'));
     if (isAnotherLiveProcess(holder)) {
       throw new ConfigError(

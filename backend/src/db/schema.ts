@@ -48,8 +48,8 @@ export const passkeyChallenges = pgTable('passkey_challenges', {
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 
-/** Sign-in calls in the current window, by a keyed hash of the address or the client. */
-export const signInCounts = pgTable(
+/** Calls in the current window of a limit, by a keyed hash of the address, the client or the user. */
+export const callCounts = pgTable(
   'sign_in_counts',
   { key: text().primaryKey(), hits: integer().notNull(), expiresAt: timestamp({ withTimezone: true }).notNull() },
   (table) => [index('sign_in_counts_by_expiry').on(table.expiresAt)],

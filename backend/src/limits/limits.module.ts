@@ -16,6 +16,8 @@ import type { CallerRequest } from '../auth/signed-in.guard';
 import { CONFIG, type Config } from '../config/config';
 import { DbModule } from '../db/db.module';
 import { LimitCounts, PER_USER } from './limit-counts';
+import { SharedCounts } from './shared-counts';
+import { UserCounts } from './user-counts';
 
 const requestOf = (context: ExecutionContext): CallerRequest => context.switchToHttp().getRequest();
 const sendsNoCode = (context: ExecutionContext): boolean =>
@@ -61,7 +63,7 @@ class LimitsGuard extends ThrottlerGuard {
   }
 }
 
-@Module({ imports: [DbModule], providers: [LimitCounts], exports: [LimitCounts] })
+@Module({ imports: [DbModule], providers: [LimitCounts, SharedCounts, UserCounts], exports: [LimitCounts] })
 class LimitCountsModule {}
 
 /** Import it after AuthModule, whose guard says who is calling. */

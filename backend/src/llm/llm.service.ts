@@ -27,10 +27,6 @@ export class LlmService {
     });
   }
 
-  get enabled(): boolean {
-    return this.client !== undefined;
-  }
-
   /** The reply, or undefined when there is no server or it is slow, fails or does not fit `schema`. */
   async ask<T>({ system, user, schema, timeoutMs }: Question<T>): Promise<T | undefined> {
     if (!this.client) return undefined;

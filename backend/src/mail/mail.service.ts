@@ -3,12 +3,15 @@ import { createTransport, type Transporter } from 'nodemailer';
 
 import { CONFIG, type Config } from '../config/config';
 
+/** The library's own run to minutes, long after the app has given up at 15 s. The URL's query can set others. */
+const TIMEOUTS = { dnsTimeout: 5000, connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 12_000 };
+
 @Injectable()
 export class MailService {
   private readonly transport?: Transporter;
 
   constructor(@Inject(CONFIG) private readonly config: Config) {
-    if (config.SMTP_URL) this.transport = createTransport(config.SMTP_URL);
+    if (config.SMTP_URL) this.transport = createTransport({ url: config.SMTP_URL, ...TIMEOUTS });
   }
 
   /** Answers where the code went. Production refuses to start without mail, so it never prints one. */
