@@ -12,7 +12,6 @@ import { NotificationsOffNotice } from '@/components/reminders/notifications-off
 import { RowCard } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/row';
 import { Column, Inline } from '@/components/ui/stack';
-import { Txt } from '@/components/ui/txt';
 import { fieldErrors } from '@/lib/common/errors';
 import { formatTime } from '@/lib/common/format';
 import { blankForm, formOf, withAllDay, withEndTime, withStart, type EventForm } from '@/lib/events/event-form';
@@ -21,14 +20,14 @@ import { eventSchema } from '@/lib/events/span';
 import { showDay } from '@/lib/records/shown-day';
 import { DAY_ONLY_TIME } from '@/lib/reminders/implied';
 
-type EdgeProps = { edge: 'Start' | 'End'; day: string; time?: string; onDay: Change; onTime: Change };
+type EdgeProps = { edge: 'Start' | 'End'; day: string; time?: string; error?: string; onDay: Change; onTime: Change };
 type Change = (value: string) => void;
 
-function EdgeFields({ edge, day, time, onDay, onTime }: EdgeProps): ReactNode {
+function EdgeFields({ edge, day, time, error, onDay, onTime }: EdgeProps): ReactNode {
   return (
     <Inline wrap style={styles.pair}>
       <View style={styles.half}>
-        <DayField label={`${edge} day`} value={day} onChange={onDay} />
+        <DayField label={`${edge} day`} value={day} error={error} onChange={onDay} />
       </View>
       {time !== undefined && (
         <View style={styles.half}>
@@ -73,16 +72,12 @@ function EventEditor({ id, initial }: { id?: string; initial: EventForm }): Reac
         />
         <EdgeFields
           edge="End"
+          error={endError}
           day={form.endDate}
           time={form.allDay ? undefined : form.endTime}
           onDay={(endDate) => change({ endDate })}
           onTime={(endTime) => change(withEndTime(form, endTime))}
         />
-        {!!endError && (
-          <Txt kind="detail" color="danger" role="alert">
-            {endError}
-          </Txt>
-        )}
       </Column>
       <ReminderField
         label="Reminder"

@@ -30,7 +30,7 @@ export function HabitsPage(): ReactNode {
       {habits?.length === 0 && (
         <EmptyState
           icon="repeat"
-          title="No habits yet"
+          title={archived?.length ? 'No habits in use' : 'No habits yet'}
           text="Add one here, or say “start a habit: read 20 pages on weekdays”."
           action={{ label: 'Add a habit', onPress: add }}
         />

@@ -1,4 +1,4 @@
-import { fieldSchemas, JOURNAL_KINDS, type JournalKind } from '@voice-planner/language';
+import { capitalise, fieldSchemas, JOURNAL_KINDS, type JournalKind } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -21,11 +21,12 @@ function EntryEditor({ entry, kind = 'diary' }: { entry?: JournalEntry; kind?: J
     (values) => fieldErrors(fieldSchemas.journal, values),
   );
   const formatMoment = useMomentFormat();
+  const inCrisis = mentionsSelfHarm(form.text);
   return (
     <EditorPage
       noun="entry"
       isNew={!entry}
-      subtitle={entry && formatMoment(entry.createdAt)}
+      subtitle={entry && `${capitalise(form.kind)} · ${formatMoment(entry.createdAt)}`}
       onSave={() =>
         save((tx) => (entry ? updateEntry(tx, entry.id, form) : createEntry(tx, form, now())), 'Entry saved')
       }
@@ -39,13 +40,14 @@ function EntryEditor({ entry, kind = 'diary' }: { entry?: JournalEntry; kind?: J
           placeholder="What’s on your mind?"
           multiline
           autoFocus={!entry}
-          style={styles.text}
+          // A page-high field would push the notice out of sight.
+          style={[styles.text, !inCrisis && styles.tall]}
           value={form.text}
           error={errors.text}
           onChangeText={(text) => change({ text })}
         />
       </Column>
-      {mentionsSelfHarm(form.text) && <CrisisNotice />}
+      {inCrisis && <CrisisNotice />}
     </EditorPage>
   );
 }
@@ -58,5 +60,6 @@ export const EntryEditPage = ({ id, kind }: { id?: string; kind?: string }): Rea
 );
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  text: { minHeight: runtime.screen.height * 0.55, lineHeight: theme.type.body.lineHeight },
+  tall: { minHeight: runtime.screen.height * 0.55 },
+  text: { lineHeight: theme.type.body.lineHeight },
 }));
