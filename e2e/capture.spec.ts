@@ -32,8 +32,10 @@ test('words light up as they are spoken, survive a reload, and are sent only at 
   expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
   // Today, underneath, shows what is on disk.
   await expect(user.screen('Today')).toContainText('pay $40 for the gas tomorrow');
-  await page.reload();
-  await expect(user.text(/pay \$40 for the gas tomorrow/)).toBeVisible();
+  const reloaded = page.waitForEvent('load');
+  await page.evaluate(() => [window.speech.current.hear('tomorrow at noon'), location.reload()]);
+  await reloaded;
+  await expect(user.text(/pay \$40 for the gas tomorrow at noon/)).toBeVisible();
   await expect(user.text('To review')).toBeVisible();
   expect(await speech(page, 'starts')).toBe(false);
 

@@ -14,7 +14,7 @@ import { finishCapture } from './finish';
 import { startRun } from './listening-run';
 import { capturePlace, showCaptureScreen, showIfWanted } from './listening-screen';
 import { advance, usesMicrophone, type Phase, type Session, type SessionEvent } from './listening-state';
-import { discardWords, holdUntilOpen, storeWords } from './unstored';
+import { discardWords, storeWords, trackWords } from './unstored';
 
 /** The capture on screen. It lives outside React, so that a link can start listening before anything is drawn. */
 export const useListening = create<{ session?: Session }>(() => ({}));
@@ -81,7 +81,7 @@ function enter(session: Session, before?: Session): void {
   }
   if (outcome === 'finished') void handOver(session);
   if (outcome || !before || draft === before.draft) return;
-  holdUntilOpen(draftOf(session));
+  trackWords(draftOf(session));
   void storeLatest();
 }
 

@@ -1,4 +1,4 @@
-import { captures, freshPhone, pass, recogniser, screens } from '@/test/capture-phone';
+import { captures, freshPhone, pass, recogniser, screens, setAppState } from '@/test/capture-phone';
 
 import { sql } from 'drizzle-orm';
 
@@ -9,7 +9,7 @@ import { smallStorage } from '@/lib/device/small-storage';
 
 import { readCapture } from './finish';
 import { closeCapture, discardCapture, send, startCapture } from './listening';
-import { releaseAllWords, storeSpareCopies, useUnstored } from './unstored';
+import { copyWhenLeaving, releaseAllWords, storeSpareCopies, useUnstored } from './unstored';
 
 jest.mock('@/lib/device/haptics');
 
@@ -99,4 +99,20 @@ test('until the database opens, every word has a spare copy and the page is not 
   await pass();
   expect(await captures()).toMatchObject([{ transcript: 'buy milk' }]);
   expect(await onTheSide()).not.toContain('milk');
+});
+
+test('a spare copy is made of words that are still being written only if the app is left', async () => {
+  const stop = copyWhenLeaving();
+  await say('buy');
+  let finish;
+  void write(() => new Promise((resolve) => (finish = resolve)));
+  recogniser.say('milk');
+  await pass();
+  expect(await onTheSide()).not.toContain('buy');
+  setAppState('background');
+  expect(await onTheSide()).toContain('buy milk');
+  finish();
+  await pass();
+  expect(await onTheSide()).not.toContain('buy');
+  stop();
 });

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { commit } from '@/lib/common/commit';
@@ -7,11 +8,14 @@ import { smallStorage } from '@/lib/device/small-storage';
 
 import { keepDraft, removeCapture, type Draft, type DraftStatus } from './drafts';
 
-/** With no `error`, the database has not opened yet. */
+/** With no `error`, the database has not answered yet. */
 export type Unstored = { draft: Draft; status: DraftStatus; error?: string };
 
 /** Words that the database does not have, by capture. Each has a spare copy outside it, for the next start. */
 export const useUnstored = create<Record<string, Unstored | undefined>>(() => ({}));
+
+/** Each capture's latest words, until the database has confirmed them. */
+const unconfirmed = new Map<string, Unstored>();
 
 const SPARE_PREFIX = 'spare-words/';
 
@@ -19,6 +23,7 @@ const SPARE_PREFIX = 'spare-words/';
 const ignore = (): void => undefined;
 
 function releaseWords(id: string): void {
+  unconfirmed.delete(id);
   if (!useUnstored.getState()[id]) return;
   useUnstored.setState({ [id]: undefined });
   smallStorage.removeItem(SPARE_PREFIX + id).catch(ignore);
@@ -29,23 +34,27 @@ export const releaseAllWords = (): void => Object.keys(useUnstored.getState()).f
 function holdWords(words: Unstored): void {
   const { id, transcript } = words.draft;
   if (!transcript) return releaseWords(id);
+  unconfirmed.set(id, words);
   useUnstored.setState({ [id]: words });
   smallStorage.setItem(SPARE_PREFIX + id, JSON.stringify(words)).catch(ignore);
 }
 
-/** Listening never waits for the database, so words can come before there is one. */
-export function holdUntilOpen(draft: Draft, status: DraftStatus = 'draft'): void {
-  if (useDatabaseStatus.getState().status !== 'open') holdWords({ draft, status });
+/** For words that are on their way to the database. Listening never waits for it, so it may not even be open. */
+export function trackWords(draft: Draft, status: DraftStatus = 'draft'): Unstored {
+  const words = { draft, status };
+  unconfirmed.set(draft.id, words);
+  if (useDatabaseStatus.getState().status !== 'open') holdWords(words);
+  return words;
 }
 
 /** The one way for words to reach the database. If it refuses them, they are held and this rejects. */
 export async function storeWords(draft: Draft, status: DraftStatus = 'draft'): Promise<void> {
-  holdUntilOpen(draft, status);
+  const words = trackWords(draft, status);
   try {
     await write<unknown>((tx) => (draft.transcript ? keepDraft(tx, draft, status) : removeCapture(tx, draft.id)));
-    releaseWords(draft.id);
+    if (unconfirmed.get(draft.id) === words) releaseWords(draft.id);
   } catch (error) {
-    holdWords({ draft, status, error: errorText(error) });
+    holdWords({ ...(unconfirmed.get(draft.id) ?? words), error: errorText(error) });
     throw error;
   }
 }
@@ -65,4 +74,13 @@ async function storeSpareCopy(key: string): Promise<void> {
 export async function storeSpareCopies(): Promise<void> {
   const keys = await smallStorage.getAllKeys().catch(() => []);
   await Promise.allSettled(keys.filter((key) => key.startsWith(SPARE_PREFIX)).map(storeSpareCopy));
+}
+
+/** A page that is reloaded or closed is hidden first, and its last write may never finish. */
+export function copyWhenLeaving(): () => void {
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'background' && unconfirmed.forEach(holdWords),
+  );
+  return () => subscription.remove();
 }
