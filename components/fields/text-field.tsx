@@ -1,21 +1,49 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Field, type FieldProps } from './field';
 
-export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
+export type TextFieldProps = FieldProps &
+  TextInputProps & {
+    ref?: Ref<TextInput>;
+    /** For one long line, such as a title: it wraps, and Enter submits. */
+    wrap?: boolean;
+  };
 
-export function TextField({ label, error, hint, hideLabel, style, ...input }: TextFieldProps): ReactNode {
+/** `blurOnSubmit`, since react-native-web does not know `submitBehavior`. */
+const wrapped = ({ onChangeText }: TextInputProps): TextInputProps => ({
+  multiline: true,
+  blurOnSubmit: true,
+  enterKeyHint: 'done',
+  onChangeText: (text) => onChangeText?.(text.replace(/\s*[\r\n]\s*/g, ' ')),
+});
+
+export function TextField({ label, error, hint, hideLabel, wrap, style, ...input }: TextFieldProps): ReactNode {
   const { theme } = useUnistyles();
+  const multiline = wrap || input.multiline;
+  // A browser puts the caret before the text of a multiline field that it focuses.
+  const [caret, setCaret] = useState(multiline && input.autoFocus ? input.value?.length : undefined);
   return (
     <Field label={label} error={error} hint={hint} hideLabel={hideLabel}>
       <TextInput
         aria-label={label}
         placeholderTextColor={theme.colors.textSoft}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
-        style={[styles.input, input.multiline && styles.multiline, !!error && styles.invalid, style]}
+        style={[
+          styles.input,
+          multiline && styles.growing,
+          input.multiline && styles.multiline,
+          !!error && styles.invalid,
+          style,
+        ]}
+        selection={caret ? { start: caret, end: caret } : undefined}
         {...input}
+        onFocus={(event) => {
+          setCaret(undefined);
+          input.onFocus?.(event);
+        }}
+        {...(wrap && wrapped(input))}
       />
     </Field>
   );
@@ -34,6 +62,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
     outlineColor: theme.colors.accent,
   },
+  growing: { _web: { fieldSizing: 'content' } },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
   invalid: { borderColor: theme.colors.danger },
 }));
