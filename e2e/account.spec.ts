@@ -52,6 +52,7 @@ test('records pass to a second account, or are erased, only by the user’s choi
   await user.signInByCode('owner@example.com');
   await user.speakAndSave('buy milk today');
   await signOut(user);
+  await expect(user.field('Email')).toHaveValue('owner@example.com');
 
   await user.signInByCode('second@example.com');
   await expect(user.text(/made as owner@example.com/)).toBeVisible();

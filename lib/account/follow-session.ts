@@ -13,6 +13,8 @@ export function followSession(): void {
   finishSignOuts();
   useNetwork.subscribe(({ online }) => online && finishSignOuts());
   useSession.subscribe((state, before) => {
-    if (state.rejections > before.rejections && navigation.isReady()) openScreen('SignIn');
+    if (!state.rejected || before.rejected || !navigation.isReady()) return;
+    // A retry in the background must not cut off someone who is speaking. Their card will ask instead.
+    if (navigation.getCurrentRoute()?.name !== 'Capture') openScreen('SignIn');
   });
 }

@@ -38,7 +38,9 @@ export async function admit(session: Session): Promise<boolean> {
   return true;
 }
 
-export const sendCode = async (email: string): Promise<'email' | 'console'> =>
+export type Delivery = 'email' | 'console';
+
+export const sendCode = async (email: string): Promise<Delivery> =>
   (await authClient.requestCode(codeRequestSchema.parse({ email }).email)).sentTo;
 
 export const signInWithCode = async (email: string, code: string): Promise<boolean> =>

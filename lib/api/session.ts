@@ -8,11 +8,11 @@ const KEY = 'session';
 type SessionState = {
   /** `undefined` until the keychain has been read. */
   session: Session | null | undefined;
-  /** How often the backend has turned the token down. Each time leads to Sign-in. */
-  rejections: number;
+  /** The last session ended because the backend turned its token down. */
+  rejected: boolean;
 };
 
-export const useSession = create<SessionState>(() => ({ session: undefined, rejections: 0 }));
+export const useSession = create<SessionState>(() => ({ session: undefined, rejected: false }));
 
 let loading: Promise<void> | undefined;
 
@@ -25,14 +25,12 @@ export async function currentSession(): Promise<Session | null> {
   return useSession.getState().session ?? null;
 }
 
-export async function keepSession(session: Session | null): Promise<void> {
+export async function keepSession(session: Session | null, rejected = false): Promise<void> {
   await currentSession();
   await (session ? secrets.set(KEY, JSON.stringify(session)) : secrets.remove(KEY));
-  useSession.setState({ session });
+  useSession.setState({ session, rejected });
 }
 
 export async function rejectToken(token: string): Promise<void> {
-  if ((await currentSession())?.token !== token) return;
-  await keepSession(null);
-  useSession.setState(({ rejections }) => ({ rejections: rejections + 1 }));
+  if ((await currentSession())?.token === token) await keepSession(null, true);
 }
