@@ -52,14 +52,17 @@ test('a backend that is slow, down or refusing loses no words', async ({ page, u
 
   await answerParse(page, {}, 401);
   await user.button('Retry').click();
-  await expect(user.field('Email')).toBeVisible();
+  await expect(user.text(/^You have been signed out/)).toBeVisible();
   await page.unroute('**/parse');
   await user.signInByCode(email);
   await user.button(/^buy milk.*Ready to review/).click();
   await expect(user.button('Title: Buy milk')).toBeVisible();
 });
 
-test('signed out, "Fill in now" drafts a card on the phone and the user picks the type', async ({ page, user }) => {
+test('signed out, "Fill in now" drafts a card on the phone, and signing in there brings the parser’s', async ({
+  page,
+  user,
+}) => {
   const sent = [];
   page.on('request', (request) => request.url().endsWith('/parse') && sent.push(request));
   await page.goto('/');
@@ -70,4 +73,10 @@ test('signed out, "Fill in now" drafts a card on the phone and the user picks th
   await user.button('Save').click();
   await expect(user.text(/^Saved event: “Dentist” · Today, 3:00\sPM$/)).toBeVisible();
   expect(sent).toEqual([]);
+
+  await user.speak('buy milk tomorrow at 9');
+  await user.button('Sign in').click();
+  await expect(user.field('Email')).toBeFocused();
+  await user.signInByCode('card@example.com');
+  await expect(user.button('Title: Buy milk')).toBeVisible();
 });

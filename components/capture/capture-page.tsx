@@ -31,6 +31,9 @@ export function CapturePage(): ReactNode {
     subtitle: describePreset(draft.preset),
     leave: 'close',
     onLeave: closeCapture,
+    actions: !!draft.transcript && (
+      <IconButton label="Discard these words" icon="delete-outline" onPress={discardCapture} />
+    ),
   } as const;
 
   if (phase.status === 'explaining')
@@ -41,15 +44,7 @@ export function CapturePage(): ReactNode {
     );
   if (phase.status === 'typing')
     return (
-      <Page
-        {...page}
-        actions={
-          !!draft.transcript && (
-            <IconButton label="Discard these words" icon="delete-outline" onPress={discardCapture} />
-          )
-        }
-        footer={<TypingActions transcript={draft.transcript} />}
-      >
+      <Page {...page} footer={<TypingActions transcript={draft.transcript} />}>
         <TypedEntry key={draft.id} draft={draft} trouble={phase.trouble} />
       </Page>
     );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Column, Inline } from '@/components/ui/stack';
@@ -8,6 +9,9 @@ import type { Phase } from '@/lib/capture/listening-state';
 import { AudioNotice } from './audio-notice';
 import { GlowingMic } from './glowing-mic';
 import { TimerPill } from './timer-pill';
+
+/** In a shorter window the glowing mic would leave no room for the words. */
+const ROOM_FOR_MIC = 520;
 
 const stop = (): void => send({ type: 'stop' });
 
@@ -26,10 +30,12 @@ export function TypeInstead(): ReactNode {
 
 export function ListeningControls({ phase }: { phase: Phase }): ReactNode {
   const listening = phase.status === 'listening' ? phase : undefined;
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = height >= ROOM_FOR_MIC * Math.max(1, fontScale);
   return (
-    <Column gap="lg">
+    <Column gap={roomy ? 'lg' : 'xs'}>
       <Column gap="xs">
-        <GlowingMic live={!!listening} onPress={stop} />
+        {roomy && <GlowingMic live={!!listening} onPress={stop} />}
         <TimerPill since={listening?.since} />
       </Column>
       <Column gap="sm">

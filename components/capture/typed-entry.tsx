@@ -1,4 +1,4 @@
-import { MAX_TRANSCRIPT_LENGTH, type Highlight } from '@voice-planner/language';
+import type { Highlight } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Banner } from '@/components/ui/notice';
 import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import type { Draft } from '@/lib/capture/drafts';
+import { lengthProblem, type Draft } from '@/lib/capture/drafts';
 import { send } from '@/lib/capture/listening';
 import type { Trouble } from '@/lib/capture/listening-state';
 import { ask } from '@/lib/common/ask';
@@ -35,7 +35,6 @@ const ICONS: Record<Highlight['kind'], IconName> = {
 const MAX_SHOWN_HIGHLIGHTS = 12;
 
 const speak = (): void => send({ type: 'listen' });
-const isTooLong = (transcript: string): boolean => transcript.trim().length > MAX_TRANSCRIPT_LENGTH;
 
 async function explainBrowserSettings(): Promise<void> {
   const again = await ask({
@@ -63,7 +62,7 @@ function TroubleBanner({ trouble }: { trouble: Trouble }): ReactNode {
 
 export function TypedEntry({ draft, trouble }: { draft: Draft; trouble?: Trouble }): ReactNode {
   const { transcript } = draft;
-  const tooLong = isTooLong(transcript);
+  const tooLong = lengthProblem(transcript);
   const highlights = useHighlights(tooLong ? { ...draft, transcript: '' } : draft);
   return (
     <Column>
@@ -75,7 +74,7 @@ export function TypedEntry({ draft, trouble }: { draft: Draft; trouble?: Trouble
         autoFocus={trouble !== 'interrupted'}
         style={styles.input}
         value={transcript}
-        error={tooLong ? `Use at most ${MAX_TRANSCRIPT_LENGTH} characters.` : undefined}
+        error={tooLong}
         onChangeText={(text) => send({ type: 'edited', transcript: text })}
       />
       <Inline wrap>
@@ -94,15 +93,21 @@ export function TypedEntry({ draft, trouble }: { draft: Draft; trouble?: Trouble
 
 export function TypingActions({ transcript }: { transcript: string }): ReactNode {
   return (
-    <Inline>
-      <Button grow look="neutral" icon="mic" label="Speak" onPress={speak} />
-      <Button grow label="Continue" disabled={isTooLong(transcript)} onPress={() => send({ type: 'submit' })} />
+    <Inline wrap>
+      <Button style={styles.action} look="neutral" icon="mic" label="Speak" onPress={speak} />
+      <Button
+        style={styles.action}
+        label="Continue"
+        disabled={!!lengthProblem(transcript)}
+        onPress={() => send({ type: 'submit' })}
+      />
     </Inline>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   input: { ...theme.type.transcript, minHeight: 160, padding: theme.space.lg, borderRadius: theme.radius.card },
+  action: { flexGrow: 1 },
   understood: {
     maxWidth: '100%',
     paddingHorizontal: theme.space.md,

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { ChoiceField } from '@/components/fields/choice-fields';
 import { Icon } from '@/components/ui/icon';
 import { Banner } from '@/components/ui/notice';
-import { Inline } from '@/components/ui/stack';
+import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
+import type { FieldName } from '@/lib/capture/items';
 import { chosenTask, movedDueAt } from '@/lib/capture/task-change';
 import { formatDay, formatWhen } from '@/lib/common/format';
 import { useQuery } from '@/lib/db';
@@ -13,6 +15,7 @@ import { findOpenTasks } from '@/lib/tasks/match';
 import type { Task } from '@/lib/tasks/tasks';
 
 import type { ItemView } from './fields/spec';
+import { Headline } from './headline';
 
 function BeforeAndAfter({ task, item: { fields, today } }: { task: Task; item: ItemView }): ReactNode {
   const planned = useQuery(plannedDayOf, task.id);
@@ -40,14 +43,13 @@ function BeforeAndAfter({ task, item: { fields, today } }: { task: Task; item: I
 
 type Props = {
   item: ItemView;
-  /** Draws the item's headline, which is the task's own title once there is one. */
-  headline: (title?: string) => ReactNode;
+  onEdit: (field: FieldName) => void;
   onPick: (taskId: string) => void;
   onNewTask: () => void;
 };
 
 /** Which of the user's open tasks a spoken change is for, and what it does to it. */
-export function ChangePreview({ item, headline, onPick, onNewTask }: Props): ReactNode {
+export function ChangePreview({ item, onEdit, onPick, onNewTask }: Props): ReactNode {
   const matches = useQuery(findOpenTasks, item.fields.match ?? '');
   const task = matches && chosenTask(matches, item.fields);
   const options = (matches ?? []).map(({ id, title, dueAt }) => ({
@@ -55,8 +57,8 @@ export function ChangePreview({ item, headline, onPick, onNewTask }: Props): Rea
     label: dueAt ? `${title} · ${formatWhen(dueAt, item.today)}` : title,
   }));
   return (
-    <>
-      {headline(task?.title)}
+    <Column gap="xs" style={styles.preview}>
+      <Headline item={item} title={task?.title} onEdit={onEdit} />
       {matches?.length === 0 && !!item.fields.match && (
         <Banner
           tone="warning"
@@ -68,6 +70,8 @@ export function ChangePreview({ item, headline, onPick, onNewTask }: Props): Rea
         <ChoiceField label="Which one?" options={options} value={task?.id} onChange={onPick} />
       )}
       {task && <BeforeAndAfter task={task} item={item} />}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ preview: { marginBottom: theme.space.xs } }));

@@ -5,25 +5,20 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Inline } from '@/components/ui/stack';
 import { otherHalfOfDay, type FieldName } from '@/lib/capture/items';
+import type { Problems } from '@/lib/capture/problems';
 import { formatTime } from '@/lib/common/format';
 
-import { FIELDS, layoutOf } from './fields/layout';
+import { fieldLabel, FIELDS, layoutOf } from './fields/layout';
 import type { ItemView } from './fields/spec';
 
 type Props = {
   item: ItemView;
-  problems: Record<string, string | undefined>;
+  problems: Problems;
   /** Fields that were guessed, or that name something unknown. */
   doubts: string[];
   onOpen: (name: FieldName) => void;
   onFlip: () => void;
 };
-
-/** The name under which a screen reader, like the eye, learns that a value was guessed. */
-export function fieldLabel(name: FieldName, text: string | undefined, guessed: boolean): string {
-  const { label } = FIELDS[name];
-  return text ? `${label}: ${text}${guessed ? ', guessed' : ''}` : `Add ${label.toLowerCase()}`;
-}
 
 const SAYS_HALF_OF_DAY =
   /\b(noon|midnight|morning|afternoon|evening|tonight)\b|[\d ][ap]\.?m\b|\b(0\d|1[3-9]|2[0-3]):\d\d/i;

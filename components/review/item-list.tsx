@@ -1,63 +1,111 @@
-import type { ParseContext } from '@voice-planner/language';
+import type { ItemType, ParseContext } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
+import { correctItem, isShared, replaceItem, shareField, tasksUnlike } from '@/lib/capture/card';
 import type { Capture } from '@/lib/capture/drafts';
-import { TYPE_NAMES, wordsOf, type CardItem } from '@/lib/capture/items';
+import { TYPE_NAMES, wordsOf, type CardItem, type FieldName } from '@/lib/capture/items';
 import { usableNames } from '@/lib/capture/problems';
 import { settingOf } from '@/lib/capture/proposal';
 import { blankItem } from '@/lib/capture/retype';
 import { useToday } from '@/lib/device/clock';
 
+import { FieldSheet } from './field-sheet';
+import { layoutOf } from './fields/layout';
 import { ItemCard } from './item-card';
-import { TypeChoice } from './type-choice';
+import { TypeSheet } from './type-choice';
 
-type Props = { capture: Capture; context: ParseContext; items: CardItem[]; onChange: (items: CardItem[]) => void };
+/** One field of one item. */
+export type Place = { key: string; field: FieldName };
 
-/** Every proposed record. A dropped one leaves a line by which to bring it back. */
-export function ItemList({ capture, context, items, onChange }: Props): ReactNode {
-  const [adding, setAdding] = useState(false);
-  const [addedKey, setAddedKey] = useState<string>();
+function DroppedItem({ item, onPutBack }: { item: CardItem; onPutBack: () => void }): ReactNode {
+  return (
+    <Inline spread>
+      <Txt kind="detail" numberOfLines={1}>
+        Dropped: {wordsOf(item) || TYPE_NAMES[item.type]}
+      </Txt>
+      <Button look="plain" label="Put back" onPress={onPutBack} />
+    </Inline>
+  );
+}
+
+function AddItem({ onAdd }: { onAdd: (type: ItemType) => void }): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button look="plain" icon="add" label="Add an item" onPress={() => setOpen(true)} />
+      {open && <TypeSheet title="Add an item" onChoose={onAdd} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+type Props = {
+  capture: Capture;
+  context: ParseContext;
+  items: CardItem[];
+  onChange: (items: CardItem[]) => void;
+  editing: Place | undefined;
+  onEdit: (place?: Place) => void;
+};
+
+/** Every proposed record, and the editor that is open. A dropped one leaves a line by which to bring it back. */
+export function ItemList({ capture, context, items, onChange, editing, onEdit }: Props): ReactNode {
+  const [corrected, setCorrected] = useState<Place>();
+  // Each edit comes back from the database as a new `capture`, which must not draw the cards a second time.
+  const { transcript, createdAt, timezone, currency } = capture;
+  const setting = settingOf({ createdAt, timezone, currency }, context);
   const surroundings = { context, names: usableNames(context, items), today: useToday() };
-  const setting = settingOf(capture, context);
-  const replace = (next: CardItem): void => onChange(items.map((item) => (item.key === next.key ? next : item)));
+  const edited = items.find(({ key }) => key === editing?.key);
+
+  function add(type: ItemType): void {
+    const item = blankItem(type, setting);
+    onChange([...items, item]);
+    onEdit({ key: item.key, field: layoutOf(item).headline });
+  }
+
+  function offerToShare(item: CardItem): ReactNode {
+    const field = corrected?.key === item.key ? corrected.field : '';
+    if (!isShared(field) || !tasksUnlike(items, item, field).length) return null;
+    const share = (): void => onChange(shareField(items, item, field));
+    return <Button look="tinted" icon="done-all" label={`Same ${field} for all tasks`} onPress={share} />;
+  }
+
   return (
     <>
       {items.map((item) =>
         item.dropped ? (
-          <Inline key={item.key} spread>
-            <Txt kind="detail" numberOfLines={1}>
-              Dropped: {wordsOf(item) || TYPE_NAMES[item.type]}
-            </Txt>
-            <Button look="plain" label="Put back" onPress={() => replace({ ...item, dropped: false })} />
-          </Inline>
+          <DroppedItem
+            key={item.key}
+            item={item}
+            onPutBack={() => onChange(replaceItem(items, { ...item, dropped: false }))}
+          />
         ) : (
           <ItemCard
             key={item.key}
             item={item}
             surroundings={surroundings}
             setting={setting}
-            showHeard={items.length > 1 && item.heard?.text !== capture.transcript}
-            justAdded={item.key === addedKey}
-            onChange={replace}
-          />
+            showHeard={items.length > 1 && item.heard?.text !== transcript}
+            onChange={(next) => onChange(replaceItem(items, next))}
+            onEdit={(field) => onEdit({ key: item.key, field })}
+          >
+            {offerToShare(item)}
+          </ItemCard>
         ),
       )}
-      <Button look="plain" icon="add" label="Add an item" onPress={() => setAdding(true)} />
-      {adding && (
-        <Sheet title="Add an item" onClose={() => setAdding(false)}>
-          <TypeChoice
-            onChange={(type) => {
-              const item = blankItem(type, setting);
-              setAdding(false);
-              setAddedKey(item.key);
-              onChange([...items, item]);
-            }}
-          />
-        </Sheet>
+      <AddItem onAdd={add} />
+      {editing && edited && (
+        <FieldSheet
+          item={{ ...edited, ...surroundings }}
+          field={editing.field}
+          onChange={(change) => {
+            onChange(correctItem(items, edited, change, context));
+            setCorrected(editing);
+          }}
+          onClose={() => onEdit()}
+        />
       )}
     </>
   );

@@ -1,5 +1,6 @@
-import { MAX_TRANSCRIPT_LENGTH } from '@voice-planner/language';
+import { dayOf } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { TextField } from '@/components/fields/text-field';
 import { CrisisNotice } from '@/components/mood/crisis-notice';
@@ -10,11 +11,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { Column, Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import type { Capture } from '@/lib/capture/drafts';
+import { lengthProblem, type Capture } from '@/lib/capture/drafts';
+import { readCapture } from '@/lib/capture/finish';
 import { keptItems, wordsOf, type CardItem } from '@/lib/capture/items';
 import { continueCapture } from '@/lib/capture/listening';
-import { submitCapture } from '@/lib/capture/submit';
-import { showError } from '@/lib/common/errors';
+import { countOf, formatDay } from '@/lib/common/format';
+import { toWallTime, useToday } from '@/lib/device/clock';
 import { mentionsSelfHarm } from '@/lib/mood/crisis';
 
 /** What was heard. Pressing it corrects the words and has them read again. */
@@ -23,11 +25,10 @@ function Transcript({ capture }: { capture: Capture }): ReactNode {
   // Kept when the sheet closes, so that a stray tap loses no typing.
   const [typed, setTyped] = useState<string>();
   const transcript = (typed ?? capture.transcript).trim();
-  const tooLong = transcript.length > MAX_TRANSCRIPT_LENGTH && `Use at most ${MAX_TRANSCRIPT_LENGTH} characters.`;
-  const error = transcript ? tooLong || undefined : 'Write something, or discard the capture.';
+  const error = transcript ? lengthProblem(transcript) : 'Write something, or discard the capture.';
   function readAgain(): void {
     setOpen(false);
-    submitCapture({ ...capture, transcript }).catch(showError);
+    void readCapture({ ...capture, transcript });
   }
   return (
     <>
@@ -65,11 +66,21 @@ type Props = { capture: Capture; items: CardItem[]; footer: ReactNode; children:
 /** What the Review screen shows at every stage. */
 export function ReviewFrame({ capture, items, footer, children }: Props): ReactNode {
   const count = keptItems(items).length;
-  const keepTalking = <Button look="plain" icon="mic" label="Keep talking" onPress={() => continueCapture(capture)} />;
+  const [spokenOn, today] = [dayOf(toWallTime(capture.createdAt)), useToday()];
+  const facts = [count > 1 && countOf(count, 'item'), spokenOn !== today && formatDay(spokenOn, today)];
+  const keepTalking = (
+    <Button
+      look="plain"
+      icon="mic"
+      label="Keep talking"
+      style={styles.keepTalking}
+      onPress={() => continueCapture(capture)}
+    />
+  );
   return (
     <Page
       title="Review"
-      subtitle={count > 1 ? `${count} items` : undefined}
+      subtitle={facts.filter(Boolean).join(' · ')}
       leave="close"
       actions={keepTalking}
       footer={footer}
@@ -82,3 +93,6 @@ export function ReviewFrame({ capture, items, footer, children }: Props): ReactN
     </Page>
   );
 }
+
+// In large text it takes two lines, and leaves the title its room.
+const styles = StyleSheet.create({ keepTalking: { maxWidth: 132 } });

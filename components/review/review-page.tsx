@@ -18,34 +18,38 @@ import { commit } from '@/lib/common/commit';
 import { showToast } from '@/lib/common/toast';
 import { useQuery } from '@/lib/db';
 
-import { ItemList } from './item-list';
+import { isFieldName } from './fields/layout';
+import { ItemList, type Place } from './item-list';
 import { ReviewFrame } from './review-frame';
 import { STAGES, useStage } from './stages';
 import { UnstoredWords } from './unstored-words';
 import { useIsSlow, Waiting } from './waiting';
 
 /** `items` is the card as the user sees it. The database follows a moment behind, so that closing loses nothing. */
-function useCardItems({ id, status, proposal }: Capture): [CardItem[], (items: CardItem[]) => void] {
-  const [edited, setEdited] = useState<CardItem[]>();
-  if (edited && status !== 'parsed') setEdited(undefined);
+function useCardItems({ id, status, transcript, proposal }: Capture): [CardItem[], (items: CardItem[]) => void] {
+  const [edited, setEdited] = useState<{ transcript: string; items: CardItem[] }>();
+  // A quick answer can replace the card without the capture ever being seen as pending.
+  if (edited && (status !== 'parsed' || edited.transcript !== transcript)) setEdited(undefined);
   function change(items: CardItem[]): void {
-    setEdited(items);
+    setEdited({ transcript, items });
     void commit((tx) => keepEdits(tx, id, items));
   }
-  return [status === 'parsed' ? (edited ?? proposal ?? []) : [], change];
+  return [status === 'parsed' ? (edited?.items ?? proposal ?? []) : [], change];
 }
 
 function Review({ capture, context }: { capture: Capture; context: ParseContext }): ReactNode {
   const [items, setItems] = useCardItems(capture);
   const stage = useStage(capture);
-  const slow = useIsSlow();
+  const [editing, setEditing] = useState<Place>();
+  const slow = useIsSlow(stage === 'reading');
   const ready = stage === 'ready';
   const justAsked = stage === 'reading' && !slow;
 
   function save(): void {
     const problem = firstProblem(items, context);
-    if (problem) showToast({ message: problem, tone: 'error' });
-    else void saveCard(capture.id, items);
+    if (!problem) void saveCard(capture.id, items);
+    else if (isFieldName(problem.field)) setEditing({ key: problem.key, field: problem.field });
+    else showToast({ message: problem.message, tone: 'error' });
   }
 
   const footer = !justAsked && (
@@ -65,7 +69,16 @@ function Review({ capture, context }: { capture: Capture; context: ParseContext 
   );
   return (
     <ReviewFrame capture={capture} items={items} footer={footer}>
-      {ready && <ItemList capture={capture} context={context} items={items} onChange={setItems} />}
+      {ready && (
+        <ItemList
+          capture={capture}
+          context={context}
+          items={items}
+          onChange={setItems}
+          editing={editing}
+          onEdit={setEditing}
+        />
+      )}
       {justAsked && <Txt kind="detail">{STAGES.reading.title}</Txt>}
       {!ready && !justAsked && <Waiting capture={capture} stage={stage} />}
     </ReviewFrame>

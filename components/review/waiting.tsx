@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { SignInForm, WHAT_IS_SENT } from '@/components/account/sign-in-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon';
@@ -10,11 +11,10 @@ import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import type { Stage } from '@/lib/capture/describe';
 import type { Capture } from '@/lib/capture/drafts';
-import { fillIn, submitCapture } from '@/lib/capture/submit';
+import { readCapture } from '@/lib/capture/finish';
+import { fillIn } from '@/lib/capture/submit';
 import { commit } from '@/lib/common/commit';
-import { showError } from '@/lib/common/errors';
 import { formatTime } from '@/lib/common/format';
-import { openScreen } from '@/lib/common/navigation';
 import { toWallTime } from '@/lib/device/clock';
 
 import { STAGES } from './stages';
@@ -22,12 +22,14 @@ import { STAGES } from './stages';
 /** Most answers come sooner than this, and then the other ways forward never flash by. */
 const PATIENCE_MS = 700;
 
-export function useIsSlow(): boolean {
+export function useIsSlow(reading: boolean): boolean {
   const [slow, setSlow] = useState(false);
+  if (slow && !reading) setSlow(false);
   useEffect(() => {
+    if (!reading) return;
     const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [reading]);
   return slow;
 }
 
@@ -45,7 +47,17 @@ function explain({ error, retryAt }: Capture, stage: Stage): string {
 /** Why a capture has no card yet, and the ways to get one. */
 export function Waiting({ capture, stage }: { capture: Capture; stage: Stage }): ReactNode {
   const { colors } = useUnistyles().theme;
-  const send = (): void => void submitCapture(capture).catch(showError);
+  const [signingIn, setSigningIn] = useState(false);
+  const send = (): void => void readCapture(capture);
+  // Here, not on the Sign-in screen, so that the card appears where the user is.
+  if (stage === 'signed-out' && signingIn)
+    return (
+      <Card>
+        <SignInForm />
+        <Txt kind="detail">{WHAT_IS_SENT}</Txt>
+        <Button look="plain" label="Not now" onPress={() => setSigningIn(false)} />
+      </Card>
+    );
   return (
     <Card>
       <Inline gap="md" role="status">
@@ -60,7 +72,7 @@ export function Waiting({ capture, stage }: { capture: Capture; stage: Stage }):
         </Column>
       </Inline>
       <Inline>
-        {stage === 'signed-out' && <Button grow look="tinted" label="Sign in" onPress={() => openScreen('SignIn')} />}
+        {stage === 'signed-out' && <Button grow look="tinted" label="Sign in" onPress={() => setSigningIn(true)} />}
         {stage === 'unfinished' && <Button grow look="tinted" label="Continue" onPress={send} />}
         {(stage === 'failed' || stage === 'retrying') && <Button grow look="tinted" label="Retry" onPress={send} />}
         <Button grow look="tinted" label="Fill in now" onPress={() => commit((tx) => fillIn(tx, capture.id))} />

@@ -1,3 +1,4 @@
+import { MAX_TRANSCRIPT_LENGTH } from '@voice-planner/language';
 import { eq } from 'drizzle-orm';
 
 import { usePreferences } from '@/lib/common/preferences';
@@ -21,6 +22,9 @@ export const newDraft = (origin: Draft['origin'], preset: Draft['preset'] = null
   origin,
   preset,
 });
+
+export const lengthProblem = (transcript: string): string | undefined =>
+  transcript.trim().length > MAX_TRANSCRIPT_LENGTH ? `Use at most ${MAX_TRANSCRIPT_LENGTH} characters.` : undefined;
 
 /** A stored capture's words and how they were spoken, without what has become of them since. */
 export function asDraft({ id, transcript, createdAt, timezone, currency, origin, preset }: Draft): Draft {

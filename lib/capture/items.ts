@@ -1,6 +1,18 @@
-import { addMinutes, foldText, minorDigits, timeOf, type ItemType, type Time } from '@voice-planner/language';
+import {
+  addDays,
+  addMinutes,
+  daysBetween,
+  foldText,
+  minorDigits,
+  timeOf,
+  type Day,
+  type ItemType,
+  type Time,
+} from '@voice-planner/language';
 
 import type { CardFields, CardItem } from '@/lib/db/schema';
+import { withStart } from '@/lib/events/event-form';
+import { endDayOf } from '@/lib/events/span';
 
 import { returnWords } from './return-words';
 
@@ -53,6 +65,23 @@ function rescale(amountMinor: number | undefined, from: string, to: string): num
   return Number.isInteger(scaled) ? scaled : undefined;
 }
 
+/** The end day, unless it goes without saying: the day of the start, or the next for "22:00 to 01:00". */
+const endDayWorthSaying = ({ date, time, endDate, endTime }: CardFields): Day | undefined =>
+  endDate === (date && time && endTime ? endDayOf(date, time, endTime) : date) ? undefined : endDate;
+
+/** An event whose start moves keeps its length. */
+function movedEnd(fields: CardFields, change: CardFields): CardFields {
+  const { date, time, endDate, endTime } = fields;
+  if (!date) return {};
+  if (!time || !endTime) {
+    const saidEnd = endDayWorthSaying(fields);
+    return { endDate: saidEnd && addDays(saidEnd, daysBetween(date, change.date ?? date)) };
+  }
+  const times = { date, time, endTime, endDate: endDate ?? endDayOf(date, time, endTime) };
+  const moved = withStart(times, change.date ?? date, change.time ?? time);
+  return { endTime: moved.endTime, endDate: endDayWorthSaying(moved) };
+}
+
 /** What else has to change so that the item still makes sense. */
 function knockOn({ type, fields }: CardItem, change: CardFields): CardFields {
   const { currency } = change;
@@ -63,10 +92,11 @@ function knockOn({ type, fields }: CardItem, change: CardFields): CardFields {
     };
   }
   if ('match' in change) return { taskId: undefined };
-  if (change.date && fields.endDate === fields.date) return { endDate: undefined };
+  if (change.date || change.time) return movedEnd(fields, change);
+  if (change.endTime) return { endDate: endDayWorthSaying(fields) };
   if ('date' in change && !change.date && type === 'task')
     return { time: undefined, repeat: undefined, reminderMinutesBefore: undefined };
-  if ('time' in change && !change.time) return { endTime: undefined };
+  if ('time' in change && !change.time) return { endTime: undefined, endDate: endDayWorthSaying(fields) };
   return {};
 }
 
@@ -94,10 +124,5 @@ export const agreeToCreate = (item: CardItem, name: NameField): CardItem => ({
 
 export const otherHalfOfDay = (time: Time): Time => timeOf(addMinutes(`2000-01-01T${time}`, 12 * 60)) ?? time;
 
-/** Swaps am and pm. An event keeps its length. */
-export function flipTime(item: CardItem): CardItem {
-  const { date, time, endDate, endTime } = item.fields;
-  if (!time) return item;
-  const end = endTime && (endDate ?? date) === date && { endTime: otherHalfOfDay(endTime), endDate: undefined };
-  return editItem(item, { time: otherHalfOfDay(time), ...end });
-}
+export const flipTime = (item: CardItem): CardItem =>
+  item.fields.time ? editItem(item, { time: otherHalfOfDay(item.fields.time) }) : item;

@@ -6,6 +6,7 @@ import { eventSchema } from '@/lib/events/span';
 
 import { isSameName, keptItems, reminderOf, type CardFields, type CardItem, type NameField } from './items';
 
+export type Problems = Record<string, string | undefined>;
 export type Names = Record<NameField, string[]>;
 
 const NAME_FIELDS: Partial<Record<CardItem['type'], NameField[]>> = { task: ['list', 'goal'], habit_log: ['habit'] };
@@ -48,7 +49,7 @@ export function recordFields(item: CardItem): CardFields {
 }
 
 /** What keeps the item from being saved, by field. Empty when all is well. */
-export function problemsOf(item: CardItem, names: Names): Record<string, string | undefined> {
+export function problemsOf(item: CardItem, names: Names): Problems {
   const { type, fields } = item;
   const problems = fieldErrors(type === 'event' ? eventSchema : fieldSchemas[type], recordFields(item));
   for (const field of agreedNames(item)) {
@@ -68,7 +69,12 @@ export function problemsOf(item: CardItem, names: Names): Record<string, string 
 }
 
 /** The first thing that keeps the card from being saved. */
-export function firstProblem(items: CardItem[], context: ParseContext): string | undefined {
+export function firstProblem(
+  items: CardItem[],
+  context: ParseContext,
+): { key: string; field: string; message: string } | undefined {
   const names = usableNames(context, items);
-  return keptItems(items).flatMap((item) => Object.values(problemsOf(item, names)))[0];
+  return keptItems(items).flatMap((item) =>
+    Object.entries(problemsOf(item, names)).map(([field, message = '']) => ({ key: item.key, field, message })),
+  )[0];
 }

@@ -8,7 +8,6 @@ import {
 } from '@voice-planner/language';
 
 import type { Db } from '@/lib/db';
-import { newId } from '@/lib/device/ids';
 import { mentionsSelfHarm } from '@/lib/mood/crisis';
 import { findOpenTasks } from '@/lib/tasks/match';
 
@@ -21,7 +20,10 @@ import { asNewTask } from './task-change';
 const DOUBTFUL = REVIEW_BELOW / 2;
 
 /** Words are always read as of when and where they were spoken. */
-export const settingOf = ({ createdAt, timezone, currency }: Capture, context: ParseContext): Setting => ({
+export const settingOf = (
+  { createdAt, timezone, currency }: Pick<Capture, 'createdAt' | 'timezone' | 'currency'>,
+  context: ParseContext,
+): Setting => ({
   now: wallTimeIn(createdAt, timezone),
   currency,
   context,
@@ -65,13 +67,19 @@ async function orNewTask(db: Db, item: CardItem, setting: Setting): Promise<Card
   return { ...asNewTask(item, setting), unmatched: match };
 }
 
-/** After more speech or a corrected transcript, an item heard in the same words keeps the user's edits. */
+/** An item's key is what was proposed, so the same proposal has the same key each time that the words are read. */
+function keyed(items: CardItem[]): CardItem[] {
+  const proposals = items.map(({ type, fields }) => JSON.stringify([type, fields]));
+  return items.map((item, index) => {
+    const repeats = proposals.slice(0, index).filter((earlier) => earlier === proposals[index]).length;
+    return { ...item, key: `${proposals[index]}${repeats}` };
+  });
+}
+
+/** After more speech or a corrected transcript, an item that is proposed again keeps the user's edits. */
 function withEarlierEdits(items: CardItem[], { proposal }: Capture): CardItem[] {
   const edits = (proposal ?? []).filter(({ edited }) => edited);
-  const merged = items.flatMap((item) => {
-    const index = edits.findIndex(({ heard }) => heard && heard.text === item.heard?.text);
-    return index < 0 ? item : edits.splice(index, 1);
-  });
+  const merged = keyed(items).map((item) => edits.find(({ key }) => key === item.key) ?? item);
   return [...merged, ...edits.filter(({ heard }) => !heard)];
 }
 
@@ -84,7 +92,7 @@ export async function proposalFrom(
 ): Promise<CardItem[]> {
   if (!parsed.length) return draftProposal(capture, setting);
   const type = presetType(capture);
-  let heardItems = parsed.map((item): CardItem => ({ heard: { text: capture.transcript }, ...item, key: newId() }));
+  let heardItems = parsed.map((item): CardItem => ({ heard: { text: capture.transcript }, ...item, key: '' }));
   // A journal entry is the whole of what was said, however many things it mentions.
   if (type === 'journal') {
     const kind = heardItems.find(({ fields }) => fields.kind)?.fields.kind ?? 'note';

@@ -1,5 +1,7 @@
 import { ApiError } from '@/lib/api/api-error';
 import { keepSession } from '@/lib/api/session';
+import { navigation } from '@/lib/common/navigation';
+import { hideToast, showToast, useToast } from '@/lib/common/toast';
 import { write } from '@/lib/db';
 import { journalEntries } from '@/lib/db/schema';
 import { useNetwork } from '@/lib/device/network';
@@ -149,4 +151,37 @@ test('a late answer neither revives a saved note nor replaces newer words', asyn
   expect((await stored(corrected)).proposal).toMatchObject([{ fields: { title: 'Buy milk' } }]);
   expect(await stored(saved)).toBeNull();
   expect(await rowsIn(journalEntries)).toMatchObject([{ kind: 'note', text: 'an idea', sourceCaptureId: saved.id }]);
+});
+
+describe('a card that comes on reconnecting', () => {
+  const undo = { message: 'Deleted', action: { label: 'Undo' } };
+  async function reconnectOn(name, toast) {
+    setOnline(false);
+    const { id } = await submitted(MILK);
+    const route = { name, params: { captureId: id } };
+    jest.spyOn(navigation, 'isReady').mockReturnValue(true);
+    jest.spyOn(navigation, 'getCurrentRoute').mockReturnValue(route);
+    jest.spyOn(navigation, 'getRootState').mockReturnValue({ routes: [route] });
+    if (toast) showToast(toast);
+    else hideToast();
+    setOnline(true);
+    await pass(1);
+    return id;
+  }
+
+  test('is offered wherever the user is', async () => {
+    const dispatch = jest.spyOn(navigation, 'dispatch').mockReturnValue();
+    const captureId = await reconnectOn('Tasks');
+    useToast.getState().toast.action.run();
+    expect(dispatch.mock.calls).toMatchObject([[{ payload: { name: 'Review', params: { captureId } } }]]);
+  });
+
+  test.each([
+    ['Review', null],
+    ['Capture', null],
+    ['Tasks', undo],
+  ])('is not offered on %s with the toast %j', async (name, toast) => {
+    await reconnectOn(name, toast);
+    expect(useToast.getState().toast).toEqual(toast);
+  });
 });

@@ -1,5 +1,5 @@
 import { OTHER_CATEGORY } from '@voice-planner/language';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { TextField } from '@/components/fields/text-field';
 import { KIND_OPTIONS } from '@/components/journal/kinds';
@@ -36,24 +36,31 @@ const categoriesOf = ({ fields, context }: ItemView): string[] => context.catego
 function nameSpec(name: NameField, label: string, icon: IconName, none?: string): FieldSpec {
   const known = ({ fields, names }: ItemView): string | undefined =>
     names[name].find((other) => isSameName(other, fields[name]));
-  function Editor({ item, field, change, choose }: EditorProps): ReactNode {
-    const others = optionsOf(item.names[name].filter((other) => other !== none));
-    const [typed, match] = [item.fields[name] ?? '', known(item)];
+  function Editor({ item, field, change, choose, close }: EditorProps): ReactNode {
+    const isNew = !known(item) || !!item.create?.includes(name);
+    const [typed, setTyped] = useState((isNew && item.fields[name]) || '');
+    // A name that is still being typed is no choice yet.
+    const [others] = useState(item.names[name].filter((other) => other !== none && other !== typed));
+    const match = known(item);
     return (
       <>
         <ChoiceChips
           label={label}
-          options={none ? [{ value: '', label: none }, ...others] : others}
-          value={match === none ? '' : (match ?? typed)}
+          options={[...(none ? [{ value: '', label: none }] : []), ...optionsOf(others)]}
+          value={match === none && !isNew ? '' : (match ?? typed)}
           onChange={(value) => choose({ [name]: value || undefined })}
         />
         <TextField
           {...field}
           hideLabel={false}
-          label="Or type a name"
+          label={`New ${name}`}
+          autoFocus={!others.length}
           value={typed}
-          onChangeText={(text) => change({ [name]: text })}
-          onSubmitEditing={() => choose({})}
+          onChangeText={(text) => {
+            setTyped(text);
+            change({ [name]: text.trim() || undefined });
+          }}
+          onSubmitEditing={close}
         />
       </>
     );

@@ -13,6 +13,14 @@ export const FIELDS: Record<FieldName, FieldSpec> = {
   ...CHOICE_FIELDS,
 };
 
+export const isFieldName = (name: string): name is FieldName => name in FIELDS;
+
+/** The name under which a screen reader, like the eye, learns that a value was guessed. */
+export function fieldLabel(name: FieldName, text: string | undefined, guessed: boolean): string {
+  const { label } = FIELDS[name];
+  return text ? `${label}: ${text}${guessed ? ', guessed' : ''}` : `Add ${label.toLowerCase()}`;
+}
+
 type Layout = {
   headline: FieldName;
   /** Shown even when empty. */

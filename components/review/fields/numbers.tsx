@@ -1,27 +1,24 @@
-import { CURRENCIES } from '@voice-planner/language';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AmountField, CountField } from '@/components/fields/number-fields';
-import { TextField } from '@/components/fields/text-field';
+import { CurrencyChoices } from '@/components/money/currency-choices';
 import { MoodPicker } from '@/components/mood/mood-picker';
-import { ChoiceChips } from '@/components/ui/chip';
+import { Txt } from '@/components/ui/txt';
 import { isSameName } from '@/lib/capture/items';
 import { formatMoney } from '@/lib/common/format';
-import { usePreferences } from '@/lib/common/preferences';
 import { MOOD_NAMES } from '@/lib/mood/moods';
 
 import type { EditorProps, FieldSpec, ItemView } from './spec';
 
-const MOST_CODES_SHOWN = 12;
-
 function amountSpec(name: 'amountMinor' | 'targetMinor', label: string): FieldSpec {
-  const Editor = ({ item: { fields }, field, change }: EditorProps): ReactNode => (
+  const Editor = ({ item: { fields }, field, change, close }: EditorProps): ReactNode => (
     <AmountField
       {...field}
       autoFocus
       currency={fields.currency ?? ''}
       value={fields[name]}
       onChange={(amount) => change({ [name]: amount })}
+      onSubmitEditing={close}
     />
   );
   const text = ({ fields: { [name]: amount, currency } }: ItemView): string | undefined =>
@@ -30,42 +27,24 @@ function amountSpec(name: 'amountMinor' | 'targetMinor', label: string): FieldSp
 }
 
 function countEditor(name: 'value' | 'target'): FieldSpec['Editor'] {
-  return function CountEditor({ item, field, change }) {
+  return function CountEditor({ item, field, change, close }) {
     return (
       <CountField
         {...field}
         autoFocus
         value={item.fields[name]}
         onChange={(count) => change({ [name]: count || undefined })}
+        onSubmitEditing={close}
       />
     );
   };
 }
 
-function CurrencyEditor({ item: { fields }, choose }: EditorProps): ReactNode {
-  const own = usePreferences(({ currency }) => currency);
-  const [search, setSearch] = useState('');
-  const typed = search.trim().toUpperCase();
-  const codes = typed
-    ? CURRENCIES.filter((code) => code.startsWith(typed))
-    : [...new Set([own, fields.currency ?? own])];
+function CurrencyEditor({ item, choose }: EditorProps): ReactNode {
   return (
     <>
-      <ChoiceChips
-        label="Currencies"
-        options={codes.slice(0, MOST_CODES_SHOWN).map((code) => ({ value: code, label: code }))}
-        value={fields.currency}
-        onChange={(currency) => choose({ currency })}
-      />
-      <TextField
-        label="Find another"
-        hint="The figure stays as it is: nothing is converted."
-        error={codes.length ? undefined : 'No such code. Codes have three letters, such as CHF.'}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <Txt kind="detail">The figure stays as it is: nothing is converted.</Txt>
+      <CurrencyChoices value={item.fields.currency} onChange={(currency) => choose({ currency })} />
     </>
   );
 }

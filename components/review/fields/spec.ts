@@ -16,6 +16,7 @@ export type EditorProps = {
   change: (fields: CardFields) => void;
   /** Changes the item and closes the editor, for a choice that takes one tap. */
   choose: (fields: CardFields) => void;
+  close: () => void;
 };
 
 /** How one field is shown on the card, and edited. */

@@ -1,4 +1,4 @@
-import { addDays, type ItemType } from '@voice-planner/language';
+import { addDays, addMinutes, timeOf, type ItemType, type Time } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
 import { ReminderField, WeekdaysField } from '@/components/fields/choice-fields';
@@ -13,22 +13,26 @@ import { describeRepeat } from '@/lib/tasks/repeat';
 
 import type { EditorProps, FieldSpec } from './spec';
 
-/** The days offered in one tap, counted from today. These types cannot do without a day. */
+const WEEK_AHEAD = [0, 1, 2, 3, 4, 5, 6, 7];
+const LAST_DAYS = [0, -1, -2, -3];
+
+/** The days offered in one tap, counted from today. */
 const NEAR_DAYS: Partial<Record<ItemType, number[]>> = {
-  event: [0, 1, 2],
-  transaction: [0, -1, -2],
-  habit_log: [0, -1, -2],
+  task: WEEK_AHEAD,
+  task_change: WEEK_AHEAD,
+  event: WEEK_AHEAD,
+  transaction: LAST_DAYS,
+  habit_log: LAST_DAYS,
 };
+const NEEDS_A_DAY: ItemType[] = ['event', 'transaction', 'habit_log'];
 
 function daySpec(name: 'date' | 'endDate' | 'deadline', label: string, prefix = ''): FieldSpec {
   function Editor({ item: { type, fields, today }, field, change, choose }: EditorProps): ReactNode {
-    const near = name === 'date' ? NEAR_DAYS[type] : undefined;
-    const days = (near ?? (type === 'task' || type === 'task_change' ? [0, 1] : [])).map((count) =>
-      addDays(today, count),
-    );
+    const days = ((name === 'date' && NEAR_DAYS[type]) || []).map((count) => addDays(today, count));
+    const required = name === 'date' && NEEDS_A_DAY.includes(type);
     const options = [
       ...days.map((day) => ({ value: day, label: formatDay(day, today) })),
-      ...(near ? [] : [{ value: '', label: `No ${label.toLowerCase()}` }]),
+      ...(required ? [] : [{ value: '', label: `No ${label.toLowerCase()}` }]),
     ];
     return (
       <>
@@ -50,17 +54,37 @@ function daySpec(name: 'date' | 'endDate' | 'deadline', label: string, prefix = 
   };
 }
 
+/** Every hour from 7:00 to 21:00. */
+const WAKING_HOURS = Array.from({ length: 15 }, (_, index) => `${String(7 + index).padStart(2, '0')}:00`);
+const USUAL_LENGTHS = [30, 60, 90, 120, 180];
+
+const endsAfter = (start: Time): Time[] =>
+  USUAL_LENGTHS.flatMap((minutes) => timeOf(addMinutes(`2000-01-01T${start}`, minutes)) ?? []);
+
+/** "9 AM" on a twelve-hour clock, so that a day's hours fit in three rows. */
+const shortTime = (time: Time): string => formatTime(time).replace(/:00(?=\s?[ap])/i, '');
+
 function timeEditor(name: 'time' | 'endTime'): FieldSpec['Editor'] {
   return function TimeEditor({ item: { type, fields, today }, field, change, choose }) {
     const day = type === 'task' && !fields.date && { date: today };
+    const isEnd = name === 'endTime';
+    const times = isEnd && fields.time ? endsAfter(fields.time) : WAKING_HOURS;
+    const none = type === 'event' && !isEnd ? 'All day' : `No ${field.label.toLowerCase()}`;
     return (
-      <TimeField
-        {...field}
-        label={name === 'time' ? 'At' : 'Until'}
-        value={fields[name]}
-        onChange={(time) => change({ [name]: time, ...day })}
-        onClear={() => choose({ [name]: undefined })}
-      />
+      <>
+        <ChoiceChips
+          label="Common times"
+          options={[...times.map((time) => ({ value: time, label: shortTime(time) })), { value: '', label: none }]}
+          value={fields[name] ?? ''}
+          onChange={(time) => choose(time ? { [name]: time, ...day } : { [name]: undefined })}
+        />
+        <TimeField
+          {...field}
+          label={isEnd ? 'Until' : 'At'}
+          value={fields[name]}
+          onChange={(time) => change({ [name]: time, ...day })}
+        />
+      </>
     );
   };
 }

@@ -13,14 +13,15 @@ function textSpec(
   label: string,
   { icon, multiline }: { icon?: IconName; multiline?: boolean } = {},
 ): FieldSpec {
-  const Editor = ({ item, field, change, choose }: EditorProps): ReactNode => (
+  const Editor = ({ item, field, change, close }: EditorProps): ReactNode => (
     <TextField
       {...field}
       autoFocus
       multiline={multiline}
+      wrap={!multiline}
       value={item.fields[name] ?? ''}
       onChangeText={(text) => change({ [name]: text })}
-      onSubmitEditing={multiline ? undefined : () => choose({})}
+      onSubmitEditing={multiline ? undefined : close}
     />
   );
   return { label, icon, Editor, text: ({ fields }) => fields[name]?.trim() };
@@ -45,9 +46,18 @@ function SubtasksEditor({ item, field, change }: EditorProps): ReactNode {
   return <TextField {...field} {...typed} autoFocus multiline hint="One on each line." />;
 }
 
-function TagsEditor({ item, field, change }: EditorProps): ReactNode {
+function TagsEditor({ item, field, change, close }: EditorProps): ReactNode {
   const typed = useTypedList(item.fields.tags, ', ', (tags) => change({ tags }));
-  return <TextField {...field} {...typed} autoFocus autoCapitalize="none" hint="Put commas between them." />;
+  return (
+    <TextField
+      {...field}
+      {...typed}
+      autoFocus
+      autoCapitalize="none"
+      hint="Put commas between them."
+      onSubmitEditing={close}
+    />
+  );
 }
 
 export const WORD_FIELDS = {

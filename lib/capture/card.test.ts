@@ -1,0 +1,64 @@
+import { write } from '@/lib/db';
+import { taskLists, tasks } from '@/lib/db/schema';
+import { connectedPlanner, stored, submitted } from '@/test/captures';
+import { fakeParser } from '@/test/fake-backend';
+import { rowsIn } from '@/test/planner';
+import { SPEAKER } from '@/test/speaker';
+
+import { correctItem, replaceItem, shareField, tasksUnlike } from './card';
+import { firstProblem } from './problems';
+import { saveCapture } from './save';
+import { keepEdits, submitCapture } from './submit';
+
+const { context } = SPEAKER;
+const lines = (text, ...titles) =>
+  titles.map((title) => ({ type: 'task', fields: { title }, confidence: 0.9, heard: { text } }));
+const titlesIn = ({ proposal }) => proposal.filter(({ dropped }) => !dropped).map(({ fields }) => fields.title);
+
+const SHOP = 'get eggs and flour';
+let capture, items;
+
+beforeEach(async () => {
+  await connectedPlanner();
+  fakeParser({
+    [SHOP]: lines(SHOP, 'Eggs', 'Flour'),
+    [`${SHOP} and call Bo`]: [...lines(SHOP, 'Eggs', 'Flour'), ...lines('call Bo', 'Call Bo')],
+    [`${SHOP} and eggs`]: lines(`${SHOP} and eggs`, 'Eggs', 'Flour', 'Eggs'),
+  });
+  capture = await submitted(SHOP);
+  items = capture.proposal;
+});
+
+async function keepTalking(edited, more) {
+  await write((tx) => keepEdits(tx, capture.id, edited));
+  await submitCapture({ ...capture, transcript: `${SHOP} ${more}` });
+  return titlesIn(await stored(capture));
+}
+
+test('after more speech an edit stays with its own item, though several were heard in the same words', async () => {
+  const edited = correctItem(items, items[1], { title: 'Rye flour' }, context);
+  expect(await keepTalking(edited, 'and call Bo')).toEqual(['Eggs', 'Rye flour', 'Call Bo']);
+});
+
+test('a dropped item stays dropped when its sentence grows, and can be asked for again', async () => {
+  const edited = replaceItem(items, { ...items[0], dropped: true, edited: true });
+  expect(await keepTalking(edited, 'and eggs')).toEqual(['Flour', 'Eggs']);
+});
+
+test('a list that the user names is made once, and takes every task in one step', async () => {
+  const named = correctItem(items, items[0], { list: 'Market' }, context);
+  expect(tasksUnlike(named, named[0], 'list')).toEqual([items[1]]);
+  const shared = shareField(named, named[0], 'list');
+  expect(tasksUnlike(shared, shared[0], 'list')).toEqual([]);
+  await write((tx) => saveCapture(tx, capture.id, shared));
+  const [, market, ...others] = await rowsIn(taskLists);
+  expect([market.name, others]).toEqual(['Market', []]);
+  expect(await rowsIn(tasks)).toMatchObject([{ listId: market.id }, { listId: market.id }]);
+});
+
+test('a name that exists, or that the card is making, is not made again', () => {
+  expect(correctItem(items, items[0], { list: 'cafe' }, context)[0].create).toBeUndefined();
+  const habit = { key: 'habit', type: 'habit', fields: { name: 'Read', type: 'check', weekdays: [1] } };
+  const log = { key: 'log', type: 'habit_log', fields: { value: 1, date: '2027-01-06' } };
+  expect(firstProblem(correctItem([habit, log], log, { habit: 'Read' }, context), context)).toBeUndefined();
+});

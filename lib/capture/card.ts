@@ -1,0 +1,35 @@
+import type { ParseContext } from '@voice-planner/language';
+
+import { agreeToCreate, editItem, keptItems, type CardFields, type CardItem } from './items';
+import { unknownNames, usableNames } from './problems';
+
+export const replaceItem = (items: CardItem[], next: CardItem): CardItem[] =>
+  items.map((item) => (item.key === next.key ? next : item));
+
+/** The user's correction to one item. A new name that they enter themselves needs no second yes. */
+export function correctItem(items: CardItem[], item: CardItem, change: CardFields, context: ParseContext): CardItem[] {
+  const edited = editItem(item, change);
+  const entered = unknownNames(edited, usableNames(context, replaceItem(items, edited))).filter(
+    (field) => field in change,
+  );
+  return replaceItem(items, entered.reduce(agreeToCreate, edited));
+}
+
+/** What the tasks of one breath often have in common, as the lines of a shopping list do. */
+const SHARED_FIELDS = ['list', 'date', 'goal'] as const;
+export type SharedField = (typeof SHARED_FIELDS)[number];
+
+export const isShared = (field: string): field is SharedField => SHARED_FIELDS.some((shared) => shared === field);
+
+/** The card's other tasks that have something else in this field. */
+export const tasksUnlike = (items: CardItem[], task: CardItem, field: SharedField): CardItem[] =>
+  task.type === 'task'
+    ? keptItems(items).filter(({ type, fields }) => type === 'task' && fields[field] !== task.fields[field])
+    : [];
+
+/** Gives one task's list, date or goal to all the others. */
+export const shareField = (items: CardItem[], task: CardItem, field: SharedField): CardItem[] =>
+  tasksUnlike(items, task, field).reduce(
+    (all, other) => replaceItem(all, editItem(other, { [field]: task.fields[field] })),
+    items,
+  );
