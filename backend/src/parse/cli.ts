@@ -20,5 +20,9 @@ if (transcript) {
   const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   answer(() => ({ transcript, timezone, now: new Date().toISOString(), currency: 'USD' }), 2);
 } else {
-  for await (const line of createInterface({ input: process.stdin })) if (line.trim()) answer(() => JSON.parse(line));
+  for await (const line of createInterface({ input: process.stdin })) {
+    // Trimming also drops the byte order mark that some editors write.
+    const request = line.trim();
+    if (request) answer(() => JSON.parse(request));
+  }
 }
