@@ -182,6 +182,10 @@ test('a plan and a goal read typed dates as quick add does, and let them be take
   await user.button(/^Remove /).click();
   await field.press('Enter');
   await expect(user.button('Options for Watch Friday Night Lights on saturday')).toBeVisible();
+  await field.fill('half a thought');
+  await user.button('Done').click();
+  await user.button('Keep editing').click();
+  await field.clear();
   await user.button('Done').click();
   await expect(user.screen('Today')).toContainText(/0 of 2 done.*Dentist.*3:00/);
   await user.button('Settings').first().click();

@@ -206,6 +206,7 @@ test('a long list scrolls under a finger and is read a page at a time', async ({
   await fillWith(page, backup);
   await page.goto(`/tasks?listId=${listId}`);
   await slideFinger(page, user.text('Task 7'), 0, -300);
+  await expect(user.field('Add a task')).toBeInViewport({ ratio: 1 });
   await expect(box(page, 'Task 0')).not.toBeInViewport();
   await expect(box(page, 'Task 99')).toHaveCount(0);
   await expect(async () => {

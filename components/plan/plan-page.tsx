@@ -34,7 +34,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
   const place = (id: string, afterId: string | null): Promise<boolean> => commitPlaceInPlan(day, id, afterId);
   return (
     <Page
-      title={planTitle(day, today)}
+      title={day > addDays(today, 1) ? 'Plan ahead' : planTitle(day, today)}
       subtitle={formatCalendar(day, { weekday: 'short', month: 'long', day: 'numeric' })}
       scroll={false}
       footer={
@@ -47,7 +47,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
               onPress={async () => (await commitRestToNextDay(day)) && goBack()}
             />
           )}
-          <Button label="Done" style={styles.wide} onPress={goBack} />
+          <Button label="Done" style={styles.done} onPress={goBack} />
         </Inline>
       }
       actions={
@@ -71,7 +71,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
             <CardSlice {...edges}>
               <Inline gap="xs" style={styles.row}>
                 <DragHandle />
-                <Column gap="none" grow>
+                <Column gap="none" grow style={styles.text}>
                   <TaskText task={task} />
                 </Column>
                 <IconButton label={`Options for ${task.title}`} icon="more-horiz" onPress={() => setOpenId(task.id)} />
@@ -79,7 +79,10 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
             </CardSlice>
           )}
           ListEmptyComponent={
-            <Txt color="textSoft">Add what you mean to get done. Planning a task never changes its deadline.</Txt>
+            <Txt color="textSoft">
+              Add what you mean to get done. Planning a task never changes its deadline. On Today, swipe one to the
+              right to put it off.
+            </Txt>
           }
           ListFooterComponent={
             <Column gap="page" style={styles.below}>
@@ -117,5 +120,7 @@ export function PlanPage({ day: asked }: { day?: Day }): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   row: { minHeight: theme.size.header, padding: theme.space.xs },
   wide: { flexGrow: 1, flexShrink: 1, paddingHorizontal: theme.space.md },
+  done: { flexGrow: 1 },
+  text: { paddingVertical: theme.space.xs },
   below: { paddingTop: theme.space.md },
 }));

@@ -1,9 +1,11 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, use, type ReactNode } from 'react';
 
 import { EntryPreview } from '@/components/tasks/entry-preview';
 import { EntryRow } from '@/components/tasks/entry-row';
 import { useTaskEntry } from '@/components/tasks/use-task-entry';
 import { Divider } from '@/components/ui/card';
+import { InTabs } from '@/components/ui/page';
+import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { useQuery } from '@/lib/db';
 import { searchOpenTasks } from '@/lib/tasks/queries';
 import type { TypedTask } from '@/lib/tasks/quick-add';
@@ -27,6 +29,8 @@ type Props = {
 /** A card's row that finds an open task in any list, or makes a new one of each line. */
 export function TaskFinder({ label, verb, has, onChoose, onCreate }: Props): ReactNode {
   const entry = useTaskEntry(onCreate);
+  // A tab stays mounted, and so keeps the words.
+  useLeaveGuard(!use(InTabs) && entry.tasks.length > 0);
   const words = entry.tasks.length === 1 ? (entry.tasks[0]?.title ?? '') : '';
   const found = useQuery(searchOpenTasks, MATCHES_READ, words) ?? [];
   const matches = words ? found.filter((task) => !has(task)).slice(0, MATCHES_SHOWN) : [];

@@ -57,7 +57,7 @@ export function EntryPreview({ entry }: { entry: TaskEntry }): ReactNode {
       ) : (
         <Inline wrap>
           <Button look="tinted" label={`Add ${tasks.length} tasks`} onPress={add} />
-          <Button look="plain" label="One task with subtasks" onPress={addAsOne} />
+          <Button look="plain" label="One task with subtasks" style={styles.long} onPress={addAsOne} />
         </Inline>
       )}
     </View>
@@ -65,5 +65,6 @@ export function EntryPreview({ entry }: { entry: TaskEntry }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
+  long: { maxWidth: '100%' },
   preview: { paddingHorizontal: theme.space.md, paddingBottom: theme.space.sm },
 }));

@@ -27,7 +27,14 @@ export function EntryRow({ label, submitLabel, text, error, idle, onChangeText, 
         <View style={styles.plus}>
           <Icon name="add" color="accentText" />
         </View>
-        <LineInput label={label} placeholder={label} value={text} onChangeText={onChangeText} onSubmit={onSubmit} />
+        <LineInput
+          label={label}
+          placeholder={label}
+          style={styles.input}
+          value={text}
+          onChangeText={onChangeText}
+          onSubmit={onSubmit}
+        />
         {text.trim() ? (
           <IconButton
             label={submitLabel}
@@ -51,6 +58,8 @@ export function EntryRow({ label, submitLabel, text, error, idle, onChangeText, 
 
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.xs, padding: theme.space.xs },
+  // A long paste scrolls, so that the buttons under it stay in view.
+  input: { maxHeight: 132 },
   plus: { width: theme.size.touch, alignItems: 'center' },
   error: { paddingHorizontal: theme.space.lg, paddingBottom: theme.space.sm },
 }));

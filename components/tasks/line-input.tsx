@@ -5,7 +5,7 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 type Props = Omit<TextInputProps, 'onSubmitEditing'> & { label: string; large?: boolean; onSubmit?: () => void };
 
 /** A bare input that wraps long text and keeps pasted line breaks. With `onSubmit`, Enter submits and the keyboard stays. */
-export function LineInput({ label, large = false, onSubmit, ...input }: Props): ReactNode {
+export function LineInput({ label, large = false, onSubmit, style, ...input }: Props): ReactNode {
   const { theme } = useUnistyles();
   // react-native-web submits a multiline input only by leaving it.
   function submitOnEnter(event: TextInputKeyPressEvent): void {
@@ -24,7 +24,7 @@ export function LineInput({ label, large = false, onSubmit, ...input }: Props): 
       multiline
       placeholderTextColor={theme.colors.textSoft}
       keyboardAppearance={theme.dark ? 'dark' : 'light'}
-      style={[styles.input, large && styles.large]}
+      style={[styles.input, large && styles.large, style]}
       {...(Platform.OS === 'web' && { rows: 1 })}
       {...(onSubmit && submitting)}
       {...input}
@@ -38,7 +38,6 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     minWidth: 0,
     minHeight: theme.size.touch,
-    maxHeight: 176,
     paddingHorizontal: 0,
     paddingVertical: (theme.size.touch - theme.type.body.lineHeight) / 2,
     color: theme.colors.text,

@@ -31,8 +31,8 @@ export function ListSwitcher({ lists, currentId, onChoose }: Props): ReactNode {
     revealedAt.current = x;
   }
   function measure(id: string, width: number): void {
-    // A hidden screen measures nothing.
-    if (!width) return;
+    // While it is hidden it measures nothing, and may lose its place.
+    if (!width) return void (revealedAt.current = 0);
     widths.current.set(id, width);
     reveal();
   }

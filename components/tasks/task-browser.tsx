@@ -1,19 +1,17 @@
 import type { Day } from '@voice-planner/language';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button, IconButton } from '@/components/ui/button';
 import { CardSlice } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
-import { Column } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import { commit } from '@/lib/common/commit';
 import { formatDay } from '@/lib/common/format';
 import { useToday } from '@/lib/device/clock';
+import { commitPlaceTask } from '@/lib/tasks/actions';
 import type { Task } from '@/lib/tasks/tasks';
 import { useLingering } from '@/lib/tasks/ticks';
-import { placeTask } from '@/lib/tasks/tree';
 import type { TaskPages } from '@/lib/tasks/use-task-pages';
 
 import { DragList, MoveButtons, useDrag } from './drag-list';
@@ -26,8 +24,6 @@ import { useSelection } from './use-selection';
 
 const NO_TASKS: Task[] = [];
 const ACROSS_LISTS: Extra[] = ['plan', 'list'];
-
-const place = (id: string, afterId: string | null): Promise<boolean> => commit((tx) => placeTask(tx, id, afterId));
 
 const DraggableTask = (props: ComponentProps<typeof TaskRow>): ReactNode => (
   <TaskRow {...props} onLongPress={useDrag()} />
@@ -44,7 +40,7 @@ type Props = {
   /** What a swipe to the right does, if not plan the task for today. */
   shift?: Shift;
   actions?: ReactNode;
-  /** Stays above the tasks. */
+  /** Stays above the tasks, but makes way while they are being selected. */
   top?: ReactNode;
   empty: ReactElement;
   end?: ReactElement;
@@ -106,13 +102,13 @@ export function TaskBrowser({
         chosen ? (
           <>
             {single ? (
-              <MoveButtons items={tasks} id={single.id} onPlace={place} />
+              <MoveButtons items={tasks} id={single.id} onPlace={commitPlaceTask} />
             ) : (
               chosen.length < tasks.length && (
                 <Button look="plain" label="All" aria-label="Select all" onPress={chooseAll} />
               )
             )}
-            <Button look="plain" label="Done" onPress={stop} />
+            <IconButton label="Stop selecting" icon="close" onPress={stop} />
           </>
         ) : (
           <>
@@ -129,16 +125,20 @@ export function TaskBrowser({
       footer={chosen && <SelectionBar chosen={chosen} onFinish={stop} />}
     >
       {top && (
-        <Column gap="sm" style={styles.top}>
+        <ScrollView
+          style={[styles.top, chosen && styles.hidden]}
+          contentContainerStyle={styles.topContent}
+          keyboardShouldPersistTaps="handled"
+        >
           {top}
-        </Column>
+        </ScrollView>
       )}
       {pages.tasks && (
         <DragList
           key={listId && pages.key}
           items={tasks}
           renderRow={renderRow}
-          onPlace={listId ? place : undefined}
+          onPlace={listId ? commitPlaceTask : undefined}
           onEndReached={pages.loadMore}
           windowSize={3}
           ListEmptyComponent={empty}
@@ -150,7 +150,10 @@ export function TaskBrowser({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  top: { paddingHorizontal: theme.space.page, paddingBottom: theme.space.xs },
+  // It scrolls only when a keyboard leaves it too little room.
+  top: { flexGrow: 0, flexShrink: 0, maxHeight: '100%' },
+  hidden: { display: 'none' },
+  topContent: { gap: theme.space.sm, paddingHorizontal: theme.space.page, paddingBottom: theme.space.xs },
   heading: { paddingBottom: theme.space.sm },
   laterHeading: { paddingTop: theme.space.page },
 }));

@@ -14,14 +14,20 @@ import type { Task } from '@/lib/tasks/tasks';
 /** A row names its list, its goal and its planned day only if asked. `timeOnly` is for a row under its due day. */
 export type Extra = 'list' | 'goal' | 'plan' | 'timeOnly';
 
-type FactProps = { icon?: IconName; text?: string; label?: string; color?: ColorName };
+type FactProps = {
+  icon?: IconName;
+  text?: string;
+  label?: string;
+  color?: ColorName;
+  /** A day is never cut short, as a name is. */ whole?: boolean;
+};
 
-function Fact({ icon, text, label, color = 'textSoft' }: FactProps): ReactNode {
+function Fact({ icon, text, label, color = 'textSoft', whole }: FactProps): ReactNode {
   return (
     <Inline gap="xs" style={styles.fact} accessible={!!label} role={label ? 'img' : undefined} aria-label={label}>
       {icon && <Icon name={icon} size={14} color={color} />}
       {!!text && (
-        <Txt kind="detail" color={color} numberOfLines={1}>
+        <Txt kind="detail" color={color} numberOfLines={whole ? undefined : 1}>
           {text}
         </Txt>
       )}
@@ -43,11 +49,11 @@ export function TaskFacts({ task, extras, nested }: Props): ReactNode {
   const due = extras.includes('timeOnly') ? time && formatTime(time) : dueAt && formatWhen(dueAt, today);
   const candidates: (FactProps | false)[] = [
     !nested && !!details?.parentTitle && { icon: 'subdirectory-arrow-right', text: details.parentTitle },
-    !!due && { icon: overdue ? 'error-outline' : undefined, text: due, color: dueColor },
+    !!due && { icon: overdue ? 'error-outline' : undefined, text: due, color: dueColor, whole: true },
     !!task.repeat && { icon: 'repeat', label: 'Repeats' },
     !done && task.reminderMinutesBefore !== null && { icon: 'notifications-none', label: 'Has a reminder' },
     !!task.notes && { icon: 'notes', label: 'Has notes' },
-    !!planned && planned >= today && { icon: 'wb-sunny', text: `Planned: ${formatDay(planned, today)}` },
+    !!planned && planned >= today && { icon: 'wb-sunny', text: `Planned: ${formatDay(planned, today)}`, whole: true },
     extras.includes('goal') && !!details?.goalName && { icon: 'outlined-flag', text: details.goalName },
     extras.includes('list') && !!details && { icon: 'list', text: details.listName },
   ];

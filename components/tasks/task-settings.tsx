@@ -1,7 +1,6 @@
 import { timeOf } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { SyncToggle } from '@/components/device-sync/sync-toggle';
 import { ReminderField } from '@/components/fields/choice-fields';
@@ -9,9 +8,7 @@ import { NotificationsOffNotice } from '@/components/reminders/notifications-off
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { Txt } from '@/components/ui/txt';
 import { formatDay, formatReminder, formatTime, formatWhen } from '@/lib/common/format';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
@@ -25,6 +22,7 @@ import { DaySheet, OptionSheet } from './choice-sheets';
 import { DueFields } from './due-fields';
 import { ParentSheet } from './parent-sheet';
 import { isWholeRepeat, RepeatField } from './repeat-field';
+import { SettingRow } from './setting-row';
 
 const SETTINGS = {
   due: { title: 'Due', icon: 'event' },
@@ -49,18 +47,9 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
   const badRepeat = !!repeat && !isWholeRepeat(repeat);
 
   const row = (setting: Setting, value: string | null | undefined): ReactNode => (
-    <Row
+    <SettingRow
       {...SETTINGS[setting]}
-      end={
-        <Txt
-          kind={value ? 'label' : 'detail'}
-          color={value ? 'accentText' : 'textSoft'}
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value ?? 'None'}
-        </Txt>
-      }
+      value={value}
       onPress={() => {
         Keyboard.dismiss();
         setOpen(setting);
@@ -136,5 +125,3 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ value: { maxWidth: '48%', textAlign: 'right' } });

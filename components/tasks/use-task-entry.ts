@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useKnownNames } from '@/lib/capture/known-names';
 import { usePreferences } from '@/lib/common/preferences';
-import { wallNow } from '@/lib/device/clock';
+import { useClock, wallNow } from '@/lib/device/clock';
 import { feel } from '@/lib/device/haptics';
 import { linesError, linesOf } from '@/lib/tasks/lines';
 import { readLines, type Reading, type TypedTask } from '@/lib/tasks/quick-add';
@@ -26,11 +26,12 @@ export type TaskEntry = {
 export function useTaskEntry(save: (tasks: TypedTask[]) => Promise<boolean>): TaskEntry {
   const context = useKnownNames((known) => known.names);
   const currency = usePreferences((preferences) => preferences.currency);
+  const zone = useClock((clock) => clock.zone);
   // The time is that of the last keystroke, so that what is saved is what was shown.
   const [{ text, at }, setTyped] = useState({ text: '', at: '' });
   const [refused, setRefused] = useState<Reading[]>([]);
   const lines = linesOf(text);
-  const tasks = readLines(lines, { now: at, currency, context }, refused);
+  const tasks = readLines(lines, { now: at, zone, currency, context }, refused);
   const error = linesError(tasks.map(({ title }) => title));
 
   function type(next: string): void {

@@ -103,5 +103,5 @@ export function PlanSection({ overview }: { overview: Overview }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   progress: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.md, paddingBottom: theme.space.lg },
-  leftOver: { minHeight: theme.size.header, paddingHorizontal: theme.space.lg, paddingVertical: theme.space.sm },
+  leftOver: { minHeight: theme.size.header, paddingLeft: theme.space.lg, paddingVertical: theme.space.sm },
 }));

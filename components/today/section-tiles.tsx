@@ -24,7 +24,7 @@ export function SectionTiles(): ReactNode {
       {SECTIONS.map(([label, icon, open]) => (
         <Tap key={label} aria-label={label} style={styles.tile} onPress={open}>
           <IconBadge name={icon} size={44} />
-          <Txt kind="detail" color="text" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Txt kind="detail" color="text" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {label}
           </Txt>
         </Tap>

@@ -50,7 +50,7 @@ export function Page({
             />
           )}
           <View style={styles.fill}>
-            <Txt kind="page" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Txt kind="page" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {title}
             </Txt>
             {!!subtitle && <Txt kind="detail">{subtitle}</Txt>}

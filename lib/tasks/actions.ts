@@ -7,12 +7,12 @@ import { today } from '@/lib/device/clock';
 import { dayInSentence } from '@/lib/plan/day-names';
 import { planTask, unplanTask } from '@/lib/plan/entries';
 
-import type { TaskList } from './lists';
+import { placeList, type TaskList } from './lists';
 import { skipOccurrence } from './occurrences';
 import { idsOf, type Task } from './rows';
 import { rescheduleTask, setTaskDone } from './tasks';
 import { deleteTasks } from './trash';
-import { moveTasks } from './tree';
+import { moveTasks, placeTask } from './tree';
 
 // What the user can do to one task or several. Each is one transaction, with one Undo that names them.
 
@@ -61,3 +61,11 @@ export const commitSkip = (task: Named): Promise<boolean> =>
     (tx) => skipOccurrence(tx, task.id),
     (next) => `Skipped ${nameOf([task])}. Next: ${formatWhen(next, today())}`,
   );
+
+// A change of order is plain to see, and so needs no message.
+
+export const commitPlaceTask = (id: string, afterId: string | null): Promise<boolean> =>
+  commit((tx) => placeTask(tx, id, afterId));
+
+export const commitPlaceList = (id: string, afterId: string | null): Promise<boolean> =>
+  commit((tx) => placeList(tx, id, afterId));

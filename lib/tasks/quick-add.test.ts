@@ -7,7 +7,7 @@ import { createList } from './lists';
 import { addAtTop, readLine } from './quick-add';
 
 const context = { lists: ['Inbox', 'Work'], goals: [], habits: [], categories: { expense: [], income: [] } };
-const setting = { now: '2027-01-06T10:00', currency: 'USD', context };
+const setting = { now: '2027-01-06T10:00', zone: 'America/New_York', currency: 'USD', context };
 
 test.each([
   ['dentist fri 3pm', [], { title: 'Dentist', dueAt: '2027-01-08T15:00' }],
@@ -15,6 +15,8 @@ test.each([
   ['watch Friday night lights again', ['when'], { title: 'Watch Friday night lights again' }],
   ['iPhone repair tomorrow', [], { title: 'iPhone repair', dueAt: '2027-01-07' }],
   ['https://example.com/2027/01/08 notes', [], { title: 'https://example.com/2027/01/08 notes' }],
+  ['iPhone repair tomorrow', ['when'], { title: 'iPhone repair tomorrow' }],
+  ['call Bo at 3pm PST', [], { title: 'Call Bo', dueAt: '2027-01-06T18:00' }],
   ['read The 5th Wave', [], { title: 'Read The 5th Wave' }],
   ['add slides to my work list tomorrow', [], { title: 'Slides', list: 'Work', dueAt: '2027-01-07' }],
   ['add tomorrow slides to my work list', ['when'], { title: 'Tomorrow slides', list: 'Work' }],

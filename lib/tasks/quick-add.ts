@@ -27,17 +27,16 @@ export type TypedTask = NewTask & { list?: string; goal?: string };
 const standIn = (index: number): string => `Zqx${'q'.repeat(index)}xqz`;
 const STAND_IN = /zqx(q*)xqz/gi;
 const MAX_HIDDEN = 20;
-/** Links, addresses and names such as "iPhone", which hold no date and take no capital. */
-const VERBATIM = /\S+(?::\/\/|@\w+\.)\S+|\bwww\.\S+|\b[a-z][A-Z][a-z]+/g;
 const LONGEST_READ = 1000;
 
-const asTitle = (words: string): string => (words.search(VERBATIM) === 0 ? words : capitalise(words));
+/** For words that the grammar has not made a title of. A link or "iPhone" keeps its small first letter. */
+const asTitle = (words: string): string => (/^\S*[\p{Lu}.:@]\S/u.test(words) ? words : capitalise(words));
 
 /** Drafts the task with the refused words hidden from the grammar, so that they stay in the title, in their place. */
 function draftWithout(text: string, refused: Reading[], setting: Setting): FieldsOf<'task'> {
   const hidden: string[] = [];
   const hide = (words: string): string => standIn(hidden.push(words) - 1);
-  let rest = text.replace(VERBATIM, hide);
+  let rest = text;
   while (refused.length && hidden.length < MAX_HIDDEN) {
     const span = findHighlights(rest, setting).find(({ kind }) => refused.includes(kind as Reading));
     if (!span) break;
