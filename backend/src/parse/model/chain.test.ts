@@ -44,3 +44,19 @@ test('the best cuts and their chances agree with trying every reading', () => {
     { seed: 3, numRuns: 15 },
   );
 });
+
+// Training follows these chances, which are the slopes of the log of all readings' odds.
+test('the chance of each thing that is scored agrees with nudging its score', () => {
+  const [chain] = fc.sample(chains, { seed: 4, numRuns: 1 });
+  const logOdds = () => Math.log(everyReading(chain).reduce((sum, { score }) => sum + Math.exp(score), 0));
+  const [chances, before, nudge] = [chancesIn(chain), logOdds(), 1e-6];
+  for (const part of ['inside', 'begin', 'end', 'follow'] as const) {
+    chain[part].forEach((scores, i) =>
+      scores.forEach((score, type) => {
+        scores[type] += nudge;
+        expect(chances[part][i][type]).toBeCloseTo((logOdds() - before) / nudge, 5);
+        scores[type] = score;
+      }),
+    );
+  }
+});
