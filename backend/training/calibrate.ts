@@ -58,7 +58,9 @@ export function calibrate(trials: Trial[]): Calibration {
       chance: Math.min(...trial.readings.map((reading) => chanceFrom(signsOf(reading), weights))),
     }))
     .sort((a, b) => b.chance - a.chance);
-  const eligible = trials.filter(({ capture }) => !capture.expect.some(({ type }) => ALWAYS_REVIEWED.has(String(type))));
+  const eligible = trials.filter(
+    ({ capture }) => !capture.expect.some(({ type }) => ALWAYS_REVIEWED.has(String(type))),
+  );
   let [right, safeFrom] = [0, 1];
   candidates.forEach((candidate, rank) => {
     right += Number(candidate.right);

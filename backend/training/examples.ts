@@ -205,7 +205,12 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
       })),
     ],
     lists: times(COUNTS.lists, () =>
-      sequenceOf(listItems(chance(0.12) ? pick(otherPools) : chance(0.55) ? goods : errands).map((text) => ({ text, type: 'task' }))),
+      sequenceOf(
+        listItems(chance(0.12) ? pick(otherPools) : chance(0.55) ? goods : errands).map((text) => ({
+          text,
+          type: 'task',
+        })),
+      ),
     ),
     nextSequences: () =>
       [

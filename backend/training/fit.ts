@@ -10,6 +10,7 @@ import { Learner, type Pace } from './learner';
 import { seeded, type Random } from './random';
 import type { Sequence } from './sequences';
 
+const RUNS = 3;
 const CHAIN_PASSES = 5;
 const CHOICE_PASSES = 10;
 const CHAIN_PACE = { facts: 0.14, vectors: 0.09, dropout: 0.3 };
@@ -84,8 +85,7 @@ const itemChoices = ({ lists }: Examples): Choice[] =>
     })),
   );
 
-/** Everything but the calibration. */
-export function fitModel(corpus: Corpus, seed: number): Model {
+function fitOnce(corpus: Corpus, seed: number): Model {
   const random = seeded(seed);
   const model = untrainedModel();
   const examples = examplesFrom(corpus, random);
@@ -96,4 +96,16 @@ export function fitModel(corpus: Corpus, seed: number): Model {
     fitChoices(model.layers[question], choicesFor(question, examples), pace, random);
   }
   return model;
+}
+
+/** Everything but the calibration. It is the mean of several runs, since one run's errors hang on its luck. */
+export function fitModel(corpus: Corpus, seed: number): Model {
+  const mean = untrainedModel();
+  for (let run = 0; run < RUNS; run++) {
+    const layers = Object.values(fitOnce(corpus, seed + run).layers);
+    Object.values(mean.layers).forEach(({ weights }, layer) => {
+      layers[layer]!.weights.forEach((weight, i) => (weights[i]! += weight / RUNS));
+    });
+  }
+  return mean;
 }

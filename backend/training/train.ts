@@ -12,7 +12,7 @@ const FOLDS = 3;
 const corpus = readCorpus();
 const trials: Trial[] = [];
 for (let fold = 0; fold < FOLDS; fold++) {
-  // Files come from three writers in turn, so each fold is judged on a writer whose captures it has not met.
+  // Whole files are held out, since the captures of one file share their writer's habits.
   const isHeldOut = ({ round }: { round: number }): boolean => round % FOLDS === fold;
   const model = fitModel({ ...corpus, captures: corpus.captures.filter((each) => !isHeldOut(each)) }, SEED);
   for (const capture of corpus.captures.filter(isHeldOut)) {

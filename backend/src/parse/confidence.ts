@@ -50,7 +50,7 @@ export function needsReview({ draft, doubts }: Reading): boolean {
 }
 
 export function confidenceOf(reading: Reading, { weights, safeFrom }: Calibration): number {
-  if (reading.doubts.includes('unread')) return UNREAD_CONFIDENCE;
+  if (reading.doubts.includes('unread') || reading.doubts.includes('untitled')) return UNREAD_CONFIDENCE;
   const chance = chanceFrom(signsOf(reading), weights);
   // Saving unseen must be right 99 times in 100, which an item that is 85% likely to be right does not promise.
   return chance >= safeFrom && !needsReview(reading)

@@ -20,9 +20,12 @@ function openingDayOf(part: Part): Day | undefined {
 function carriesOn(part: Part): boolean {
   const { speech, range, words } = part.segment;
   const hasOwn = spansIn(speech, range).some(
-    (span) => span.kind === 'list' || span.kind === 'repeat' || (span.kind === 'when' && span.parts.day && span.rank > 0),
+    (span) =>
+      span.kind === 'list' || span.kind === 'repeat' || (span.kind === 'when' && span.parts.day && span.rank > 0),
   );
-  return isPlanned(part) && !hasOwn && !/\.|also|um/.test(words[0]!.gap) && !CLEAR_START.test(spelled(words.slice(0, 4)));
+  return (
+    isPlanned(part) && !hasOwn && !/\.|also|um/.test(words[0]!.gap) && !CLEAR_START.test(spelled(words.slice(0, 4)))
+  );
 }
 
 /** Reads `part` as if it had been said at the start of `day`. */

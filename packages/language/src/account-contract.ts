@@ -23,7 +23,7 @@ export const codeProofSchema = z.object({
 });
 export type CodeProof = z.infer<typeof codeProofSchema>;
 
-export const userSchema = z.object({ id: z.string(), email: z.string(), currency: z.string(), createdAt: z.string() });
+const userSchema = z.object({ id: z.string(), email: z.string(), currency: z.string(), createdAt: z.string() });
 export type User = z.infer<typeof userSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });

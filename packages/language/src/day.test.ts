@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { addDays, addMonths, instantIn, startOfWeek, wallTimeIn } from '.';
+import { addDays, addMinutes, addMonths, instantIn, startOfWeek, wallTimeIn } from '.';
 
 test('steps days and months on the calendar', () => {
   expect(addDays('2027-03-13', 2)).toBe('2027-03-15');
@@ -18,4 +18,9 @@ test.each([
 ])('%s in %s', (wall, zone, instant, shown) => {
   expect(instantIn(wall, zone)).toBe(instant);
   expect(wallTimeIn(instant, zone)).toBe(shown);
+});
+
+test('minutes carry over the ends of days and years, in both directions', () => {
+  expect(addMinutes('2027-12-31T23:50', 25)).toBe('2028-01-01T00:15');
+  expect(addMinutes('2028-03-01T00:10', -1451)).toBe('2028-02-28T23:59');
 });

@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH, moodLevelSchema } from './record-rules';
 
 export { CRISIS_MESSAGE, mentionsSelfHarm, moodMentionsSelfHarm } from './mood-crisis';
 
-export const MAX_MOOD_TAGS = 20;
+const MAX_MOOD_TAGS = 20;
 
 export const supportRequestSchema = z.object({
   level: moodLevelSchema,

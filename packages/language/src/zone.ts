@@ -1,6 +1,7 @@
-import type { Instant, WallTime } from './day';
+import { addMinutes, type Instant, type WallTime } from './day';
 
 const MS_PER_DAY = 86_400_000;
+const MS_PER_QUARTER = 900_000;
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 function formatIn(zone: string): Intl.DateTimeFormat {
@@ -37,8 +38,15 @@ export function isTimeZone(zone: string): boolean {
   }
 }
 
-export const wallTimeIn = (instant: Instant, zone: string): WallTime =>
-  new Date(wallMs(Date.parse(instant), zone)).toISOString().slice(0, 16);
+/** Clocks change only on a quarter of an hour, and reading one is slow, so the last offset serves until the next. */
+let last = { zone: '', quarter: NaN, offset: 0 };
+
+export function wallTimeIn(instant: Instant, zone: string): WallTime {
+  const ms = Date.parse(instant);
+  const quarter = Math.floor(ms / MS_PER_QUARTER) * MS_PER_QUARTER;
+  if (quarter !== last.quarter || zone !== last.zone) last = { zone, quarter, offset: wallMs(quarter, zone) - quarter };
+  return addMinutes('1970-01-01T00:00', (ms + last.offset) / 60_000);
+}
 
 /** A time that a clock change skips moves forward by the gap; one that it repeats is the earlier. */
 export function instantIn(wall: WallTime, zone: string): Instant {

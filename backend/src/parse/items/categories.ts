@@ -1,4 +1,11 @@
-import { DEFAULT_CATEGORIES, findCategory, foldText, OTHER_CATEGORY, spansIn, type Direction } from '@voice-planner/language';
+import {
+  DEFAULT_CATEGORIES,
+  findCategory,
+  foldText,
+  OTHER_CATEGORY,
+  spansIn,
+  type Direction,
+} from '@voice-planner/language';
 
 import { ask, type Clause } from '../clause';
 import { blend, similarity } from '../model/vectors';

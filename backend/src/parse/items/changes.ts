@@ -23,40 +23,49 @@ type Action = AnswerTo<'action'>;
 const CHANGING = `
   mark|tick|check|cross|strike|flag|close|complete|set|update|move|push|bump|shift|slide|shove|kick|roll|carry|bring|switch|
   postpone|prepone|delay|defer|snooze|reschedule|redate|extend|change|plan|add|put|pop|stick|slot|pin|pull|throw|chuck|drop|
-  include|make|take|remove|knock|get|grab`;
+  include|make|take|remove|knock|get|grab|schedule|give`;
 const DONE = '(done [and dusted]|completed?|finished|sorted|taken care of|handled|over)';
 const CHANGE: Wrapping = {
-  aside: clue('from [my|the] inbox|(that|which) i (already have|made|added) [earlier]|(original|existing)'),
+  aside: clue(`
+    [at|to] the top of|down the road|a new (due date|deadline|date) [of]|from (my|the) _ list|from [my|the] inbox|
+    (that|which) i (already have|made|added) [earlier]|original|existing`),
   afterword: clue(`
-    (off|from) (my|the|our) [_] [_] list|
-    [and|so] [(you can|can you|could you|please|just|go ahead and|let's)] [please] (${CHANGING}|do) (it|that|them|those|this one)|
-    [yeah] (it's|that's|it is|that is|they're) [all|now] (${DONE}|off)|[so] (it|that) (can|should|will|needs to|has to)`),
+    off (my|the|our) [_] [_] list|[and|so] [(you can|can you|could you|please|just|go ahead and|let's)] [please]
+    (${CHANGING}|do) (it|that|them|those|this one)|
+    [yeah] (it's|that's|it is|that is|they're) [all|now] (${DONE}|off)|
+    [so] (it|that) (can|should|will|needs to|has to)`),
   tail: clue(`
-    [as|to] ${DONE}|is|are|was|has been|'s|all|now|already|off|out|list|to do|tasks?|one|thing|item|reminder|so|and|to|for|
-    from|of|until|till|on|onto|in|into|my|the|our|daily|plan|day|over|back|forward|up|instead|due|by|part of|please|after all|
-    (needs|has) to (move|be moved|wait)|(can|will have to) wait|(should|needs to) (be|go)|what i'm doing`),
+    [as|to] ${DONE}|is [sent|paid|booked]|are|was|has been|on it|go|'s|all|now|already|off|out|list|to do|tasks?|
+    one|thing|item|reminder|so|and|to|for|from|of|until|till|on|onto|in|into|my|the|our|daily|plan|day|over|back|
+    forward|up|instead|due|by|part of|please|after all|(needs|has) to (move|be moved|wait)|(can|will have to) wait|
+    (should|needs to) (be|go)|what i'm doing`),
   lead: clue(`
-      (i|we) (won't|can't|cannot|didn't|will not) (get [round|around] to|do|make|manage [to]|finish|have time (for|to))|
-      (i'm|i am) not going to get to|no time (for|to)|not|i've|we've|i'm|i'd like|i|we|have|already|just|finally|can we|let's|
-      for|to|on|in|[my|the] [daily|day] plan [to do]|my day|should|want|you can|go ahead and|yes|right|managed to|that's|
-      [all] (done [and dusted]|finished|completed) [with]|wrapped up|took care of|work on|working on|focus on|tackling|
-      task (done|completed?)|as ${DONE}`),
+    (i|we) (won't|can't|cannot|didn't|will not) (get [round|around] to|do|make|manage [to]|finish|have time
+    (for|to))|(i'm|i am) not going to get to|
+    i [already] have a task (for|about|called|to)|[i] need more time (on|for|with)|(don't|do not) do|make room|
+    instead of|needs|tackle|can|no time (for|to)|not|i've|we've|i'm|i'd like|i|we|have|already|just|finally|can we|
+    let's|for|to|on|in|[my|the] [daily|day] plan [to do]|my day|should|want|you can|go ahead and|yes|right|
+    managed to|that's|[all] (done [and dusted]|finished|completed) [with]|wrapped up|took care of|work on|
+    working on|focus on|tackling|task (done|completed?)|as ${DONE}`),
   verb: clue(`
     [(${CHANGING}|line|queue|consider|give me) [a tick next to|off|back|forward|up|out|:] [as ${DONE}]|finish off]
-    [[the] [due] (date|time|deadline) (of|on|for)] [the|my|our|that] [(task [,|:] [called|named|about|for|to]|reminder (to|about|for)) [the|my]]`),
+    [[the] [due] (date|time|deadline|status) (of|on|for)] [the|my|our|that] [(one (about|called)|task [,|:]
+    [called|named|about|for|to]|reminder (to|about|for)) [the|my]]`),
 };
 const ONE_OF_SEVERAL: Wrapping = { lead: clue('the|my|our'), tail: clue('tasks?') };
+
 /** No item can untick a task or take it off a plan, and none must do the opposite of what was asked. */
 const UNDOING =
   /\b(?:not (?:yet )?(?:done|complete|finished)|undone|incomplete|un(?:tick|check)|(?:off|from|out of) (?:my |the |\w+s )(?:plan|day))\b/;
+const NEW_TASK = /\b(?:(?:add|create|make) a|new) task\b|\bsub ?tasks?\b/;
 const TOWARDS = /^(?:to|until|till)$/;
 /** Without one of these or the word "task", "move the sofa on Friday" is a new task. */
 const ACTION_CUES: Record<Action, RegExp> = {
   complete: /\b(?:done|completed?|finished|off|tick|sorted|wrapped up|took care|taken care|task|from my \w+ list)\b/,
   reschedule:
-    /\b(?:reschedule|postpone|prepone|defer|delay|snooze|redate|instead|due|deadline|make it|push|task|wait)\b/,
+    /\b(?:reschedule|postpone|prepone|defer|delay|snooze|redate|instead|due|deadline|make it|push(?! .+ out \w+$)|task|wait)\b/,
   // "Plan Saturday dinner" is a new task, and "plan dinner for Saturday" may be an old one.
-  plan: /. plan\b|\b(?:my day|task)\b|^plan (?:.+ (?:for|on)|to do) (?!\w+s )/,
+  plan: /. plan\b|\b(?:my day|task|into today)\b|^plan (?:.+ (?:for|on)|to do) (?!\w+s )/,
 };
 
 const hasDay = (span: Span | undefined): boolean => span?.kind === 'when' && Boolean(span.parts.day);
@@ -109,6 +118,7 @@ export function taskChangesOf(clause: Clause): Draft[] | undefined {
   );
   const isMoved = action === 'reschedule' && dates.some((span) => isLedByTo(clause, span));
   const line = spelled(clause.words);
+  if (NEW_TASK.test(line)) return undefined;
   if (!plan && !isMoved && (UNDOING.test(line) || !ACTION_CUES[action].test(line))) return undefined;
   const said: NewDate = action === 'complete' || plan ? { date: plan?.date, spans: dates } : newDateIn(clause, dates);
   if (action === 'reschedule' && !said.date && !said.time) return undefined;

@@ -1,7 +1,15 @@
-import { MINUTES_PER_DAY, spansIn, type Span, type Speech, type TokenRange } from '@voice-planner/language';
+import {
+  findMinutes,
+  MINUTES_PER_DAY,
+  spansIn,
+  type Span,
+  type Speech,
+  type TokenRange,
+} from '@voice-planner/language';
 
 const NO_UNIT = /^(?:an?|per|each|every|on|in|at|and|of|daily|no|actually|sorry|more|new|habits?)$/;
-const MEASURE = /^(?:minutes?|mins?|hours?|glass(?:es)?|cups?|lit(?:re|er)s?|pages?|reps|steps|times|km|miles?|portions?|servings?)$/;
+const MEASURE =
+  /^(?:minutes?|mins?|hours?|glass(?:es)?|cups?|lit(?:re|er)s?|pages?|reps|steps|times|km|miles?|portions?|servings?)$/;
 
 /** `from` and `to` hold the words that say nothing of what is counted, so that "three chess puzzles" keeps its puzzles. */
 type Count = TokenRange & { value: number; unit?: string };
@@ -21,9 +29,12 @@ function countOf({ tokens }: Speech, span: Span, end: number): Count | undefined
   const words = nouns.slice(0, stop < 0 ? undefined : stop).map(({ word }) => word);
   const [first = ''] = words;
   // "One new habit" and "run 5k" count nothing.
-  if (/^(?:new|habits?)$/.test(tokens[to]?.word ?? '') || (tokens[to - 1]!.word === 'k' && first !== 'steps')) return undefined;
+  if (/^(?:new|habits?)$/.test(tokens[to]?.word ?? '') || (tokens[to - 1]!.word === 'k' && first !== 'steps'))
+    return undefined;
   const unit = MEASURE.test(first) ? first : (words.find((word) => /[^s]s$/.test(word)) ?? words.at(-1));
-  const skipped = unit !== first ? 0 : tokens[to + 1]?.word === 'of' ? 2 : 1;
+  if (unit === 'ups') return { from, to, value: span.value, unit: 'reps' };
+  // "Three things I'm grateful for" needs its things.
+  const skipped = unit !== first || first === 'things' ? 0 : tokens[to + 1]?.word === 'of' ? 2 : 1;
   return { from, to: to + skipped, value: span.value, unit };
 }
 
@@ -40,6 +51,6 @@ export function countIn(speech: Speech, range: TokenRange): (Count & { skip: Tok
       count.skip.push({ from: correction.from, to: next.to });
     }
   }
-  return count;
+  const time = count ? undefined : findMinutes(speech, range);
+  return time ? { ...time, value: time.minutes, unit: 'minutes', skip: [time] } : count;
 }
-

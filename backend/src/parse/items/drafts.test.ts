@@ -49,6 +49,10 @@ describe('subtasks', () => {
       'create a checklist for moving house: book van, pack boxes, change address',
       '**task** “Moving house”, subtasks Book van / Pack boxes / Change address',
     ],
+    [
+      'create a task visa form due Friday, with subtasks photos and bank letter',
+      '**task** “Visa form”, 2027-01-08, subtasks Photos / Bank letter',
+    ],
     ['clean the front steps and the porch', '**task** “Clean the front steps and the porch”'],
   ])('%s', gives);
 
@@ -65,13 +69,14 @@ describe('subtasks', () => {
 describe('a day’s plan', () => {
   test.each([
     [
-      'plan for tomorrow: laundry, email Sam, and dentist at 3',
-      '**task change** plan, “laundry”, 2027-01-07<br>**task change** plan, “email Sam”, 2027-01-07<br>**task** “Dentist”, 2027-01-07, 15:00',
+      'plan for tomorrow: laundry, email Sam, and call the vet at 3',
+      '**task change** plan, “laundry”, 2027-01-07<br>**task change** plan, “email Sam”, 2027-01-07<br>**task** “Call the vet”, 2027-01-07, 15:00',
     ],
     [
       'on saturday wash the car mow the lawn and call mum',
       '**task** “Wash the car”, 2027-01-09<br>**task** “Mow the lawn”, 2027-01-09<br>**task** “Call mum”, 2027-01-09',
     ],
+    ['make a reminder, pay taxes on monday', '**task** “Pay taxes”, 2027-01-11, reminder'],
     ["plan tomorrow's meeting", "**task** “Plan tomorrow's meeting”"],
   ])('%s', gives);
 
@@ -119,6 +124,13 @@ describe('goals, habits and money', () => {
     ],
     ['new habit brush teeth twice a day', '**habit** “Brush teeth”, count, target 2, times, every day'],
     ['new habit run 5k on saturdays', '**habit** “Run 5k”, check, target 1, Sat'],
+    ['can you add yoga as a habit for mondays and fridays', '**habit** “Yoga”, check, target 1, Mon Fri'],
+    [
+      'new habit half an hour of piano every night except saturday',
+      '**habit** “Piano”, count, target 30, minutes, Sun Mon Tue Wed Thu Fri',
+    ],
+    ['new goal pass my JLPT N3 in December', '**goal** “Pass my JLPT N3”, 2027-12-31'],
+    ['savings goal iPhone 17 1200', '**money goal** “iPhone 17”, 1200.00 USD'],
     ['Just Eat order 23 pounds', '**transaction** 23.00 GBP, expense, Food, 2027-01-06, “Just Eat order”'],
     ['spent 12 at In-N-Out', '**transaction** 12.00 USD, expense, Food, 2027-01-06, “In-N-Out”'],
     ['Venmo Carlos $40 tomorrow', '**task** “Venmo Carlos $40”, 2027-01-07'],

@@ -1,5 +1,5 @@
 import {
-  capitalise,
+  asTitle,
   clue,
   MAX_TITLE_LENGTH,
   nameIn,
@@ -21,36 +21,44 @@ const DEADLINE = '[with] [a|an|the|my] (deadline|(target|due|end|finish) date) [
 const GOAL: Wrapping = {
   aside: clue(`${DEADLINE}|[for|sometime] this (year|quarter)|for the year|right now|(one|some) day`),
   afterword: clue(`
-    [and|so] [please] (make|add|set|put|save|track) (that|it|this) [down] [as] (an?|my|one of my) [new|long term] goals?|
-    (that's|that is) (my|the|a) [new|big|next] goal`),
+    [and|so] [please] (make|add|set|put|save|track) (that|it|this) [down] [as|to|on|in] (an?|my|one of my)
+    [new|long term] goals?|(that's|that is) (my|the|a) [new|big|next] goal`),
   tail: clue(`
     [as] (an?|my|one of my) [new|long term|personal|big|next] goals?|(on|to|in|under) [my] [long term] goals [list]|
     by|in|for|before|is|and|with|due|target|aiming for|[and] i want (it|that) done`),
-  heading: clue('goals?|resolution|ambition|aim|objective|target|mission|dream'),
+  heading: clue(
+    '(want to|to) achieve is|working towards is|goals?|resolution|ambition|aim|objective|target|mission|dream',
+  ),
   lead: clue(`
-      of mine|for (me|myself|_ goal)|[which|that] (is|will be|would be)|it's|of|for|called|named|titled|like|put|add|make|set|
-      (i'm|i am) (determined|aiming|working|hoping|committing)|(i|we) (want|hope|aim|plan)|i'd (love|like)|towards?|to`),
+    of mine|for (me|myself|[the|this] _ (:|is))|(i've|i have) set my sights on|[which|that] (is|will be|would be)|
+    it's|of|for|called|named|titled|like|put|add|make|set|(i'm|i am) (determined|aiming|working|hoping|committing)|
+    (i|we) (want|hope|aim|plan)|i'd (love|like)|towards?|to`),
 };
 const SAVING: Wrapping = {
   aside: clue(`${DEADLINE}|in total|altogether|(an?|per|each) (week|month)|[for] this year`),
   tail: clue(`
-    [savings?|money] (target|goal) [amount]|[it|that] (costs|will cost)|it's|it'll cost|amount|[i|we] (need|want)|i'll need|[i'm|we're] aiming [for|at]|
-    saved [up]|put (by|aside|away)|with|an?|the|my|our|of|by|for|is|at|in|to|and|so|about|around|like|make (it|that)|(to|into) savings`),
+    [savings?|money] (target|goal) [amount]|[it|that] (costs|will cost)|it's|it'll cost|amount|[i|we] (need|want)|
+    i'll need|[i'm|we're] (aim|aiming) [for|at]|saved [up]|put (by|aside|away)|with|an?|the|my|our|of|by|for|is|at|
+    in|to|and|so|about|around|like|make (it|that)|(to|into) savings`),
   heading: clue('goal|target'),
   lead: clue(`
-      [i'm|we're|i am|we are] (trying|aiming|hoping|planning|going|starting)|i'm|we're|i'd|we'd|i|we|am|are|want|like|need|hope|plan|aim|
-      help (me|us)|let's|set [up]|start|create|make|add|build [up]|have|new|track|me|an?|my|our|the|some|money|
-      (save|saved|saving) [up]|savings? [pot|jar|fund]|(put|putting|set|setting|sock|squirrel|stash|tuck) [money] (aside|away|by)|stash|
-      accumulate|(fund|pot|jar) (for|called)|to (buy|get|pay for)|is|of|for|to|towards?|called|named|about|around|like`),
+    [i'm|we're|i am|we are] (trying|aiming|hoping|planning|going|starting)|i'm|we're|i'd|we'd|i|we|am|are|want|like|
+    need|hope|plan|aim|help (me|us)|let's|set [up]|start|create|make|add|build [up]|have|new|track|me|an?|my|our|
+    the|some|money|(save|saved|saving) [up]|savings? [pot|jar|fund]|
+    (put|putting|set|setting|sock|squirrel|stash|tuck) [money] (aside|away|by)|stash|accumulate|
+    (fund|pot|jar) (for|called)|to (buy|get|pay for)|is|of|for|to|towards?|called|named|about|around|like`),
 };
 
 function nameOf(speech: Speech, range: TokenRange, skip: TokenRange[], wrapping: Wrapping): string | undefined {
-  const name = capitalise(nameIn(speech, range, skip, wrapping).name);
+  const name = asTitle(nameIn(speech, range, skip, wrapping).name);
   return name && name.length <= MAX_TITLE_LENGTH ? name : undefined;
 }
 
 /** A goal has until the end of "May" or "this year". Its words are lifted only if it is a day: "daily" is no deadline. */
-function deadlineIn({ speech, words }: Clause, range: TokenRange): { date?: Day; unsure: boolean; spans: TokenRange[] } {
+function deadlineIn(
+  { speech, words }: Clause,
+  range: TokenRange,
+): { date?: Day; unsure: boolean; spans: TokenRange[] } {
   const line = spelled(words);
   const spans = spansIn(speech, range);
   const repeats = spans.filter(({ kind }) => kind === 'repeat');
@@ -77,9 +85,12 @@ export function goalsOf(clause: Clause): Draft[] | undefined {
   const { date, unsure, spans } = deadlineIn(clause, range);
   const name = nameOf(speech, range, spans, GOAL);
   if (!name) return undefined;
-  const tasks = (steps?.titles ?? []).map(
-    (title): Draft => ({ type: 'task', fields: { title, goal: name }, chance: steps!.chance, doubts: ['listed'] }),
-  );
+  const tasks = (steps?.titles ?? []).map((title): Draft => ({
+    type: 'task',
+    fields: { title, goal: name },
+    chance: steps!.chance,
+    doubts: ['listed'],
+  }));
   return [{ type: 'goal', fields: { name, ...(date && { date }) }, unsure: flagged({ date: unsure }) }, ...tasks];
 }
 

@@ -1,5 +1,5 @@
 import {
-  capitalise,
+  asTitle,
   clue,
   dayOf,
   findHabits,
@@ -19,19 +19,23 @@ import { flagged, spelled, type Clause, type Draft } from '../clause';
 import { countIn } from './counts';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+const DAYS_OF_KIND = new Map(Object.entries({ weekday: [1, 2, 3, 4, 5], weekend: [0, 6] }));
 const HABIT: Wrapping = {
   aside: clue(`
     (an?|per|each) (day|night)|daily|from now on|as (the|my|a) [daily] (target|goal)|
-    [with|and] [a|the|my] [daily] (target|goal) [of|is|:]|aiming for|at least|yes or no|[and] (count|counted|measure|measured|track) [it] in _`),
+    [with|and] [a|the|my] [daily] (target|goal) [of|is|:]|aiming for|at least|at most|max|
+    [just] a simple (check|tick)|yes or no|[and] (count|counted|measure|measured|track) [it] in _`),
   afterword: clue(`
-    [and|so] [please|can you|i want to|want to] (make|add|set|put|track) (that|it|this) [up|as (an?|one of my) habits?]|
-    [and] (i want|i'd like) to track (it|that)`),
+    [and|so] [please|can you|i want to|want to] (make|add|set|put|track) (that|it|this) [up|as (an?|one of my)
+    habits?]|[and] (i want|i'd like) to track (it|that)`),
   tail: clue(`
-    [as] an? [new|regular] habit|[(to|in|on) my] (habits?|streak) [tracker|list]|for|of|and|on|with|only|but|please|just`),
+    [as] an? [new|regular] habit [for]|[(to|in|on) my] (habits?|streak) [tracker|list]|for|of|and|on|with|only|but|
+    please|just`),
   heading: clue('habits? [tracker]|routine of|streak|tracker'),
   lead: clue(`
-    i|i'm|i'd|want|like|going|trying|plan|to|start|starting|begin|take up|track|tracking|keep track of|make|add|put|create|
-    set [up]|build|help me|let me|commit to|get me started on|my|an?|new|of|for|called|named|do|doing|where i|[which|that] is|it's|on`),
+    i|i'm|i'd|want|like|going|trying|plan|to|start|starting|begin|take up|track|tracking|keep track of|make|add|put|
+    create|set [up]|build|help me|let me|commit to|get me started on|my|an?|new|of|for|called|named|do|doing|
+    where i|[which|that] is|it's|on|how (many|much)`),
 };
 const CUE = /\b(?:habit|track|streak|routine|start|begin|daily|from now on|(?:a|per) (?:day|night))/;
 const COUNTED_IN = /\b(?:count|measure|track)\w* (?:it )?in (\w+)/;
@@ -48,13 +52,19 @@ function weekdaysIn(spans: Span[]): number[] | undefined {
     if (span.kind !== 'when' || span.parts.day?.weekday === undefined) continue;
     const { day, endDay } = span.parts;
     let weekday = day.weekday!;
-    for (days.add(weekday); endDay && weekday !== weekdayOf(endDay.future); ) days.add((weekday = (weekday + 1) % 7));
+    for (days.add(weekday); endDay && weekday !== weekdayOf(endDay.future);) days.add((weekday = (weekday + 1) % 7));
   }
   return days.size > 1 ? [...days].sort() : undefined;
 }
 
-function habitName(speech: Speech, range: TokenRange, skip: TokenRange[], wrapping: Wrapping, unit = ''): string | undefined {
-  const name = capitalise(nameIn(speech, range, skip, wrapping).name || unit);
+function habitName(
+  speech: Speech,
+  range: TokenRange,
+  skip: TokenRange[],
+  wrapping: Wrapping,
+  unit = '',
+): string | undefined {
+  const name = asTitle(nameIn(speech, range, skip, wrapping).name || unit);
   return name && name.length <= MAX_NAME_LENGTH ? name : undefined;
 }
 
@@ -94,14 +104,21 @@ export function habitsOf({ speech, range, words }: Clause): Draft[] | undefined 
   const spans = spansIn(speech, range);
   // What is done "every day for a week" is a task, unless it is called a habit.
   const line = spelled(words);
-  if (!(spans.some(isEnd) ? /\bhabit/.test(line) : CUE.test(line) || spans.some(({ kind }) => kind === 'repeat'))) return undefined;
+  if (!(spans.some(isEnd) ? /\bhabit/.test(line) : CUE.test(line) || spans.some(({ kind }) => kind === 'repeat')))
+    return undefined;
   const count = countIn(speech, range);
   // A habit has no time of day, so "at six" stays in its name.
-  const days = spans.filter((span) => span.kind === 'repeat' || (span.kind === 'when' && !span.parts.clock && !span.parts.minutes && !isEnd(span)));
+  const days = spans.filter(
+    (span) =>
+      span.kind === 'repeat' || (span.kind === 'when' && !span.parts.clock && !span.parts.minutes && !isEnd(span)),
+  );
   const name = habitName(speech, range, [...days, ...(count?.skip ?? [])], HABIT, count?.unit);
   if (!name) return undefined;
   const repeat = resolveWhen(speech, range, 'future')?.repeat;
-  const weekdays = repeat?.weekdays && repeat.weekdays.length > 1 ? repeat.weekdays : (weekdaysIn(spans) ?? repeat?.weekdays);
+  const weekdays =
+    repeat?.weekdays && repeat.weekdays.length > 1
+      ? repeat.weekdays
+      : (weekdaysIn(spans) ?? repeat?.weekdays ?? DAYS_OF_KIND.get(/(\w+) habit/.exec(line)?.[1] ?? ''));
   const unit = COUNTED_IN.exec(line)?.[1] ?? count?.unit;
   const isExact = !repeat || (repeat.interval === 1 && (weekdays ?? repeat.every === 'day'));
   return [

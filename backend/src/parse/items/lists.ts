@@ -1,73 +1,13 @@
-import {
-  buildTask,
-  capitalise,
-  cleanTitle,
-  MAX_NAME_LENGTH,
-  MAX_TITLE_LENGTH,
-  resolveWhen,
-  wordSet,
-  type Span,
-} from '@voice-planner/language';
+import { buildTask, capitalise, cleanTitle, MAX_TITLE_LENGTH, resolveWhen, type Span } from '@voice-planner/language';
 
-import { liesIn, spelled, type Clause, type Draft } from '../clause';
+import { liesIn, type Clause, type Draft } from '../clause';
 import type { Run } from '../model/chain';
 import { isContent } from '../model/word-classes';
 import type { Word } from '../model/words';
 import { cutsIn, MOST_LIST_WORDS, opensWithVerb, othersOf, type Cuts } from './cuts';
+import { findNewList, trimmed } from './list-words';
 
-const ADDING = /^(?:add|put|pop|stick|chuck|throw|include)\b/;
-const LEAD_IN =
-  /^(?:(?:can|could|would|will) you|please|kindly|just(?! eat)|actually|right|now|remind me to|(?:i|we) (?:need|want|have)(?: to)?(?: more)?|need(?: to)?|(?:were|we are|im|i am|weve run) out of|add|put|pop|stick|chuck|throw|include|(?:jot|write) down|update|with|it|list|make sure(?: that)?|id like(?: to)?)(?: |$)/;
-const TAIL =
-  / (?:please|thanks|too|as well|(?:(?:should|needs? to|(?:need|want) (?:it|them) to|to) be )?(?:added|put)|is|are|(?:(?:that|it|which|they) )?(?:goes|go|can go)|(?:(?:can you |please )?(?:add|put|pop|stick|chuck) )(?:them|it|that|those|these)(?: all| both)?|(?:on|to|in) (?:it|there))$/;
 const REASON = /^(?:because|cause|cos|since|as)$/;
-
-const NAME = '(?!(?:to|do|on|in|for|my|the|our|an?|new) )(\\w+(?: (?!(?:to|on|in|my|the) )\\w+)??)';
-const MAKING = '(?:(?:make|create|start|set up)(?: me)? (?:an? |my )?(?:new )?|new )';
-/** Ways to name a list that the speaker does not have. Each holds the name as its one group, if it has a name. */
-const NAMINGS = [
-  `${MAKING}list (?:called|named|for) (?:the |my )?(\\w+(?: \\w+(?= (?:with|add|put) ))?)`,
-  `${MAKING}(?:to do |${NAME} )?list(?: of)?`,
-  `(?:to|on|onto|in|into|for) (?:my |the |our |a new )?(?:to do|${NAME}) list`,
-  `(?:my |the |our )?(?:to do|todo|(shopping|grocery|groceries|packing)) list`,
-  '(?:to|on) (groceries|shopping)$',
-].map((source) => new RegExp(`^${source}\\b`));
-const NAMING_SIGNS = wordSet('list groceries shopping');
-const NO_NAME = /^(?:todo|tasks?|reminders?)$/i;
-/** "Add Bob to the guest list" is a thing to do. */
-const KEPT_ELSEWHERE = /(?:guest|wait|waiting|mailing|email|distribution|invite|contacts?|price|block|class|short)$/i;
-
-const countWords = (text: string): number => text.trim().split(' ').length;
-
-/** The words that name a list which the speaker does not have. */
-function findNewList({ speech, words }: Clause): (Run & { name?: string }) | undefined {
-  if (!words.some(({ text }) => NAMING_SIGNS.has(text))) return undefined;
-  const adds = words.findIndex(({ text }) => ADDING.test(text) || text === 'added');
-  for (let from = 0; from < words.length; from++) {
-    const line = spelled(words.slice(from, from + 10));
-    const [said, spoken] = NAMINGS.map((naming) => naming.exec(line)).find(Boolean) ?? [];
-    if (!said) continue;
-    const opens = !from || !trimmed(words.slice(0, from)).length;
-    if ((adds < 0 && !opens && !/^(?:on|to) my/.test(said)) || KEPT_ELSEWHERE.test(spoken ?? '')) return undefined;
-    const to = from + countWords(said);
-    if (!spoken || NO_NAME.test(spoken)) return { from, to };
-    const first = from + countWords(said.slice(0, said.lastIndexOf(` ${spoken}`) + 1) + spoken) - countWords(spoken);
-    const name = capitalise(speech.text.slice(words[first]!.start, words[first + countWords(spoken) - 1]!.end));
-    return name.length <= MAX_NAME_LENGTH ? { from, to, name } : undefined;
-  }
-  return undefined;
-}
-
-/** `words` less their "add" and "please". */
-function trimmed(words: Word[]): Word[] {
-  let body = words;
-  for (let lead; (lead = LEAD_IN.exec(spelled(body)));) {
-    body = body.slice(countWords(lead[0]));
-    if (ADDING.test(lead[0])) break;
-  }
-  for (let tail; (tail = TAIL.exec(` ${spelled(body)}`));) body = body.slice(0, -countWords(tail[0]));
-  return body;
-}
 
 /** A reason is no item, and nor is the "for Priya" of "on the work list for Priya add the rota". */
 const opensStretch = (words: Word[], i: number): boolean =>

@@ -1,5 +1,5 @@
 import {
-  capitalise,
+  asTitle,
   clue,
   dayOf,
   nameIn,
@@ -18,8 +18,8 @@ import { categoryOf } from './categories';
 const LARGE_SUMS = new Set(['Housing', 'Salary', 'Freelance', 'Travel']);
 const NOTE: Wrapping = {
   lead: clue(`
-    i|we|i've|we've|just|have|spent|spend|paid|bought|got [paid]|received|earned|made|dropped|blew|forked out|log|add|record|
-    an? (expense|income) [of]|about|around|like|another|on|for|from|of|at|in|the|an?|my|some`),
+    i|we|i've|we've|just|have|spent|spend|paid|bought|got [paid]|received|earned|made|dropped|blew|forked out|log|
+    add|record|an? (expense|income) [of]|about|around|like|another|on|for|from|of|at|in|the|an?|my|some`),
   tail: clue(
     'was|were|is|it|that|which|costs?|set me back|me|us|came (to|in)|for|of|at|about|around|like|paid|spent|i|and',
   ),
@@ -57,7 +57,7 @@ export function transactionsOf(clause: Clause): Draft[] | undefined {
         direction: direction.answer,
         category: category.name,
         date,
-        ...(note && { note: capitalise(note) }),
+        ...(note && { note: asTitle(note) }),
       },
       unsure,
       heard: { text: textOf(speech, range), fields: { amountMinor: textOf(speech, amount.span) } },

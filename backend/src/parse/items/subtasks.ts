@@ -12,7 +12,8 @@ const PHRASE = /^(?:(?:break|split) (?:it|that|this) (?:down |up )?into|which (?
 /** "Add a subtask to the party: buy candles", and "add buy candles as a subtask of the party". */
 const PARENT_FIRST = /^(?:please )?(?:add|create|new) (?:an? )?sub ?tasks? (?:to|for|under)(?= )/;
 /** "Make a checklist for the move: book the van…", and "break down the move into…". */
-const BREAKDOWN = /^(?:please )?(?:(?:make|create|start|new) (?:an? )?checklist (?:for|called|named)|break (?:down|up))(?= )/;
+const BREAKDOWN =
+  /^(?:please )?(?:(?:make|create|start|new) (?:an? )?checklist (?:for|called|named)|break (?:down|up))(?= )/;
 const PARENT_LAST = /^as (?:an? )?sub ?tasks? (?:to|of|for|under)(?= )/;
 
 const lengthOf = (phrase: RegExp, words: Word[], at: number): number =>
@@ -82,7 +83,9 @@ export function stepsIn(clause: Clause, words: Word[]): { titles: string[]; chan
 function findAddedSteps(words: Word[]): { parent: Word[]; steps: Word[]; isNew?: true } | undefined {
   const breakdown = lengthOf(BREAKDOWN, words, 0);
   if (breakdown) {
-    const at = words.findIndex(({ text, gap }, i) => i > breakdown && (/^[,:.]/.test(gap) || /^(?:into|with)$/.test(text)));
+    const at = words.findIndex(
+      ({ text, gap }, i) => i > breakdown && (/^[,:.]/.test(gap) || /^(?:into|with)$/.test(text)),
+    );
     if (at < 0 || !words.slice(at + 1).some(({ gap }) => gap)) return undefined;
     return { parent: words.slice(breakdown, at), steps: words.slice(words[at]!.gap ? at : at + 1), isNew: true };
   }
@@ -104,7 +107,12 @@ function taskWithAddedSteps(clause: Clause): Draft | undefined {
   const steps = added && stepsIn(clause, added.steps);
   if (!steps) return undefined;
   const { fields } = buildTask(speech, rangeBetween(speech, added.parent[0]!.start, added.parent.at(-1)!.end));
-  return { type: 'task', fields: { ...fields, subtasks: steps.titles }, unsure: flagged({ title: !added.isNew }), chance: steps.chance };
+  return {
+    type: 'task',
+    fields: { ...fields, subtasks: steps.titles },
+    unsure: flagged({ title: !added.isNew }),
+    chance: steps.chance,
+  };
 }
 
 export function taskWithSubtasks(clause: Clause, spans: Span[]): Draft | undefined {

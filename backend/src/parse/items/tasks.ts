@@ -1,4 +1,4 @@
-import { buildEvent, buildTask, spansIn, type Span } from '@voice-planner/language';
+import { buildEvent, buildTask, cleanTitle, spansIn, type Span } from '@voice-planner/language';
 
 import { liesIn, spelled, type Clause, type Draft } from '../clause';
 import { cutsIn, MOST_LIST_WORDS, opensWithVerb } from './cuts';
@@ -13,13 +13,14 @@ const ADDS_TO_A_NAME = /^(?:please )?add .+ to (?!it$|that$)[a-z]+$/;
 
 /** "On Saturday wash the car, mow the lawn and call Mum". Two doings with an "and" are as often one job. */
 function errandsOf(clause: Clause, spans: Span[]): Draft[] | undefined {
-  const { words } = clause;
+  const { speech, words } = clause;
   const fewest = words.some((word) => word.gap === ',' && opensWithVerb(word)) ? 2 : 3;
   if (words.length > MOST_LIST_WORDS || words.filter(opensWithVerb).length < fewest) return undefined;
   const first = words.findIndex(opensWithVerb);
   if (!BEFORE_ERRANDS.test(spelled(words.slice(0, first).filter((word) => !liesIn(spans, word))))) return undefined;
   const cuts = cutsIn(clause, words.slice(first));
-  const isEachWhole = cuts.firsts.every(opensWithVerb) && cuts.ranges.every(({ from, to }) => to - from > 1);
+  const isEachWhole =
+    cuts.firsts.every(opensWithVerb) && cuts.ranges.every((each) => cleanTitle(speech, each).includes(' '));
   const isOneJob = words.some(({ text }) => /^(?:it|them|her|him)$/.test(text));
   return cuts.ranges.length >= fewest && isEachWhole && !isOneJob ? tasksFrom(clause, cuts) : undefined;
 }

@@ -1,8 +1,17 @@
 import { MAX_AMOUNT_MINOR, minorDigits } from '../currency';
-import { readCurrency, readCurrencyPrefix, readHundredths, SPENT_ON } from './currency-words';
+import { mayBePrefix, readCurrency, readCurrencyPrefix, readHundredths, SPENT_ON } from './currency-words';
 import type { Cursor } from './cursor';
 import { readLength } from './lengths';
-import { readAndFraction, readNumber, readOrdinal, readPair, readQuantity, readSmall, seesQuantity } from './numbers';
+import {
+  endsName,
+  readAndFraction,
+  readNumber,
+  readOrdinal,
+  readPair,
+  readQuantity,
+  readSmall,
+  seesQuantity,
+} from './numbers';
 import { clue, phrase, wordSet, type Pattern } from './pattern';
 import type { Money, SpanValue } from './types';
 
@@ -139,15 +148,14 @@ function readSuffixed(cursor: Cursor): Money | undefined {
 
 /** Money that says its currency. */
 export function readAmount(cursor: Cursor): SpanValue | undefined {
-  const money = cursor.read(readPrefixed) ?? readSuffixed(cursor);
+  const money = (mayBePrefix(cursor) ? cursor.read(readPrefixed) : undefined) ?? readSuffixed(cursor);
   return money && { kind: 'amount', money };
 }
 
 /** Any other number, with what it would be as a price. */
 export function readBareNumber(cursor: Cursor): SpanValue | undefined {
   if (!seesQuantity(cursor) && cursor.word() !== '.') return undefined;
-  const inName = cursor.token()?.glued && cursor.token(-1)?.kind === 'word' && cursor.token()?.kind === 'number';
-  if (inName || cursor.sees(PENSION_PLAN) || cursor.peek(readOrdinal)) return undefined;
+  if (endsName(cursor) || cursor.sees(PENSION_PLAN) || cursor.peek(readOrdinal)) return undefined;
   const figure = readFigure(cursor);
   if (!figure) return undefined;
   const value = figure.pair === undefined ? figure.value : figure.value * 100 + figure.pair;

@@ -169,6 +169,10 @@ test('a date alone is its own title', () => {
   });
 });
 
+test('a pronoun alone is an unsure title', () => {
+  expect(draftTask('put that on my work list', SPEAKER).unsure).toEqual(['title']);
+});
+
 test('the words behind a field keep their preposition, so that they can go back into the title', () => {
   expect(draftTask('delete mails up to January 30th', SPEAKER)).toMatchObject({
     fields: { title: 'Delete mails', date: '2027-01-30' },

@@ -11,7 +11,7 @@ import { textOf } from './tokens';
 import type { Doubt, PartOfDay, Span, Speech, TokenRange } from './types';
 
 /** An item but for its confidence, with the reasons to doubt it. */
-export type Built<T extends 'task' | 'event'> = Omit<ItemOf<T>, 'confidence'> & { doubts: Doubt[] };
+type Built<T extends 'task' | 'event'> = Omit<ItemOf<T>, 'confidence'> & { doubts: Doubt[] };
 
 const DOUBTED_FIELD: Record<Doubt, string | undefined> = {
   meridiem: 'time',
@@ -83,7 +83,7 @@ function describe(
   const text = textOf(speech, range);
   const doubts = when ? unique(when.doubts) : [];
   if (reworded) doubts.push('reworded');
-  if (!title) doubts.push('untitled');
+  if (!title || /^(?:It|That|This|Them)$/.test(title)) doubts.push('untitled');
   const dates = spansIn(speech, range, skip).filter((span) => span.kind === 'when' && !span.parts.minutes);
   if (dates.length > lifted.filter((span) => span.kind === 'when' && !span.parts.minutes).length)
     doubts.push('leftover');
@@ -121,7 +121,8 @@ export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] 
   const lifted = when ? when.spans.concat(others) : others;
   const reminderMinutesBefore = reminderOf(speech, range, spans, when);
   // A reminder for "tonight" that came in the morning, as one for a whole day does, would be of no use.
-  const usualTime = reminderMinutesBefore === undefined || when?.partOfDay === 'morning' ? undefined : usualTimeOf(when);
+  const usualTime =
+    reminderMinutesBefore === undefined || when?.partOfDay === 'morning' ? undefined : usualTimeOf(when);
   const guessed = usualTime ? ['time'] : [];
   const { title, unsure, heard, doubts } = describe(speech, range, { skip, lifted }, when, guessed);
   const fields = defined({

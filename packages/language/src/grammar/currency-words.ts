@@ -103,6 +103,12 @@ export function readCurrency(cursor: Cursor): string | undefined {
   return code;
 }
 
+/** A prefix is a mark, a short word, or a nation before its "$". */
+export function mayBePrefix(cursor: Cursor): boolean {
+  const { kind, word = '' } = cursor.token() ?? {};
+  return kind === 'mark' || (kind === 'word' && (word.length === 3 || PREFIXES.has(word) || NATIONS.has(word)));
+}
+
 /** A sign, code or short form that stands before its number. */
 export function readCurrencyPrefix(cursor: Cursor): string | undefined {
   const word = cursor.word();

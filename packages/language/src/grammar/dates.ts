@@ -153,7 +153,7 @@ function readLargestFirst(cursor: Cursor): DayReading | undefined {
 }
 
 /** The day of a month that is meant, given its year and number. */
-export type DayInMonth = (year: number, month: number) => Day;
+type DayInMonth = (year: number, month: number) => Day;
 
 /** "third Tuesday" or "last working day". */
 export function readNthDay(cursor: Cursor): DayInMonth | undefined {
@@ -163,7 +163,8 @@ export function readNthDay(cursor: Cursor): DayInMonth | undefined {
   if (weekday !== undefined) return (year, month) => nthWeekday(year, month, weekday, nth);
   if (!cursor.take(WORKING_DAY)) return undefined;
   const workdays = { months: 0, days: 0, workdays: Math.abs(nth), minutes: 0 };
-  return (year, month) => stepDay(nth < 0 ? dayFrom(year, month + 1, 1) : dayFrom(year, month, 0), workdays, Math.sign(nth));
+  return (year, month) =>
+    stepDay(nth < 0 ? dayFrom(year, month + 1, 1) : dayFrom(year, month, 0), workdays, Math.sign(nth));
 }
 
 /** "the end of the month", "mid-March", "the third Tuesday of September". */

@@ -9,10 +9,20 @@ import {
   weekdayOf,
   type Day,
 } from '../day';
-import { fixedDay, onOrAfter, onOrBefore, pluralWeekday, readCalendarName, WEEKDAY_NAMES, WEEKDAYS } from './calendar';
+import {
+  fixedDay,
+  MONTHS,
+  onOrAfter,
+  onOrBefore,
+  pluralWeekday,
+  readCalendarName,
+  WEEKDAY_NAMES,
+  WEEKDAYS,
+} from './calendar';
 import type { Cursor } from './cursor';
 import { monthDayReading, readDate, readHoliday, readStep } from './dates';
-import { DIRECTIONS, FROM_NOW, nearsLength, readLength, stepDay, WITHIN } from './lengths';
+import { HOLIDAY_WORDS } from './holidays';
+import { DAY_UNITS, DIRECTIONS, FROM_NOW, nearsLength, readLength, stepDay, WITHIN } from './lengths';
 import { readOrdinal, readQuantity, readSmall } from './numbers';
 import { phrase, wordMap, wordSet, type Pattern } from './pattern';
 import type { DayReading } from './types';
@@ -221,7 +231,17 @@ function readCountedWeekdays(cursor: Cursor): DayReading | undefined {
   return base && shifted(base, (day) => move(day, direction ?? 1));
 }
 
+/** Every day but one in figures, such as 3/4, has one of these among its first words. */
+const DAY_SIGNS = new Set([
+  ...NEAR_DAYS.keys(),
+  ...WEEKDAY_NAMES,
+  ...MONTHS.keys(),
+  ...PERIODS,
+  ...DAY_UNITS,
+  ...HOLIDAY_WORDS,
+]);
+
 export function readDay(cursor: Cursor): DayReading | undefined {
-  if (!cursor.mayStartValue()) return undefined;
+  if (!cursor.nears(DAY_SIGNS, 8) || !cursor.mayStartValue()) return cursor.read(readDate);
   return cursor.read(readCountedWeekdays) ?? cursor.read(readAnchor) ?? cursor.read(readCountedDays);
 }

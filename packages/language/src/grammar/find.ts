@@ -1,8 +1,8 @@
-import type { Day } from '../day';
+import { dayOf, type Day } from '../day';
 import { Cursor } from './cursor';
 import { findHabits } from './habits';
-import { readLength, stepDay } from './lengths';
-import { clue } from './pattern';
+import { minutesIn, readLength, stepDay, type Length } from './lengths';
+import { clue, type Pattern } from './pattern';
 import { PAYING, resolveAmount } from './resolve-amount';
 import { resolveWhen, type When } from './resolve-when';
 import { covers, wholeOf } from './spans';
@@ -11,12 +11,9 @@ import { offsetsOf } from './tokens';
 import type { Highlight, Setting, Span, Speech, TokenRange } from './types';
 
 const DELAYED = clue('(back|out) [by]|by|for');
+const ROUGHLY = clue('[about|around]');
 
-export function findWhen(
-  text: string,
-  setting: Setting,
-  future = true,
-): When | undefined {
+export function findWhen(text: string, setting: Setting, future = true): When | undefined {
   const speech = readSpeech(text, setting);
   return resolveWhen(speech, wholeOf(speech), future ? 'future' : 'past');
 }
@@ -32,16 +29,31 @@ export function findAmount(
   return { kind: 'amount', start: span.start, end: span.end, amountMinor, currency };
 }
 
-/** "By a week" or "back two days", as the day that far from today. */
-export function findDelay(speech: Speech, { from, to }: TokenRange): (TokenRange & { date: Day }) | undefined {
+/** The first length of time in `range` that follows `lead` and for which `fits` holds. */
+function findLength(
+  speech: Speech,
+  { from, to }: TokenRange,
+  lead: Pattern,
+  fits: (length: Length) => boolean,
+): (TokenRange & Length) | undefined {
   const cursor = new Cursor(speech, speech.setting);
   for (let at = from; at < to; at++) {
     cursor.at = at;
-    const length = cursor.readAfter(DELAYED, readLength);
-    if (length && !length.minutes) return { from: at, to: cursor.at, date: stepDay(cursor.today, length, 1) };
+    const length = cursor.readAfter(lead, readLength);
+    if (length && cursor.at <= to && fits(length)) return { ...length, from: at, to: cursor.at };
   }
   return undefined;
 }
+
+/** "By a week" or "back two days", with the day that far from today. */
+export function findDelay(speech: Speech, range: TokenRange): (TokenRange & { date: Day }) | undefined {
+  const delay = findLength(speech, range, DELAYED, ({ minutes }) => !minutes);
+  return delay && { from: delay.from, to: delay.to, date: stepDay(dayOf(speech.setting.now), delay, 1) };
+}
+
+/** "Half an hour". */
+export const findMinutes = (speech: Speech, range: TokenRange): (TokenRange & { minutes: number }) | undefined =>
+  findLength(speech, range, ROUGHLY, (length) => length.minutes > 0 && length.minutes === minutesIn(length));
 
 function highlightKind(speech: Speech, span: Span): Highlight['kind'] | undefined {
   switch (span.kind) {

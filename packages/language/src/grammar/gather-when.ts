@@ -3,7 +3,7 @@ import type { Repeat } from '../record-rules';
 import type { Clock, Doubt, Span, WhenParts } from './types';
 import { RANK } from './when-rank';
 
-export type Gathered = { parts: WhenParts; repeat?: Repeat; spans: Span[]; doubts: Doubt[]; rank: number };
+type Gathered = { parts: WhenParts; repeat?: Repeat; spans: Span[]; doubts: Doubt[]; rank: number };
 
 const clash = (one: Gathered, other: Gathered): boolean =>
   Boolean((one.parts.day && other.parts.day) ?? (one.parts.clock && other.parts.clock) ?? (one.repeat && other.repeat));

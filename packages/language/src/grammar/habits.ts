@@ -6,7 +6,7 @@ import { spansIn } from './spans';
 import { stemOf, stemsOfName } from './stems';
 import type { Span, Speech, TokenRange } from './types';
 
-export type HabitMention = TokenRange & {
+type HabitMention = TokenRange & {
   name: string;
   value: number;
   /** The value was said. */

@@ -80,7 +80,7 @@ const HOLIDAYS = (
   ] satisfies [string, Holiday][]
 ).map(([pattern, holiday]): [Pattern, Holiday] => [phrase(pattern), holiday]);
 
-const FIRST_WORDS = firstsOf(HOLIDAYS);
+export const HOLIDAY_WORDS = firstsOf(HOLIDAYS);
 
 export const readHolidayName = (cursor: Cursor): Holiday | undefined =>
-  FIRST_WORDS.has(cursor.word()) ? cursor.choose(HOLIDAYS) : undefined;
+  HOLIDAY_WORDS.has(cursor.word()) ? cursor.choose(HOLIDAYS) : undefined;

@@ -31,6 +31,7 @@ const UNITS = wordMap<Unit>([
 ]);
 // "A day's time".
 for (const [word, unit] of [...UNITS]) if (word.endsWith('s')) UNITS.set(`${word.slice(0, -1)}'s`, unit);
+export const DAY_UNITS = [...UNITS].flatMap(([word, [field]]) => (field === 'minutes' ? [] : word));
 const WORKDAYS = phrase('(business|working|work) days?');
 const MORE = phrase('more|full|whole|-');
 const JOINER = phrase('[,] [and]');

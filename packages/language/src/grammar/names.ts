@@ -69,7 +69,11 @@ export function readList(cursor: Cursor): SpanValue | undefined {
   const name = readName(cursor, names, (share) => {
     // "Make a shopping list" alone is the thing to do.
     if (making) return cursor.take(LIST_WORD) && Boolean(cursor.token(cursor.atStop() ? 1 : 0));
-    if (cursor.take(LIST_WORD)) return !cursor.sees(ARTICLE, from - cursor.at - 1) && (led || opens || tagged || !cursor.sees(OWNER, from - cursor.at - 1));
+    if (cursor.take(LIST_WORD))
+      return (
+        !cursor.sees(ARTICLE, from - cursor.at - 1) &&
+        (led || opens || tagged || !cursor.sees(OWNER, from - cursor.at - 1))
+      );
     if (share < 1) return false;
     if (tagged || named) return true;
     if (!led) return opens && (cursor.sees(HEADING) || cursor.skip('task'));

@@ -199,3 +199,7 @@ export function readQuantity(cursor: Cursor): number | undefined {
   });
   return fraction ?? cursor.read(readNumber) ?? cursor.choose(ROUGH_COUNTS);
 }
+
+/** The 4 of "A4" is neither a date nor a price. */
+export const endsName = (cursor: Cursor): boolean =>
+  cursor.token()?.kind === 'number' && cursor.token()!.glued && cursor.token(-1)?.kind === 'word';

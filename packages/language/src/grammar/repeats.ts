@@ -60,7 +60,9 @@ const DESCRIBING = clue('the|a|an|my|our|your|his|her|their|this|that|for');
 export const REPEAT_SIGNS = new Set([
   ...firstsOf(ADVERBS),
   ...[...WEEKDAY_NAMES].filter((name) => name.endsWith('days')),
-  ...wordSet('every each once twice thrice times x days alternate weekdays workdays weekends weeknights mornings afternoons evenings nights'),
+  ...wordSet(
+    'every each once twice thrice times x days alternate weekdays workdays weekends weeknights mornings afternoons evenings nights',
+  ),
 ]);
 
 const repeating = (repeat: Repeat, rest?: Partial<RepeatValue>): RepeatValue => ({
@@ -128,10 +130,12 @@ function readPlaceInMonth(cursor: Cursor, interval: number, ending?: Pattern): R
 
 /** "twice a day" or "three times a week", of which a task can hold only the first. */
 function readSeveralTimes(cursor: Cursor): RepeatValue | undefined {
-  const times = cursor.pick(TIMES) ?? cursor.read(() => {
-    const count = readSmall(cursor);
-    return cursor.take(TIMES_WORD) ? count : undefined;
-  });
+  const times =
+    cursor.pick(TIMES) ??
+    cursor.read(() => {
+      const count = readSmall(cursor);
+      return cursor.take(TIMES_WORD) ? count : undefined;
+    });
   if (!times || times < 2) return undefined;
   const each = cursor.readAfter(PER, () => cursor.pick(UNITS)) ?? cursor.choose(ADVERBS);
   if (each?.every === 'week' && times === 7) return repeating(pace('day'));
@@ -176,7 +180,7 @@ function readAfterEvery(cursor: Cursor): RepeatValue | undefined {
   // "Every third Thursday" may as well be of the month.
   const doubt = ordinal && ordinal > 2 ? 'pattern' : undefined;
   if (weekdays) return repeating({ every: 'week', interval: count, weekdays }, { parts, doubt });
-  if (partOfDay) return repeating(pace('day', count), { parts });
+  if (partOfDay) return repeating(withDays(cursor, pace('day', count)).repeat, { parts });
   return ordinal && ordinal <= 31 && cursor.atBreak() ? repeating({ ...pace('month'), monthDay: ordinal }) : undefined;
 }
 
@@ -188,9 +192,10 @@ function readPluralDays(cursor: Cursor, led: boolean): RepeatValue | undefined {
   const describes = cursor.sees(DESCRIBING, -1);
   const weekdays = plural ? readWeekdays(cursor) : undefined;
   if (!weekdays) return undefined;
+  const isList = weekdays.length > 1 && cursor.word(-2) === 'and';
   const partOfDay = PARTS_OF_DAY.get(cursor.word().replace(/s$/, ''));
   if (partOfDay) cursor.at++;
-  if (!led && (describes || cursor.word() === 'with' || !(cursor.atBreak() || cursor.peek(readNumber))))
+  if (!led && ((describes && !isList) || cursor.word() === 'with' || !(cursor.atBreak() || cursor.peek(readNumber))))
     return undefined;
   return repeating({ every: 'week', interval: 1, weekdays }, { parts: partOfDay ? { partOfDay } : {} });
 }

@@ -6,7 +6,7 @@ import { spansIn } from './spans';
 import { offsetsOf } from './tokens';
 import type { Money, Span, Speech, TokenRange } from './types';
 
-export type Amount = Money & {
+type Amount = Money & {
   /** A currency was said. */
   explicit: boolean;
   /** Another number or another reading is nearly as likely. */

@@ -150,7 +150,8 @@ function moveToOwnZone(when: When, zone: string, { zone: own }: Setting): boolea
   const { repeat } = when;
   const shift = daysBetween(when.date, dayOf(start));
   if (shift && repeat?.monthDay) return false;
-  if (repeat?.weekdays) when.repeat = { ...repeat, weekdays: repeat.weekdays.map((day) => (day + shift + 7) % 7).sort() };
+  if (repeat?.weekdays)
+    when.repeat = { ...repeat, weekdays: repeat.weekdays.map((day) => (day + shift + 7) % 7).sort() };
   if (when.endTime) {
     const end = wallTimeIn(instantIn(`${when.endDate ?? when.date}T${when.endTime}`, zone), own);
     when.endTime = end > start ? timeOf(end) : undefined;

@@ -12,14 +12,14 @@ import { readWhen } from './when';
 
 const FILLERS = wordSet('um umm ummm uh uhh uhm er erm ah ahh hmm hm hmmm mm mmm');
 const RETRACTION = clue(`
-  [(actually|no|wait|oh) [,]] [(no|wait) [,]]
-  ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
+  [(actually|no|wait|oh) [,]] [(no|wait) [,]] ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last
+  (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
 const WEAK_RETRACTION = clue('[(actually|no|wait|oh) [,]] [(no|wait) [,]] (forget|cancel|ignore|delete|drop) that');
-const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|make the (goal|target|amount|time|date)|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
+const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|make the (goal|target|amount|time|date)|call it|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
 /** These take back what was said, whatever follows. */
 const CORRECTION = clue(`
-  [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i meant?|correction|or rather|no [,] not _ ,|[no [,]] tell a lie)
-  [[,] (${REPLACING})]`);
+  [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i
+  meant?|correction|or rather|no [,] not _ ,|[no [,]] tell a lie) [[,] (${REPLACING})]`);
 /** These do so only before another value of the kind just said. */
 const WEAK_CORRECTION = clue(
   `[oh|or] (well [[,] actually]|actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|(make|change) (that|it) [to]`,

@@ -47,7 +47,7 @@ export function stemsOfName(name: string): string[] {
   return (telling.length ? telling : words).map(stemOf);
 }
 
-export type NameIndex = Map<string, { name: string; stems: string[] }[]>;
+type NameIndex = Map<string, { name: string; stems: string[] }[]>;
 
 const indexes = new WeakMap<string[], NameIndex>();
 

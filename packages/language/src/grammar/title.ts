@@ -105,7 +105,8 @@ function skipOpening(cursor: Cursor, { lifted = [], event }: TitleOptions, place
     if (opensName(cursor)) break;
     if (cursor.take(LOOSE_MARK) || takeCarrier(cursor) || cursor.readAfter(WEAK_OPENERS, takeCarrier)) continue;
     if (followsGap() && cursor.take(LINK_TO_TITLE)) continue;
-    if (placing && ((!(listed && cursor.sees(OWN_VERB)) && cursor.take(PLACING)) || (listed && cursor.take(NEEDING)))) placing = false;
+    if (placing && ((!(listed && cursor.sees(OWN_VERB)) && cursor.take(PLACING)) || (listed && cursor.take(NEEDING))))
+      placing = false;
     else if (!event || !cursor.take(EVENT_CARRIERS)) break;
   }
   if (cursor.at > 0 && !listed && !cursor.sees(COUNTING_ARTICLE) && cursor.token(1)) cursor.take(ARTICLE);
@@ -137,7 +138,10 @@ function withoutCarriers({ setting }: Speech, said: Token[], options: TitleOptio
   const placed = tokens.length < said.length;
   const cursor = new Cursor(placed ? lineUp(tokens) : line, setting);
   skipOpening(cursor, options, placed);
-  const title = tokens.slice(cursor.at, endOfTitle(cursor, options));
+  return unquoted(tokens.slice(cursor.at, endOfTitle(cursor, options)));
+}
+
+function unquoted(title: Token[]): Token[] {
   const quoted =
     title[0]?.word === '"' && title.findIndex(({ word }, at) => at > 0 && word === '"') === title.length - 1;
   return quoted ? title.slice(1, -1) : title;
@@ -164,6 +168,10 @@ function doingAfterCondition(kept: Token[], title: Token[]): number | undefined 
   return to < 0 ? undefined : to + 1;
 }
 
+/** With a capital, except that "iPhone" and an address keep their small first letter. */
+export const asTitle = (words: string): string =>
+  /^[a-z][A-Z]/.test(words) || isLink(words.split(' ', 1)[0]!) ? words : capitalise(words);
+
 export function titleOf(
   speech: Speech,
   range: TokenRange,
@@ -175,8 +183,7 @@ export function titleOf(
   const title = doing
     ? `${spell(speech, tokens.slice(doing))} ${spell(speech, tokens.slice(0, doing - 1)).replace(/,$/, '')}`
     : spell(speech, tokens);
-  // "iPhone" and an address keep their small first letter.
-  return { title: /^[a-z][A-Z]/.test(title) || isLink(tokens[0]?.text ?? '') ? title : capitalise(title), reworded };
+  return { title: asTitle(title), reworded };
 }
 
 /** The words of `range` without fillers, corrected words, carriers such as "remind me to", and `skip`. May be empty. */
@@ -184,8 +191,13 @@ export const cleanTitle = (speech: Speech, range: TokenRange, skip?: TokenRange[
   titleOf(speech, range, { skip }).title;
 
 /** The same without `wrapping`, in the case that it was said in, and with its offsets. */
-export function nameIn(speech: Speech, range: TokenRange, skip: TokenRange[], wrapping: Wrapping): { name: string; start: number; end: number } {
+export function nameIn(
+  speech: Speech,
+  range: TokenRange,
+  skip: TokenRange[],
+  wrapping: Wrapping,
+): { name: string; start: number; end: number } {
   const [kept] = keptTokens(speech, range, { skip });
-  const tokens = unwrapped(withoutCarriers(speech, kept, {}), speech.setting, wrapping);
+  const tokens = unquoted(unwrapped(withoutCarriers(speech, kept, {}), speech.setting, wrapping));
   return { name: spell(speech, tokens), start: tokens[0]?.start ?? 0, end: tokens.at(-1)?.end ?? 0 };
 }

@@ -11,17 +11,17 @@ const TOKEN = new RegExp(
   ].join('|'),
   'giu',
 );
-const PLAIN = /^[!-~]+$/;
+const PLAIN = /^[ -~]*$/;
 const LETTER = /\p{L}/u;
-const SAME_MARK: Record<string, string> = { '–': '-', '—': '-', '“': '"', '”': '"', '\n': '\n' };
+const SAME_MARKS = new Map(Object.entries({ '–': '-', '—': '-', '“': '"', '”': '"', '\n': '\n' }));
 
-const fold = (text: string): string =>
-  PLAIN.test(text) ? text.toLowerCase() : (SAME_MARK[text] ?? (foldText(text).replace(/ /g, '') || text));
+const fold = (text: string): string => SAME_MARKS.get(text) ?? (foldText(text).replace(/ /g, '') || text);
 
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
   let lastEnd = -1;
   const blanked = withLinksBlanked(text);
+  const isPlain = blanked === text && PLAIN.test(text);
   TOKEN.lastIndex = 0;
   for (let found = TOKEN.exec(blanked); found; found = TOKEN.exec(blanked)) {
     const start = found.index;
@@ -30,7 +30,7 @@ export function tokenize(text: string): Token[] {
     const glued = start === lastEnd;
     lastEnd = end;
     if (said === '-' && glued && tokens.at(-1)?.kind === 'word' && LETTER.test(text.charAt(end))) continue;
-    const word = found[1] ? `${said.charAt(0).toLowerCase()}m` : fold(said);
+    const word = found[1] ? `${said.charAt(0).toLowerCase()}m` : isPlain ? said.toLowerCase() : fold(said);
     tokens.push({
       text: said,
       word,

@@ -66,7 +66,8 @@ function isShortWeekday(cursor: Cursor, led: boolean): boolean {
     const clock = readClock(cursor, true);
     return clock && (at || clock.marked || cursor.atStop());
   });
-  const ranged = cursor.token()?.glued && WEEKDAYS.has(cursor.word());
+  const ranged =
+    cursor.word() === 'to' ? WEEKDAYS.has(cursor.word(1)) : cursor.token()?.glued && WEEKDAYS.has(cursor.word());
   return timed || ranged || PARTS_OF_DAY.has(cursor.word()) || (led ? cursor.atBreak() : cursor.atStop());
 }
 
@@ -104,7 +105,7 @@ function readLoneMonthDay(cursor: Cursor, { lead, first, corrects }: Place): Day
 
 /** "in March", "by 2028". */
 function readStretch(cursor: Cursor, { lead }: Place): DayReading | undefined {
-  const isLimit = LIMITING_LEADS.has(lead);
+  const isLimit = LIMITING_LEADS.has(lead) || cursor.word(-1) === 'deadline';
   if (isLimit && !MONTHS.has(cursor.word()) && !cursor.sees(STEPPED_MONTH)) return readWholeYear(cursor);
   if (cursor.take(IN_MONTH)) return cursor.read(readWholeMonth) ?? readWholeYear(cursor);
   return isLimit || cursor.sees(STEPPED_MONTH) ? readWholeMonth(cursor) : undefined;

@@ -3,6 +3,7 @@ import { Cursor } from './cursor';
 import { readDay } from './days';
 import { minutesIn, readLength } from './lengths';
 import { clue, phrase, wordSet } from './pattern';
+import { endsName } from './numbers';
 import type { Place } from './place';
 import { isHyphenated, lineUp } from './tokens';
 import type { SpanValue, WhenParts } from './types';
@@ -93,6 +94,7 @@ function readPossessive(cursor: Cursor): WhenParts | undefined {
 
 /** A whole phrase of days and times. `said` is what a repeat just before it has given. */
 export function readWhen(cursor: Cursor, corrects?: WhenParts, said?: WhenParts): SpanValue | undefined {
+  if (endsName(cursor)) return undefined;
   const mention = cursor.read(readPossessive) ?? cursor.read(readLasting);
   if (mention) return { kind: 'when', parts: mention, rank: RANK.mention };
   const from = cursor.at;
