@@ -5,12 +5,12 @@ import { expect, test } from 'vitest';
 
 import { requestFor } from '../../test/speaker';
 
-const CLI = fileURLToPath(new URL('cli.ts', import.meta.url));
+const CLI = fileURLToPath(new URL('../../parse.mjs', import.meta.url));
 
 test('each line of a file saved on Windows gets its answer, and a bad one its error', () => {
   const requests = [requestFor('buy milk'), requestFor('buy milk', { currency: 'XYZ' }), requestFor('call Sam')];
   const input = `\uFEFF${requests.map((request) => JSON.stringify(request)).join('\r\n\r\n')}`;
-  const { stdout, status } = spawnSync(process.execPath, ['--import', 'tsx', CLI], { input, encoding: 'utf8' });
+  const { stdout, status } = spawnSync(process.execPath, [CLI], { input, encoding: 'utf8' });
   expect(
     stdout
       .trim()
