@@ -55,6 +55,7 @@ test('a card is corrected, closed, found again with its edits, saved and undone'
   await user.button('Done').click();
 
   await user.button('Close').click();
+  await expect(user.text(/^Kept under/)).toBeVisible();
   await expect(user.button(/^four things Ready to review/)).toBeVisible();
   await page.reload();
   await user.button(/^four things/).click();

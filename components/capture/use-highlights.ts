@@ -1,11 +1,10 @@
-import { findHighlights, wallTimeIn, type Highlight } from '@voice-planner/language';
+import { findHighlights, type Highlight } from '@voice-planner/language';
 
-import type { Draft } from '@/lib/capture/drafts';
+import { settingOf, type Draft } from '@/lib/capture/drafts';
 import { useKnownNames } from '@/lib/capture/known-names';
 
 /** The dates, amounts and known names in a draft, in order and never overlapping. All on the phone. */
-export function useHighlights({ transcript, createdAt, timezone, currency }: Draft): Highlight[] {
+export function useHighlights(draft: Draft): Highlight[] {
   const context = useKnownNames((state) => state.names);
-  if (!transcript) return [];
-  return findHighlights(transcript, { now: wallTimeIn(createdAt, timezone), currency, context });
+  return draft.transcript ? findHighlights(draft.transcript, settingOf(draft, context)) : [];
 }

@@ -23,7 +23,7 @@ type Props = {
   item: CardItem;
   surroundings: Surroundings;
   setting: Setting;
-  /** Off when the item's words are the whole transcript, which is just above. */
+  /** Off when the item's words are the whole transcript, which is just above, or the next item's too. */
   showHeard: boolean;
   onChange: (item: CardItem) => void;
   onEdit: (field: FieldName) => void;

@@ -5,10 +5,9 @@ import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { correctItem, isShared, replaceItem, shareField, tasksUnlike } from '@/lib/capture/card';
-import type { Capture } from '@/lib/capture/drafts';
+import { settingOf, type Capture } from '@/lib/capture/drafts';
 import { TYPE_NAMES, wordsOf, type CardItem, type FieldName } from '@/lib/capture/items';
 import { usableNames } from '@/lib/capture/problems';
-import { settingOf } from '@/lib/capture/proposal';
 import { blankItem } from '@/lib/capture/retype';
 import { useToday } from '@/lib/device/clock';
 
@@ -74,7 +73,7 @@ export function ItemList({ capture, context, items, onChange, editing, onEdit }:
 
   return (
     <>
-      {items.map((item) =>
+      {items.map((item, index) =>
         item.dropped ? (
           <DroppedItem
             key={item.key}
@@ -87,7 +86,7 @@ export function ItemList({ capture, context, items, onChange, editing, onEdit }:
             item={item}
             surroundings={surroundings}
             setting={setting}
-            showHeard={items.length > 1 && item.heard?.text !== transcript}
+            showHeard={items.length > 1 && ![transcript, items[index + 1]?.heard?.text].includes(item.heard?.text)}
             onChange={(next) => onChange(replaceItem(items, next))}
             onEdit={(field) => onEdit({ key: item.key, field })}
           >

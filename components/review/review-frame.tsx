@@ -15,6 +15,7 @@ import { lengthProblem, type Capture } from '@/lib/capture/drafts';
 import { readCapture } from '@/lib/capture/finish';
 import { keptItems, wordsOf, type CardItem } from '@/lib/capture/items';
 import { continueCapture } from '@/lib/capture/listening';
+import { closeCard } from '@/lib/capture/settle';
 import { countOf, formatDay } from '@/lib/common/format';
 import { toWallTime, useToday } from '@/lib/device/clock';
 import { mentionsSelfHarm } from '@/lib/mood/crisis';
@@ -82,6 +83,7 @@ export function ReviewFrame({ capture, items, footer, children }: Props): ReactN
       title="Review"
       subtitle={facts.filter(Boolean).join(' · ')}
       leave="close"
+      onLeave={closeCard}
       actions={keepTalking}
       footer={footer}
     >

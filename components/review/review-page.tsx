@@ -90,12 +90,12 @@ export function ReviewPage({ captureId }: { captureId: string }): ReactNode {
   const context = useKnownNames((state) => state.names);
   const unstored = useUnstored((all) => all[captureId]);
   if (unstored) return <UnstoredWords {...unstored} />;
-  if (capture && context) return <Review capture={capture} context={context} />;
+  // The answers are moments away, and a frame drawn meanwhile would only be thrown away.
+  if (capture === undefined || !context) return null;
+  if (capture) return <Review capture={capture} context={context} />;
   return (
     <Page title="Review" leave="close">
-      {capture === null && (
-        <EmptyState icon="done" title="Nothing to review" text="This capture has been saved or discarded." />
-      )}
+      <EmptyState icon="done" title="Nothing to review" text="This capture has been saved or discarded." />
     </Page>
   );
 }

@@ -62,3 +62,10 @@ test('a name that exists, or that the card is making, is not made again', () => 
   const log = { key: 'log', type: 'habit_log', fields: { value: 1, date: '2027-01-06' } };
   expect(firstProblem(correctItem([habit, log], log, { habit: 'Read' }, context), context)).toBeUndefined();
 });
+
+test('the steps of a new goal follow it while its name is typed again, and other tasks do not', () => {
+  let card = [{ key: 'goal', type: 'goal', fields: { name: 'Learn Danish' } }, ...items];
+  card = correctItem(card, card[1], { goal: 'Learn Danish' }, context);
+  for (const name of ['', 'Spanish']) card = correctItem(card, card[0], { name }, context);
+  expect(card.map(({ fields }) => fields.goal)).toEqual([undefined, 'Spanish', undefined]);
+});

@@ -1,10 +1,18 @@
 import type { ParseContext } from '@voice-planner/language';
 
-import { agreeToCreate, editItem, keptItems, type CardFields, type CardItem } from './items';
+import { agreeToCreate, editItem, isSameName, keptItems, type CardFields, type CardItem } from './items';
 import { unknownNames, usableNames } from './problems';
 
 export const replaceItem = (items: CardItem[], next: CardItem): CardItem[] =>
   items.map((item) => (item.key === next.key ? next : item));
+
+/** The tasks of a new goal, and the logs of a new habit, follow it to another name. */
+function followRename(items: CardItem[], { type, fields }: CardItem, { name }: CardFields): CardItem[] {
+  if (name === undefined || (type !== 'goal' && type !== 'habit')) return items;
+  const refers = (other: CardItem): boolean =>
+    other.fields[type] !== undefined && isSameName(other.fields[type], fields.name);
+  return items.map((other) => (refers(other) ? editItem(other, { [type]: name }) : other));
+}
 
 /** The user's correction to one item. A new name that they enter themselves needs no second yes. */
 export function correctItem(items: CardItem[], item: CardItem, change: CardFields, context: ParseContext): CardItem[] {
@@ -12,7 +20,7 @@ export function correctItem(items: CardItem[], item: CardItem, change: CardField
   const entered = unknownNames(edited, usableNames(context, replaceItem(items, edited))).filter(
     (field) => field in change,
   );
-  return replaceItem(items, entered.reduce(agreeToCreate, edited));
+  return replaceItem(followRename(items, item, change), entered.reduce(agreeToCreate, edited));
 }
 
 /** What the tasks of one breath often have in common, as the lines of a shopping list do. */

@@ -1,4 +1,4 @@
-import { MAX_TRANSCRIPT_LENGTH } from '@voice-planner/language';
+import { MAX_TRANSCRIPT_LENGTH, wallTimeIn, type ParseContext, type Setting } from '@voice-planner/language';
 import { eq } from 'drizzle-orm';
 
 import { usePreferences } from '@/lib/common/preferences';
@@ -25,6 +25,12 @@ export const newDraft = (origin: Draft['origin'], preset: Draft['preset'] = null
 
 export const lengthProblem = (transcript: string): string | undefined =>
   transcript.trim().length > MAX_TRANSCRIPT_LENGTH ? `Use at most ${MAX_TRANSCRIPT_LENGTH} characters.` : undefined;
+
+/** Words are always read as of when and where they were spoken. */
+export const settingOf = (
+  { createdAt, timezone, currency }: Pick<Draft, 'createdAt' | 'timezone' | 'currency'>,
+  context?: ParseContext,
+): Setting => ({ now: wallTimeIn(createdAt, timezone), zone: timezone, currency, context });
 
 /** A stored capture's words and how they were spoken, without what has become of them since. */
 export function asDraft({ id, transcript, createdAt, timezone, currency, origin, preset }: Draft): Draft {

@@ -122,7 +122,9 @@ export const agreeToCreate = (item: CardItem, name: NameField): CardItem => ({
   edited: true,
 });
 
-export const otherHalfOfDay = (time: Time): Time => timeOf(addMinutes(`2000-01-01T${time}`, 12 * 60)) ?? time;
+export const laterBy = (time: Time, minutes: number): Time => timeOf(addMinutes(`2000-01-01T${time}`, minutes)) ?? time;
+
+export const otherHalfOfDay = (time: Time): Time => laterBy(time, 12 * 60);
 
 export const flipTime = (item: CardItem): CardItem =>
   item.fields.time ? editItem(item, { time: otherHalfOfDay(item.fields.time) }) : item;

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { usePreferences } from '@/lib/common/preferences';
+import { showToast } from '@/lib/common/toast';
 import { onForeground } from '@/lib/device/foreground';
 import { feel } from '@/lib/device/haptics';
 import { listen, type SpeechEnd, type SpeechRun } from '@/lib/device/speech';
@@ -36,6 +37,12 @@ export function startRun(before: string, handsFree: boolean, send: (event: Sessi
 
   const end = (how: SpeechEnd): void => send({ type: 'ended', end: how, at: Date.now() });
 
+  function stopAtLimit(): void {
+    // The speaker may not be looking, and must not think that the rest was heard.
+    showToast({ message: 'Listening stops after a minute. “Keep talking” adds more.' });
+    send({ type: 'stop' });
+  }
+
   function stopIfSilentFor(ms: number): void {
     clearTimeout(pause);
     // The setting is read late, because from cold it has not loaded yet.
@@ -50,7 +57,7 @@ export function startRun(before: string, handsFree: boolean, send: (event: Sessi
     speech = listen(engine, hints(), {
       onStart() {
         if (!limit) feel('listening');
-        limit ??= setTimeout(() => send({ type: 'stop' }), LISTENING_LIMIT_MS);
+        limit ??= setTimeout(stopAtLimit, LISTENING_LIMIT_MS);
         if (!heard) stopIfSilentFor(FIRST_WORD_WAIT_MS);
         send({ type: 'started', at: Date.now(), engine });
       },

@@ -114,6 +114,7 @@ describe('listening', () => {
     expect(session().phase.status).toBe('listening');
     await pass(1000);
     await expectReviewOf('a long story');
+    expect(toast()).toMatch(/stops after a minute/);
   });
 
   test.each([stop, () => recogniser.fail('no-speech')])('silence is discarded with a toast', async (end) => {

@@ -14,6 +14,7 @@ import { finishCapture } from './finish';
 import { startRun } from './listening-run';
 import { capturePlace, showCaptureScreen, showIfWanted } from './listening-screen';
 import { advance, usesMicrophone, type Phase, type Session, type SessionEvent } from './listening-state';
+import { sayKept } from './settle';
 import { discardWords, storeWords, trackWords } from './unstored';
 
 /** The capture on screen. It lives outside React, so that a link can start listening before anything is drawn. */
@@ -97,7 +98,7 @@ function setAside(): Session | undefined {
   if (!session) return;
   send({ type: 'leave' });
   storeLast(session);
-  if (session.changed && session.draft.transcript.trim()) showToast({ message: 'Kept under “To review” on Today.' });
+  if (session.changed && session.draft.transcript.trim()) sayKept();
   return session;
 }
 

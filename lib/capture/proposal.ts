@@ -1,11 +1,4 @@
-import {
-  REVIEW_BELOW,
-  wallTimeIn,
-  type ItemType,
-  type ParseContext,
-  type ParsedItem,
-  type Setting,
-} from '@voice-planner/language';
+import { REVIEW_BELOW, type ItemType, type ParsedItem, type Setting } from '@voice-planner/language';
 
 import type { Db } from '@/lib/db';
 import { mentionsSelfHarm } from '@/lib/mood/crisis';
@@ -18,16 +11,6 @@ import { asNewTask } from './task-change';
 
 /** Low enough to be flagged, so that the card asks what the item is. */
 const DOUBTFUL = REVIEW_BELOW / 2;
-
-/** Words are always read as of when and where they were spoken. */
-export const settingOf = (
-  { createdAt, timezone, currency }: Pick<Capture, 'createdAt' | 'timezone' | 'currency'>,
-  context: ParseContext,
-): Setting => ({
-  now: wallTimeIn(createdAt, timezone),
-  currency,
-  context,
-});
 
 const presetType = ({ preset }: Capture): ItemType | undefined => preset?.type ?? (preset?.list ? 'task' : undefined);
 
@@ -46,7 +29,7 @@ function asPresetType(item: CardItem, type: ItemType | undefined, setting: Setti
   return converted.unsure?.length ? { ...converted, confidence: item.confidence } : converted;
 }
 
-/** Words of self-harm are kept as they were said, and are never offered as something to do. */
+/** Words of self-harm are kept as they were said, and never offered as something to do, whatever a link asks for. */
 function withoutHarmfulPlan(item: CardItem): CardItem {
   const words = item.heard?.text ?? '';
   return item.type !== 'journal' && item.type !== 'mood' && mentionsSelfHarm(words) ? noteOf(words) : item;

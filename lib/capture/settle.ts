@@ -1,5 +1,6 @@
 import { commit } from '@/lib/common/commit';
 import { goBack, navigation } from '@/lib/common/navigation';
+import { showToast } from '@/lib/common/toast';
 import type { Tx } from '@/lib/db';
 import { today } from '@/lib/device/clock';
 import { feel } from '@/lib/device/haptics';
@@ -14,6 +15,13 @@ import { saveCapture } from './save';
 export function isUnderReview(id: string): boolean {
   const route = navigation.isReady() ? navigation.getCurrentRoute() : undefined;
   return route?.name === 'Review' && (route.params as { captureId?: string }).captureId === id;
+}
+
+export const sayKept = (): void => showToast({ message: 'Kept under “To review” on Today.' });
+
+export function closeCard(): void {
+  goBack();
+  sayKept();
 }
 
 const settling = new Set<string>();

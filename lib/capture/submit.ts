@@ -9,10 +9,10 @@ import { write, type Db, type Tx } from '@/lib/db';
 import { pendingCaptures } from '@/lib/db/schema';
 import { useNetwork } from '@/lib/device/network';
 
-import { asDraft, type Capture, type Draft } from './drafts';
+import { asDraft, settingOf, type Capture, type Draft } from './drafts';
 import type { CardItem } from './items';
 import { currentNames, knownNames } from './known-names';
-import { draftProposal, proposalFrom, settingOf } from './proposal';
+import { draftProposal, proposalFrom } from './proposal';
 import { storeWords } from './unstored';
 
 /** The waits before the three retries. When the last of them fails too, so has the capture. */

@@ -28,9 +28,15 @@ export const movedDueAt = ({ dueAt }: Task, { date, time }: CardFields, day: Day
   joinDayAndTime(date ?? dayOf(dueAt ?? day), time ?? timeOf(dueAt ?? day));
 
 export async function applyChange(tx: Tx, fields: CardFields): Promise<void> {
-  const matches = await findOpenTasks(tx, fields.match ?? '');
+  const { match = '' } = fields;
+  const matches = await findOpenTasks(tx, match);
   const task = chosenTask(matches, fields);
-  if (!task) throw new RuleError(matches.length ? 'Choose the task to change.' : 'No open task matches the change.');
+  if (!task)
+    throw new RuleError(
+      matches.length
+        ? `Choose the task that “${match}” means.`
+        : `No open task matches “${match}”. Drop it, or add it as a new task.`,
+    );
   if (fields.action === 'complete') await setTaskDone(tx, task.id, true);
   else if (fields.action === 'plan') await planTask(tx, task.id, fields.date ?? today());
   else await rescheduleTask(tx, task.id, movedDueAt(task, fields, today()));
@@ -38,7 +44,9 @@ export async function applyChange(tx: Tx, fields: CardFields): Promise<void> {
 
 /** A change to no task, as a new one. In "move the sofa" the verb belongs to the title; in "mark it done" it does not. */
 export function asNewTask(change: CardItem, setting: Setting): CardItem {
-  const task = retype(change, 'task', setting);
+  // One of several in a sentence has words of its own.
+  const own = change.heard?.fields?.match;
+  const task = retype(own ? { ...change, heard: { text: own } } : change, 'task', setting);
   const { action, match = '' } = change.fields;
   return action === 'complete' ? editItem(task, { title: capitalise(match) }) : task;
 }

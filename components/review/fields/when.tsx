@@ -1,4 +1,4 @@
-import { addDays, addMinutes, timeOf, type ItemType, type Time } from '@voice-planner/language';
+import { addDays, type ItemType, type Time } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
 import { ReminderField, WeekdaysField } from '@/components/fields/choice-fields';
@@ -6,7 +6,7 @@ import { DayField, TimeField } from '@/components/fields/when-fields';
 import { NotificationsOffNotice } from '@/components/reminders/notifications-off-notice';
 import { RepeatField } from '@/components/tasks/repeat-field';
 import { ChoiceChips } from '@/components/ui/chip';
-import { reminderOf } from '@/lib/capture/items';
+import { laterBy, reminderOf } from '@/lib/capture/items';
 import { EVERY_DAY } from '@/lib/capture/retype';
 import { formatDay, formatReminder, formatTime } from '@/lib/common/format';
 import { describeRepeat } from '@/lib/tasks/repeat';
@@ -58,9 +58,6 @@ function daySpec(name: 'date' | 'endDate' | 'deadline', label: string, prefix = 
 const WAKING_HOURS = Array.from({ length: 15 }, (_, index) => `${String(7 + index).padStart(2, '0')}:00`);
 const USUAL_LENGTHS = [30, 60, 90, 120, 180];
 
-const endsAfter = (start: Time): Time[] =>
-  USUAL_LENGTHS.flatMap((minutes) => timeOf(addMinutes(`2000-01-01T${start}`, minutes)) ?? []);
-
 /** "9 AM" on a twelve-hour clock, so that a day's hours fit in three rows. */
 const shortTime = (time: Time): string => formatTime(time).replace(/:00(?=\s?[ap])/i, '');
 
@@ -68,7 +65,8 @@ function timeEditor(name: 'time' | 'endTime'): FieldSpec['Editor'] {
   return function TimeEditor({ item: { type, fields, today }, field, change, choose }) {
     const day = type === 'task' && !fields.date && { date: today };
     const isEnd = name === 'endTime';
-    const times = isEnd && fields.time ? endsAfter(fields.time) : WAKING_HOURS;
+    const start = isEnd && fields.time;
+    const times = start ? USUAL_LENGTHS.map((minutes) => laterBy(start, minutes)) : WAKING_HOURS;
     const none = type === 'event' && !isEnd ? 'All day' : `No ${field.label.toLowerCase()}`;
     return (
       <>
