@@ -10,7 +10,7 @@ const LINKING_WORDS = wordSet(`
   scratch sharp so sorry starting thanks that the then there this though til till to today tomorrow tonight too uh um until
   wait was we we're when with yeah yesterday every each monday tuesday wednesday thursday friday saturday sunday last`);
 
-const LEADING_WORDS = wordSet('a an and at by for from i in is it me my of on that the to up with');
+const LEADING_WORDS = wordSet('a about an and at by for from i in is it me my of on that the to up with');
 const LONGEST_LEAD = 4;
 const LONGEST_PHRASE = 12;
 /** Forms that no pattern lists: "Fridays", "tomorrow's", and the R of rands. */
@@ -121,6 +121,8 @@ export class Cursor {
     while (ahead < LONGEST_LEAD && LEADING_WORDS.has(this.word(ahead))) ahead++;
     const token = this.token(ahead);
     if (!token) return false;
+    // Of punctuation, only the point of ".50" starts a value.
+    if (token.word === ',' || token.word === '.') return token.word === '.' && this.token(ahead + 1)?.kind === 'number';
     return (
       token.kind === 'number' || VOCABULARY.has(token.word) || DERIVED_WORD.test(token.word) || isCurrency(token.text)
     );

@@ -1,7 +1,7 @@
 import { addDays, addMonths, MINUTES_PER_DAY, weekdayOf, type Day } from '../day';
 import type { Cursor } from './cursor';
 import { readAndFraction, readPair, readQuantity, readSmall } from './numbers';
-import { phrase, wordMap, type Pattern } from './pattern';
+import { clue, phrase, wordMap, type Pattern } from './pattern';
 
 /** A length of time. Months and days are kept apart from minutes because they are stepped on the calendar. */
 export type Length = { months: number; days: number; workdays: number; minutes: number };
@@ -32,17 +32,17 @@ const UNITS = wordMap<Unit>([
 // "A day's time".
 for (const [word, unit] of [...UNITS]) if (word.endsWith('s')) UNITS.set(`${word.slice(0, -1)}'s`, unit);
 export const DAY_UNITS = [...UNITS].flatMap(([word, [field]]) => (field === 'minutes' ? [] : word));
-const WORKDAYS = phrase('(business|working|work) days?');
+const WORKDAYS = clue('(business|working|work) days?');
 const MORE = phrase('more|full|whole|-');
 const JOINER = phrase('[,] [and]');
 const UP_TO = phrase('or|to|-');
-const OR_MORE = phrase('or (two|so)');
+const OR_MORE = clue('or (two|so)');
 
 export const WITHIN = phrase('(in|within|after) [about|around|roughly|like|exactly|just|the next|another]');
 /** What follows a length that counts from now, and which way. */
 export const FROM_NOW: [Pattern, number][] = [
-  [phrase('from [right] now|hence|later|time|in the future'), 1],
-  [phrase('ago|back|earlier'), -1],
+  [clue('from [right] now|hence|later|time|in the future'), 1],
+  [clue('ago|back|earlier'), -1],
 ];
 /** What follows a length that counts from another day or time, and which way. */
 export const DIRECTIONS: [Pattern, number][] = [

@@ -1,23 +1,23 @@
 import { MINUTES_PER_DAY } from '../day';
 import type { Cursor } from './cursor';
 import { minutesIn, readLength } from './lengths';
-import { phrase, wordSet } from './pattern';
+import { clue, wordSet } from './pattern';
 import type { SpanValue } from './types';
 
 const LONGEST = 365 * MINUTES_PER_DAY;
 const NOTICE = '(reminder|alert|alarm|notification|warning|notice|heads up|nudge|ping)';
-const OPENING = phrase('[and|but] [please|can you|also]');
-const ASKING = phrase(`
+const OPENING = clue('[and|but] [please|can you|also]');
+const ASKING = clue(`
   (remind|alert|ping|notify|warn|nudge|buzz|tell) (me|us) [about (it|that|this)|of (it|that)]|let me know|remind|
   [with|set|add|give me|send me|put|i want|i need] [an?|the] ${NOTICE} [for|of|set for|:]`);
-const WITH_A = phrase('[with|set|add|give me|send me]');
-const NOTICE_WORD = phrase(NOTICE);
-const ROUGHLY = phrase('[,] [about|like|around|at least]');
-const BEFORE = phrase(`
+const WITH_A = clue('[with|set|add|give me|send me]');
+const NOTICE_WORD = clue(NOTICE);
+const ROUGHLY = clue('[,] [about|like|around|at least]');
+const BEFORE = clue(`
   (before|beforehand|prior|ahead|early|earlier|in advance) [hand|of time|it starts|it's due|it is due|that|then|it]`);
-const THE_DAY = phrase('the (day|night|evening)');
-const THE_WEEK = phrase('the week');
-const ON_TIME = phrase('at the time|on time|when it (starts|begins)');
+const THE_DAY = clue('the (day|night|evening)');
+const THE_WEEK = clue('the week');
+const ON_TIME = clue('at the time|on time|when it (starts|begins)');
 /** No reminder is asked for without one of these. */
 export const REMINDER_SIGNS = wordSet(
   'remind reminder alert alarm ping notify notification notice warn warning nudge buzz tell know heads',

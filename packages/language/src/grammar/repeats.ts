@@ -5,7 +5,7 @@ import { PARTS_OF_DAY } from './clocks';
 import type { Cursor } from './cursor';
 import { readDate, readNthDay } from './dates';
 import { readNumber, readOrdinal, readQuantity, readSmall } from './numbers';
-import { clue, firstsOf, phrase, wordMap, wordSet, type Pattern } from './pattern';
+import { clue, firstsOf, wordMap, wordSet, type Pattern } from './pattern';
 import type { SpanValue } from './types';
 
 type RepeatValue = Extract<SpanValue, { kind: 'repeat' }>;
@@ -21,40 +21,40 @@ const UNITS = wordMap([
   ['year years', pace('year')],
 ]);
 const ADVERBS: [Pattern, Pace][] = [
-  [phrase('daily|nightly|everyday'), pace('day')],
-  [phrase('fortnightly|biweekly|bi weekly'), pace('week', 2)],
-  [phrase('weekly'), pace('week')],
-  [phrase('monthly'), pace('month')],
-  [phrase('quarterly'), pace('month', 3)],
-  [phrase('yearly|annually'), pace('year')],
+  [clue('daily|nightly|everyday'), pace('day')],
+  [clue('fortnightly|biweekly|bi weekly'), pace('week', 2)],
+  [clue('weekly'), pace('week')],
+  [clue('monthly'), pace('month')],
+  [clue('quarterly'), pace('month', 3)],
+  [clue('yearly|annually'), pace('year')],
 ];
 const WORKING_WEEK = [1, 2, 3, 4, 5];
 const DAY_SETS: [Pattern, number[]][] = [
-  [phrase('weekdays?|workdays?|(week|work|working|business) days?|weeknights?'), WORKING_WEEK],
-  [phrase('weekends?'), [0, 6]],
+  [clue('weekdays?|workdays?|(week|work|working|business) days?|weeknights?'), WORKING_WEEK],
+  [clue('weekends?'), [0, 6]],
 ];
 const TIMES = wordMap([
   ['twice', 2],
   ['thrice', 3],
 ]);
-const TIMES_WORD = phrase('times|x|days|nights');
-const PER = phrase('an?|per|every|each');
-const HOURS = phrase('hours?|hrs?');
+const TIMES_WORD = clue('times|x|days|nights');
+const PER = clue('an?|per|every|each');
+const HOURS = clue('hours?|hrs?');
 const RANKING = clue('first|1 st|last');
-const ALTERNATE = phrase('alternate');
-const OPENING = phrase('[[and] (repeat|repeats|repeating|recurring) [it|that|this]] [on|for]');
-const EVERY = phrase('(every|each) [single]');
-const OTHER = phrase('other|alternate');
-const ONCE = phrase('once (an?|per|every|each)');
-const AND = phrase('[,] (and|&)|,|/');
-const AND_THE = phrase('(and|&) [the]');
-const THROUGH = phrase('to|through|thru|till?|until|-');
-const OF_EVERY_MONTH = phrase('[day] (of|in) (every|each) month|(every|each) month|monthly');
-const OF_THE_MONTH = phrase('[day] of (the|every|each) month');
-const LAST_DAY = phrase('[at] [the] (last day|end)');
-const ON = phrase('[,] [on|every]');
-const ON_THE = phrase('[,] [on|by]');
-const EXCEPT = phrase('[,] (except|but|apart from) [on|for]');
+const ALTERNATE = clue('alternate');
+const OPENING = clue('[[and] (repeat|repeats|repeating|recurring) [it|that|this]] [on|for]');
+const EVERY = clue('(every|each) [single]');
+const OTHER = clue('other|alternate');
+const ONCE = clue('once (an?|per|every|each)');
+const AND = clue('[,] (and|&)|,|/');
+const AND_THE = clue('(and|&) [the]');
+const THROUGH = clue('to|through|thru|till?|until|-');
+const OF_EVERY_MONTH = clue('[day] (of|in) (every|each) month|(every|each) month|monthly');
+const OF_THE_MONTH = clue('[day] of (the|every|each) month');
+const LAST_DAY = clue('[at] [the] (last day|end)');
+const ON = clue('[,] [on|every]');
+const ON_THE = clue('[,] [on|by]');
+const EXCEPT = clue('[,] (except|but|apart from) [on|for]');
 const DESCRIBING = clue('the|a|an|my|our|your|his|her|their|this|that|for');
 /** No repeat is said without one of these. */
 export const REPEAT_SIGNS = new Set([

@@ -15,7 +15,7 @@ import { instantIn, wallTimeIn } from '../zone';
 import { onOrAfter } from './calendar';
 import { clockAt } from './clocks';
 import { gatherWhen } from './gather-when';
-import { wordMap } from './pattern';
+import { wordSet } from './pattern';
 import { spansIn } from './spans';
 import type { Clock, Doubt, PartOfDay, Setting, Span, Speech, TokenRange, WhenParts } from './types';
 
@@ -40,14 +40,10 @@ type Preference = 'future' | 'past';
 
 const NOON = 720;
 /** Words that tell am from pm when nothing else does. */
-const HINTS = wordMap<PartOfDay>([
-  ['breakfast wake alarm sunrise morning brunch', 'morning'],
-  [
-    `dinner supper drinks party concert gig movie movies cinema film theatre theater pub bar karaoke trivia quiz bed
-     evening night tonight reservation show comedy poker restaurant table club`,
-    'evening',
-  ],
-]);
+const MORNING_HINTS = wordSet('breakfast wake alarm sunrise morning brunch');
+const EVENING_HINTS = wordSet(`
+  dinner supper drinks party concert gig movie movies cinema film theatre theater pub bar karaoke trivia quiz bed
+  evening night tonight reservation show comedy poker restaurant table club`);
 
 const minutesOf = ({ hour, minute, shift = 0 }: Clock, half?: number): number =>
   (half === undefined ? hour * 60 : (hour % 12) * 60 + half) + minute + shift;
@@ -93,8 +89,9 @@ function withSaidDay(repeat: Repeat, { day }: WhenParts): Repeat {
 
 /** What the words of `range` suggest of am and pm. The morning wins, as in "breakfast club". */
 function hintIn({ tokens }: Speech, { from, to }: TokenRange): PartOfDay | undefined {
-  const hints = tokens.slice(from, to).map(({ word }) => HINTS.get(word));
-  return hints.includes('morning') ? 'morning' : hints.find(Boolean);
+  const words = tokens.slice(from, to);
+  if (words.some(({ word }) => MORNING_HINTS.has(word))) return 'morning';
+  return words.some(({ word }) => EVENING_HINTS.has(word)) ? 'evening' : undefined;
 }
 
 /** The start in minutes, if the words settle am or pm. */

@@ -42,9 +42,9 @@ function readReplacement(cursor: Cursor, earlier: Span): SpanValue | undefined {
 }
 
 /** The readers that need one of their `signs` to have been said, in the order in which they are tried. */
-const RARE_READERS: { signs: Set<string>; reader: Reader<SpanValue>; anywhere?: true }[] = [
-  { signs: LIST_SIGNS, reader: readList, anywhere: true },
-  { signs: GOAL_SIGNS, reader: readGoal, anywhere: true },
+const RARE_READERS: { signs: Set<string>; reader: Reader<SpanValue> }[] = [
+  { signs: LIST_SIGNS, reader: readList },
+  { signs: GOAL_SIGNS, reader: readGoal },
   { signs: REMINDER_SIGNS, reader: readReminder },
   { signs: REPEAT_SIGNS, reader: readRepeat },
 ];
@@ -56,12 +56,11 @@ function readWhenAfter(cursor: Cursor, previous: Span | undefined): SpanValue | 
 }
 
 function readValue(cursor: Cursor, rare: typeof RARE_READERS, previous: Span | undefined): SpanValue | undefined {
-  const mayStart = cursor.mayStartValue();
-  for (const { reader, anywhere } of rare) {
-    const value = mayStart || anywhere ? cursor.read(reader) : undefined;
+  for (const { reader } of rare) {
+    const value = cursor.read(reader);
     if (value) return value;
   }
-  if (!mayStart) return undefined;
+  if (!cursor.mayStartValue()) return undefined;
   return cursor.read(readAmount) ?? cursor.read(readWhenAfter, previous) ?? cursor.read(readBareNumber);
 }
 

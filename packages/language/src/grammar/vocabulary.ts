@@ -10,8 +10,6 @@ import './holidays';
 import './lengths';
 import './numbers';
 import './place';
-import './reminders';
-import './repeats';
 import './when-clocks';
 import './when-days';
 import './when';
