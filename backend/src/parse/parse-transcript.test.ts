@@ -46,6 +46,10 @@ describe('faults that other planners have had', () => {
     expect(say('delete mails up to January 30th')[0].heard.fields).toEqual({ date: 'up to January 30th' });
   });
 
+  test('won are no winnings', () => {
+    expect(say('500,000 won on rent')).toMatchObject([{ fields: { direction: 'expense' } }]);
+  });
+
   test('won have no minor unit', () => {
     expect(say('spent 500,000 won on rent')).toMatchObject([{ fields: { amountMinor: 500_000, currency: 'KRW' } }]);
   });

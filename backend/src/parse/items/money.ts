@@ -7,10 +7,11 @@ import {
   resolveWhen,
   spansIn,
   textOf,
+  type Span,
   type Wrapping,
 } from '@voice-planner/language';
 
-import { ask, flagged, GUESS_BELOW, type Clause, type Draft } from '../clause';
+import { ask, flagged, GUESS_BELOW, liesIn, type Clause, type Draft } from '../clause';
 import type { Word } from '../model/words';
 import { categoryOf } from './categories';
 
@@ -27,6 +28,12 @@ const NOTE: Wrapping = {
 
 const isPast = ({ wordClass, text }: Word): boolean => wordClass === 'past' || wordClass === 'was' || text === 'cost';
 
+/** Korean won are no winnings. */
+const withoutWon = (clause: Clause, amount: Span): Clause => ({
+  ...clause,
+  words: clause.words.filter((word) => word.text !== 'won' || !liesIn([amount], word)),
+});
+
 export function transactionsOf(clause: Clause): Draft[] | undefined {
   const { speech, range } = clause;
   const amount = resolveAmount(speech, range);
@@ -36,7 +43,7 @@ export function transactionsOf(clause: Clause): Draft[] | undefined {
   const date = when?.date ?? today;
   // "Venmo Carlos 40 tomorrow" has not been paid.
   if (date > today && !clause.words.some(isPast)) return undefined;
-  const direction = ask(clause, 'direction');
+  const direction = ask(amount.currency === 'KRW' ? withoutWon(clause, amount.span) : clause, 'direction');
   const category = categoryOf(clause, direction.answer);
   const spans = spansIn(speech, range);
   const isCorrected = spans.some(({ kind }) => kind === 'correction');
