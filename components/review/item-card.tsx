@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import { agreeToCreate, editItem, flipTime, TYPE_NAMES, type CardItem, type FieldName } from '@/lib/capture/items';
+import { editItem, flipTime, TYPE_NAMES, type CardItem, type FieldName, type NameField } from '@/lib/capture/items';
 import { problemsOf, unknownNames } from '@/lib/capture/problems';
 import { retype } from '@/lib/capture/retype';
 import { asNewTask } from '@/lib/capture/task-change';
@@ -27,11 +27,21 @@ type Props = {
   showHeard: boolean;
   onChange: (item: CardItem) => void;
   onEdit: (field: FieldName) => void;
+  onCreate: (field: NameField) => void;
   children?: ReactNode;
 };
 
 /** One proposed record. */
-export function ItemCard({ item, surroundings, setting, showHeard, onChange, onEdit, children }: Props): ReactNode {
+export function ItemCard({
+  item,
+  surroundings,
+  setting,
+  showHeard,
+  onChange,
+  onEdit,
+  onCreate,
+  children,
+}: Props): ReactNode {
   const view = { ...item, ...surroundings };
   const problems = problemsOf(item, surroundings.names);
   const doubts = [...(item.unsure ?? []), ...unknownNames(item, surroundings.names)];
@@ -73,7 +83,7 @@ export function ItemCard({ item, surroundings, setting, showHeard, onChange, onE
           onFlip={() => onChange(flipTime(item))}
         />
       </Column>
-      <ItemNotices item={view} problems={problems} onCreate={(field) => onChange(agreeToCreate(item, field))} />
+      <ItemNotices item={view} problems={problems} onCreate={onCreate} />
       {flagged && <TypeQuestion value={item.type} onChoose={chooseType} />}
       {children}
       {showHeard && !!item.heard && (

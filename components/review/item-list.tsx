@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import { correctItem, isShared, replaceItem, shareField, tasksUnlike } from '@/lib/capture/card';
+import { correctItem, createName, isShared, replaceItem, shareField, tasksUnlike } from '@/lib/capture/card';
 import { settingOf, type Capture } from '@/lib/capture/drafts';
 import { TYPE_NAMES, wordsOf, type CardItem, type FieldName } from '@/lib/capture/items';
 import { usableNames } from '@/lib/capture/problems';
@@ -89,6 +89,7 @@ export function ItemList({ capture, context, items, onChange, editing, onEdit }:
             showHeard={items.length > 1 && ![transcript, items[index + 1]?.heard?.text].includes(item.heard?.text)}
             onChange={(next) => onChange(replaceItem(items, next))}
             onEdit={(field) => onEdit({ key: item.key, field })}
+            onCreate={(field) => onChange(createName(items, item, field))}
           >
             {offerToShare(item)}
           </ItemCard>

@@ -5,7 +5,7 @@ import { fakeParser } from '@/test/fake-backend';
 import { rowsIn } from '@/test/planner';
 import { SPEAKER } from '@/test/speaker';
 
-import { correctItem, replaceItem, shareField, tasksUnlike } from './card';
+import { correctItem, createName, replaceItem, shareField, tasksUnlike } from './card';
 import { firstProblem } from './problems';
 import { saveCapture } from './save';
 import { keepEdits, submitCapture } from './submit';
@@ -54,6 +54,20 @@ test('a list that the user names is made once, and takes every task in one step'
   const [, market, ...others] = await rowsIn(taskLists);
   expect([market.name, others]).toEqual(['Market', []]);
   expect(await rowsIn(tasks)).toMatchObject([{ listId: market.id }, { listId: market.id }]);
+});
+
+test('agreeing to a list that was heard settles it for every task that has it', () => {
+  const heard = ['Market', 'market', 'Work'].map((list, key) => ({
+    key,
+    type: 'task',
+    fields: { list },
+    unsure: ['list'],
+  }));
+  expect(createName(heard, heard[0], 'list')).toMatchObject([
+    { create: ['list'], unsure: [] },
+    { unsure: [] },
+    { unsure: ['list'] },
+  ]);
 });
 
 test('a name that exists, or that the card is making, is not made again', () => {

@@ -1,10 +1,26 @@
 import type { ParseContext } from '@voice-planner/language';
 
-import { agreeToCreate, editItem, isSameName, keptItems, type CardFields, type CardItem } from './items';
+import {
+  agreeToCreate,
+  editItem,
+  isSameName,
+  keptItems,
+  type CardFields,
+  type CardItem,
+  type NameField,
+} from './items';
 import { unknownNames, usableNames } from './problems';
 
 export const replaceItem = (items: CardItem[], next: CardItem): CardItem[] =>
   items.map((item) => (item.key === next.key ? next : item));
+
+/** The user's yes to a name that was heard. It is no longer a guess, on any item that has it. */
+export const createName = (items: CardItem[], item: CardItem, field: NameField): CardItem[] =>
+  replaceItem(items, agreeToCreate(item, field)).map((other) =>
+    isSameName(other.fields[field], item.fields[field])
+      ? { ...other, unsure: other.unsure?.filter((name) => name !== field) }
+      : other,
+  );
 
 /** The tasks of a new goal, and the logs of a new habit, follow it to another name. */
 function followRename(items: CardItem[], { type, fields }: CardItem, { name }: CardFields): CardItem[] {
