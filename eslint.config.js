@@ -10,6 +10,7 @@ const LAYERS = [
   ['components'],
   ['account', 'backup', 'capture', 'device-sync', 'reminders', 'shortcut', 'today'].map((name) => `lib/${name}`),
   ['events', 'goals', 'habits', 'health', 'journal', 'money', 'mood', 'plan', 'tasks'].map((name) => `lib/${name}`),
+  ['lib/records'],
   ['lib/common'],
   ['lib/api', 'lib/db'],
   ['lib/device'],
@@ -54,6 +55,8 @@ const LOCAL_DATE = [
 module.exports = defineConfig([
   globalIgnores(['dist', 'ios', 'android', '.expo', '.data', 'test-results', 'playwright-report']),
   expo,
+  // Expo's TypeScript rules leave out this extension.
+  { ...expo.find(({ languageOptions, files }) => languageOptions && files?.includes('**/*.ts')), files: ['**/*.mts'] },
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     // tsc checks these, far faster.
@@ -73,7 +76,7 @@ module.exports = defineConfig([
   { files: ['lib/**', 'backend/**'], ignores: TESTS, rules: banImports(DEVICE, RXJS) },
   { files: ['lib/device/**'], rules: banImports(RXJS) },
   { files: PHONE_CODE, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES, ...LOCAL_DATE] } },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
+  { files: ['**/*.{js,mjs,mts}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
   // Playwright's fixtures call a function named `use`, which is no hook.
   { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);
