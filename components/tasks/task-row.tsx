@@ -13,6 +13,7 @@ import { openScreen } from '@/lib/common/navigation';
 import { useQuery, type Tx } from '@/lib/db';
 import { useSubtaskCounts } from '@/lib/tasks/row-details';
 import { subtasksOf } from '@/lib/tasks/rows';
+import { useSteady } from '@/lib/tasks/steady';
 import { createTask, type Task } from '@/lib/tasks/tasks';
 import { useTick } from '@/lib/tasks/ticks';
 
@@ -48,7 +49,7 @@ export function TaskText({
 }
 
 function Subtasks({ parent, shift }: { parent: Task; shift?: Shift }): ReactNode {
-  const subtasks = useQuery(subtasksOf, parent.id);
+  const subtasks = useSteady(useQuery(subtasksOf, parent.id));
   const [text, setText] = useState('');
   async function add(titles: string[]): Promise<void> {
     setText('');

@@ -8,7 +8,9 @@ import { NotificationsOffNotice } from '@/components/reminders/notifications-off
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
+import { Txt } from '@/components/ui/txt';
 import { formatDay, formatReminder, formatTime, formatWhen } from '@/lib/common/format';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
@@ -22,7 +24,6 @@ import { DaySheet, OptionSheet } from './choice-sheets';
 import { DueFields } from './due-fields';
 import { ParentSheet } from './parent-sheet';
 import { isWholeRepeat, RepeatField } from './repeat-field';
-import { SettingRow } from './setting-row';
 
 const SETTINGS = {
   due: { title: 'Due', icon: 'event' },
@@ -47,9 +48,14 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
   const badRepeat = !!repeat && !isWholeRepeat(repeat);
 
   const row = (setting: Setting, value: string | null | undefined): ReactNode => (
-    <SettingRow
+    <Row
       {...SETTINGS[setting]}
-      value={value}
+      aside={
+        <Txt kind={value ? 'label' : 'detail'} color={value ? 'accentText' : 'textSoft'} numberOfLines={2}>
+          {value ?? 'None'}
+        </Txt>
+      }
+      end={null}
       onPress={() => {
         Keyboard.dismiss();
         setOpen(setting);

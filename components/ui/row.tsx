@@ -3,7 +3,7 @@ import { Switch, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Icon, type IconName } from './icon';
-import { Column } from './stack';
+import { Column, Inline } from './stack';
 import { Tap } from './tap';
 import { Txt } from './txt';
 
@@ -11,6 +11,8 @@ type Props = {
   title: string;
   detail?: string;
   icon?: IconName;
+  /** Beside the title, or under it when the two do not fit. */
+  aside?: ReactNode;
   /** Shown at the end. A row that can be pressed shows a chevron if this is left out. */
   end?: ReactNode;
   danger?: boolean;
@@ -18,14 +20,24 @@ type Props = {
   onPress?: () => void;
 };
 
-export function Row({ title, detail, icon, end, danger = false, lines, onPress }: Props): ReactNode {
+export function Row({ title, detail, icon, aside, end, danger = false, lines, onPress }: Props): ReactNode {
+  const heading = (
+    <Txt color={danger ? 'danger' : 'text'} numberOfLines={lines}>
+      {title}
+    </Txt>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? 'danger' : 'textSoft'} />}
       <Column gap="none" grow>
-        <Txt color={danger ? 'danger' : 'text'} numberOfLines={lines}>
-          {title}
-        </Txt>
+        {aside ? (
+          <Inline wrap spread gap="none" style={styles.pair}>
+            {heading}
+            {aside}
+          </Inline>
+        ) : (
+          heading
+        )}
         {!!detail && <Txt kind="detail">{detail}</Txt>}
       </Column>
       {end === undefined && onPress ? <Icon name="chevron-right" color="outline" /> : end}
@@ -74,5 +86,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.sm,
   },
+  pair: { columnGap: theme.space.md },
   inert: { pointerEvents: 'none' },
 }));

@@ -8,7 +8,7 @@ import { isShelved } from './entries';
 
 /** `carried` counts what was put off, dropped or done late. It stays part of `planned`. */
 export type DayTally = { day: Day; planned: number; done: number; carried: number };
-export type Completion = { planned: number; done: number; percent: number | null };
+type Completion = { planned: number; done: number; percent: number | null };
 export type Week = Completion & { monday: Day; days: (Completion & { day: Day })[] };
 
 export async function dayTallies(db: Db, first: Day, dayCount: number): Promise<DayTally[]> {

@@ -13,9 +13,9 @@ import { dueBefore, dueBetween } from './beside-plan';
 const DAYS_AHEAD = 3;
 
 export type Reason = 'unfinished' | 'due' | 'goal' | 'overdue' | 'inbox';
-export type Suggestion = { task: Task; goalName?: string };
+type Suggestion = { task: Task; goalName?: string };
 /** `more` says that the limit cut the group short. */
-export type SuggestionGroup = { reason: Reason; suggestions: Suggestion[]; more: boolean };
+type SuggestionGroup = { reason: Reason; suggestions: Suggestion[]; more: boolean };
 
 /** What is worth planning for a day. A task is offered once, and not at all if a coming day has it. */
 export async function suggestionsFor(db: Db, limit: number, day: Day, today: Day): Promise<SuggestionGroup[]> {

@@ -23,7 +23,7 @@ import { changeTasks, findTask, idsOf, orderAt, requireTask, subtasksOf, taskSea
 export { findTask, type Task } from './rows';
 
 type Content = Pick<Task, 'title' | 'notes' | 'dueAt' | 'reminderMinutesBefore' | 'repeat'>;
-export type TaskChange = Partial<Content & Pick<Task, 'goalId' | 'syncToDevice'>>;
+type TaskChange = Partial<Content & Pick<Task, 'goalId' | 'syncToDevice'>>;
 /** With a time and no word on the reminder, it reminds at that time; `null` turns that off. */
 export type NewTask = TaskChange &
   Pick<Task, 'title'> &

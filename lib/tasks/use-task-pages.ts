@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { watch, type Db } from '@/lib/db';
 
 import type { Task } from './rows';
+import { reusing } from './steady';
 
 const PAGE_SIZE = 30;
 /** As many as are worth changing in one transaction. */
@@ -18,12 +19,6 @@ export type TaskPages = {
   loadMore: () => void;
   loadAll: () => void;
 };
-
-/** A task that did not change keeps its identity, so that one tick draws one row. */
-function reusing(before: Task[] = [], fresh: Task[]): Task[] {
-  const known = new Map(before.map((task) => [JSON.stringify(task), task]));
-  return fresh.map((task) => known.get(JSON.stringify(task)) ?? task);
-}
 
 /** A live query that reads only as far as the user has scrolled. A failed read goes to the error boundary. */
 export function useTaskPages<Args extends string[]>(
