@@ -65,3 +65,14 @@ test('a new capture starts clear of the last one’s toast', async ({ user }) =>
   await user.say('pay the rent');
   expect(await user.button('Undo').count()).toBe(0);
 });
+
+test('a write that fails under a sheet is told inside the sheet', async ({ page, user }) => {
+  await page.goto('/tasks/lists');
+  await user.button('New list').click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('textbox').fill('Garden');
+  await setDiskFull(page, true);
+  await page.keyboard.press('Enter');
+  await expect(sheet.getByRole('alert')).toContainText('out of space');
+  await expect(sheet.getByRole('textbox')).toHaveValue('Garden');
+});

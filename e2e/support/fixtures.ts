@@ -4,7 +4,7 @@ import { scriptRecogniser } from './recogniser';
 import { startServer } from './server';
 
 /** Wednesday, 10:00 in New York. */
-export const START = '2027-01-06T15:00:00Z';
+const START = '2027-01-06T15:00:00Z';
 
 export function userOf(page, server) {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });

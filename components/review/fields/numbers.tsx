@@ -15,6 +15,7 @@ function amountSpec(name: 'amountMinor' | 'targetMinor', label: string): FieldSp
     <AmountField
       {...field}
       autoFocus
+      selectTextOnFocus
       currency={fields.currency ?? ''}
       value={fields[name]}
       onChange={(amount) => change({ [name]: amount })}
