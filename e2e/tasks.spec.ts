@@ -134,13 +134,15 @@ test('a repeating task with subtasks is edited, completed, undone and skipped', 
   await user.button('Dismiss').click();
   await user.field('Title').fill('Clean');
   await user.field('Add a subtask').click();
-  await page.keyboard.type('Dust\nMop\nBins\n');
+  await page.keyboard.type('Dust\nMop\nbins tomorrow\n');
   await slideFinger(page, editor.getByTestId('drag-handle').nth(2), 0, -110);
   await expectOrder(editor, ['Completed', 'Bins', 'Dust', 'Mop']);
-  await user.button('Bins').click();
+  await user.button('Bins Tomorrow').click();
   await page.getByRole('radio', { name: 'Today' }).click();
   await user.button('Done').click();
   await user.button(/^Due/).click();
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await user.button(/^Due.*Tomorrow/).click();
   await user.field('Due date').fill('2027-01-08');
   await user.field('Time').fill('09:30');
   await user.button('Done').click();

@@ -36,14 +36,7 @@ export function TaskFinder({ label, verb, has, onChoose, onCreate }: Props): Rea
   const matches = words ? found.filter((task) => !has(task)).slice(0, MATCHES_SHOWN) : [];
   return (
     <>
-      <EntryRow
-        label={label}
-        submitLabel="Add as new"
-        text={entry.text}
-        error={entry.error}
-        onChangeText={entry.type}
-        onSubmit={entry.add}
-      />
+      <EntryRow label={label} submitLabel="Add as new" entry={entry} />
       <EntryPreview entry={entry} />
       {matches.map((task) => (
         <Fragment key={task.id}>

@@ -7,20 +7,19 @@ import { Icon } from '@/components/ui/icon';
 import { Txt } from '@/components/ui/txt';
 
 import { LineInput } from './line-input';
+import type { TaskEntry } from './use-task-entry';
 
 type Props = {
   label: string;
   submitLabel: string;
-  text: string;
-  error: string | undefined;
+  entry: TaskEntry;
   /** Takes the place of the submit button while the field is empty. */
   idle?: ReactNode;
-  onChangeText: (text: string) => void;
-  onSubmit: () => void;
 };
 
-/** A row in which things are typed one after another, with its plus in line with the checkboxes around it. */
-export function EntryRow({ label, submitLabel, text, error, idle, onChangeText, onSubmit }: Props): ReactNode {
+/** A row in which tasks are typed one after another, with its plus in line with the checkboxes around it. */
+export function EntryRow({ label, submitLabel, entry, idle }: Props): ReactNode {
+  const { text, error, type, add } = entry;
   return (
     <>
       <View style={styles.row}>
@@ -32,17 +31,11 @@ export function EntryRow({ label, submitLabel, text, error, idle, onChangeText, 
           placeholder={label}
           style={styles.input}
           value={text}
-          onChangeText={onChangeText}
-          onSubmit={onSubmit}
+          onChangeText={type}
+          onSubmit={add}
         />
         {text.trim() ? (
-          <IconButton
-            label={submitLabel}
-            icon="arrow-circle-up"
-            color="accentText"
-            disabled={!!error}
-            onPress={onSubmit}
-          />
+          <IconButton label={submitLabel} icon="arrow-circle-up" color="accentText" disabled={!!error} onPress={add} />
         ) : (
           idle
         )}

@@ -19,19 +19,16 @@ export function QuickAdd({ listId }: { listId: string }): ReactNode {
     const message = `Added ${nameOf(adding)}${elsewhere ? ` to ${elsewhere}` : ''}`;
     return commit((tx) => addAtTop(tx, adding, listId), message);
   });
-  const { text, error, type, add } = entry;
+  const { text, error } = entry;
   return (
     <View style={[styles.box, !!text && styles.active, !!error && styles.invalid]}>
       <EntryRow
         label="Add a task"
         submitLabel="Add"
-        text={text}
-        error={error}
+        entry={entry}
         idle={
           <IconButton label="New task with details" icon="tune" onPress={() => openScreen('TaskEdit', { listId })} />
         }
-        onChangeText={type}
-        onSubmit={add}
       />
       <EntryPreview entry={entry} />
     </View>

@@ -1,23 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { linesError, linesOf } from '@/lib/tasks/lines';
+import { NOT_FOR_SUBTASKS, type TypedTask } from '@/lib/tasks/quick-add';
 
+import { EntryPreview } from './entry-preview';
 import { EntryRow } from './entry-row';
+import { useTaskEntry, type TaskEntry } from './use-task-entry';
 
-type Props = { text: string; onChangeText: (text: string) => void; onAdd: (titles: string[]) => void };
+export const useSubtaskEntry = (save: (subtasks: TypedTask[]) => Promise<boolean>): TaskEntry =>
+  useTaskEntry(save, NOT_FOR_SUBTASKS);
 
 /** The row where subtasks are typed one after another, or pasted a line each. */
-export function SubtaskEntry({ text, onChangeText, onAdd }: Props): ReactNode {
-  const titles = linesOf(text);
-  const error = linesError(titles);
+export function SubtaskEntry({ entry }: { entry: TaskEntry }): ReactNode {
   return (
-    <EntryRow
-      label="Add a subtask"
-      submitLabel="Add subtask"
-      text={text}
-      error={error}
-      onChangeText={onChangeText}
-      onSubmit={() => titles.length && !error && onAdd(titles)}
-    />
+    <>
+      <EntryRow label="Add a subtask" submitLabel="Add subtask" entry={entry} />
+      {entry.tasks.length === 1 && <EntryPreview entry={entry} />}
+    </>
   );
 }

@@ -16,21 +16,20 @@ import { feel } from '@/lib/device/haptics';
 import { newId } from '@/lib/device/ids';
 import { commitDelete, commitSkip } from '@/lib/tasks/actions';
 import { editsBetween, isSavable, saveForm, titleError, type SubtaskDraft, type TaskForm } from '@/lib/tasks/form';
-import { linesOf } from '@/lib/tasks/lines';
+import type { TypedTask } from '@/lib/tasks/quick-add';
 
 import { DragList, MoveButtons } from './drag-list';
 import { LineInput } from './line-input';
 import { SubtaskDraftRow, SubtaskSheet } from './subtask-draft-row';
-import { SubtaskEntry } from './subtask-entry';
+import { SubtaskEntry, useSubtaskEntry } from './subtask-entry';
 import { TaskSettings } from './task-settings';
 
-const draftsOf = (titles: string[]): SubtaskDraft[] =>
-  titles.map((title) => ({ id: newId(), title, done: false, dueAt: null }));
+const draftsOf = (typed: TypedTask[]): SubtaskDraft[] =>
+  typed.map(({ title, dueAt }) => ({ id: newId(), title, done: false, dueAt: dueAt ?? null }));
 
 /** `stored` is live: a field that the user has not edited follows changes made elsewhere. */
 export function TaskEditor({ id, stored }: { id?: string; stored: TaskForm }): ReactNode {
   const [edits, setEdits] = useState<Partial<TaskForm>>({});
-  const [entry, setEntry] = useState('');
   const [openSubtaskId, setOpenSubtaskId] = useState<string>();
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
@@ -40,10 +39,14 @@ export function TaskEditor({ id, stored }: { id?: string; stored: TaskForm }): R
   const before = { ...stored, subtasks: startingSubtasks };
   const form = { ...before, ...edits };
   const { subtasks } = form;
-  const edited = Object.keys(editsBetween(before, form)).length > 0 || !!entry.trim();
+  const change = (next: Partial<TaskForm>): void => setEdits((last) => ({ ...last, ...next }));
+  const entry = useSubtaskEntry(async (typed) => {
+    change({ subtasks: [...subtasks, ...draftsOf(typed)] });
+    return true;
+  });
+  const edited = Object.keys(editsBetween(before, form)).length > 0 || entry.tasks.length > 0;
   const close = useLeaveGuard(edited);
 
-  const change = (next: Partial<TaskForm>): void => setEdits((last) => ({ ...last, ...next }));
   const changeSubtask = (subtaskId: string, next: Partial<SubtaskDraft>): void =>
     change({ subtasks: subtasks.map((subtask) => (subtask.id === subtaskId ? { ...subtask, ...next } : subtask)) });
   function placeSubtask(subtaskId: string, afterId: string | null): void {
@@ -63,7 +66,7 @@ export function TaskEditor({ id, stored }: { id?: string; stored: TaskForm }): R
     if (busy) return;
     if (id && !edited) return close();
     // A subtask that is still being typed counts too.
-    const whole = { ...form, subtasks: [...subtasks, ...draftsOf(form.parent ? [] : linesOf(entry))] };
+    const whole = { ...form, subtasks: [...subtasks, ...draftsOf(form.parent ? [] : entry.tasks)] };
     setTried(true);
     if (!isSavable(whole)) return showToast({ message: 'Not saved: a field needs correcting.', tone: 'error' });
     void finish(() => commit((tx) => saveForm(tx, id, before, whole), `Saved “${form.title.trim()}”`));
@@ -104,14 +107,7 @@ export function TaskEditor({ id, stored }: { id?: string; stored: TaskForm }): R
     <Column gap="lg">
       {!form.parent && (
         <CardSlice first={!subtasks.length} last>
-          <SubtaskEntry
-            text={entry}
-            onChangeText={setEntry}
-            onAdd={(titles) => {
-              change({ subtasks: [...subtasks, ...draftsOf(titles)] });
-              setEntry('');
-            }}
-          />
+          <SubtaskEntry entry={entry} />
         </CardSlice>
       )}
       <TaskSettings id={id} form={form} onChange={change} />

@@ -7,17 +7,16 @@ import { Icon } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import { commit } from '@/lib/common/commit';
-import { countOf } from '@/lib/common/format';
 import { openScreen } from '@/lib/common/navigation';
-import { useQuery, type Tx } from '@/lib/db';
+import { useQuery } from '@/lib/db';
+import { commitNewSubtasks } from '@/lib/tasks/actions';
 import { useSubtaskCounts } from '@/lib/tasks/row-details';
 import { subtasksOf } from '@/lib/tasks/rows';
 import { useSteady } from '@/lib/tasks/steady';
-import { createTask, type Task } from '@/lib/tasks/tasks';
+import type { Task } from '@/lib/tasks/tasks';
 import { useTick } from '@/lib/tasks/ticks';
 
-import { SubtaskEntry } from './subtask-entry';
+import { SubtaskEntry, useSubtaskEntry } from './subtask-entry';
 import { TaskFacts, type Extra } from './task-facts';
 import { TaskSwipes, type Shift } from './task-swipes';
 
@@ -50,22 +49,14 @@ export function TaskText({
 
 function Subtasks({ parent, shift }: { parent: Task; shift?: Shift }): ReactNode {
   const subtasks = useSteady(useQuery(subtasksOf, parent.id));
-  const [text, setText] = useState('');
-  async function add(titles: string[]): Promise<void> {
-    setText('');
-    const work = async (tx: Tx): Promise<void> => {
-      for (const title of titles) await createTask(tx, { title, parentId: parent.id });
-    };
-    const added = titles.length > 1 ? countOf(titles.length, 'subtask') : `“${titles[0]}”`;
-    if (!(await commit(work, `Added ${added}`))) setText(text);
-  }
+  const entry = useSubtaskEntry((typed) => commitNewSubtasks(parent, typed));
   if (!subtasks) return null;
   return (
     <View style={styles.subtasks}>
       {subtasks.map((subtask) => (
         <TaskRow key={subtask.id} task={subtask} shift={shift} nested />
       ))}
-      {!parent.done && <SubtaskEntry text={text} onChangeText={setText} onAdd={add} />}
+      {!parent.done && <SubtaskEntry entry={entry} />}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export type TaskEntry = {
 };
 
 /** The state of any field in which tasks are typed or pasted. */
-export function useTaskEntry(save: (tasks: TypedTask[]) => Promise<boolean>): TaskEntry {
+export function useTaskEntry(save: (tasks: TypedTask[]) => Promise<boolean>, neverRead: Reading[] = []): TaskEntry {
   const context = useKnownNames((known) => known.names);
   const currency = usePreferences((preferences) => preferences.currency);
   const zone = useClock((clock) => clock.zone);
@@ -31,7 +31,11 @@ export function useTaskEntry(save: (tasks: TypedTask[]) => Promise<boolean>): Ta
   const [{ text, at }, setTyped] = useState({ text: '', at: '' });
   const [refused, setRefused] = useState<Reading[]>([]);
   const lines = linesOf(text);
-  const tasks = readLines(lines, { now: at, zone, currency, context }, refused);
+  const tasks = readLines(
+    lines,
+    { now: at, zone, currency, context },
+    lines.length > 1 ? neverRead : [...neverRead, ...refused],
+  );
   const error = linesError(tasks.map(({ title }) => title));
 
   function type(next: string): void {

@@ -1,6 +1,6 @@
 import { commit } from '@/lib/common/commit';
 import { feel } from '@/lib/device/haptics';
-import { nameOf } from '@/lib/tasks/actions';
+import { commitEach, nameOf } from '@/lib/tasks/actions';
 import { createTyped, type TypedTask } from '@/lib/tasks/quick-add';
 import { updateTask, type Task } from '@/lib/tasks/tasks';
 
@@ -16,12 +16,7 @@ export const commitDeleteGoal = ({ id, name }: Goal): Promise<boolean> =>
 
 /** The new tasks go to Inbox and to this goal, unless they name another. */
 export const commitNewSteps = (goal: Goal, steps: TypedTask[]): Promise<boolean> =>
-  commit(
-    async (tx) => {
-      for (const step of steps) await createTyped(tx, step, { goalId: goal.id });
-    },
-    `Added ${nameOf(steps)}`,
-  );
+  commitEach(steps, (tx, step) => createTyped(tx, step, { goalId: goal.id }), `Added ${nameOf(steps)}`);
 
 export const commitLink = (goal: Goal, task: Task): Promise<boolean> =>
   commit((tx) => updateTask(tx, task.id, { goalId: goal.id }), `Linked ${nameOf([task])} to “${goal.name}”`);

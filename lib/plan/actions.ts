@@ -3,7 +3,7 @@ import { addDays, dayOf, type Day } from '@voice-planner/language';
 import { commit } from '@/lib/common/commit';
 import { countOf, formatWhen } from '@/lib/common/format';
 import { today } from '@/lib/device/clock';
-import { nameOf } from '@/lib/tasks/actions';
+import { commitEach, nameOf } from '@/lib/tasks/actions';
 import { createTyped, type TypedTask } from '@/lib/tasks/quick-add';
 
 import { dayInSentence } from './day-names';
@@ -22,10 +22,9 @@ export const commitPlaceInPlan = (day: Day, id: string, afterId: string | null):
 
 /** The new tasks go to Inbox, unless they name a list. */
 export const commitNewPlanned = (tasks: TypedTask[], day: Day): Promise<boolean> =>
-  commit(
-    async (tx) => {
-      for (const task of tasks) await planTask(tx, await createTyped(tx, task), day);
-    },
+  commitEach(
+    tasks,
+    async (tx, task) => planTask(tx, await createTyped(tx, task), day),
     `Planned ${nameOf(tasks)} for ${dayInSentence(day, today())}`,
   );
 
@@ -33,12 +32,11 @@ export const commitNewPlanned = (tasks: TypedTask[], day: Day): Promise<boolean>
 export function commitNewOnDay(tasks: TypedTask[], day: Day): Promise<boolean> {
   const isLater = ({ dueAt }: TypedTask): boolean => !!dueAt && dayOf(dueAt) > day;
   const laterDue = tasks.length === 1 && tasks.find(isLater)?.dueAt;
-  return commit(
-    async (tx) => {
-      for (const task of tasks) {
-        const id = await createTyped(tx, task);
-        if (!isLater(task)) await planTask(tx, id, day);
-      }
+  return commitEach(
+    tasks,
+    async (tx, task) => {
+      const id = await createTyped(tx, task);
+      if (!isLater(task)) await planTask(tx, id, day);
     },
     `Added ${nameOf(tasks)}${laterDue ? ` for ${formatWhen(laterDue, today())}` : ''}`,
   );

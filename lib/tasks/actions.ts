@@ -10,7 +10,7 @@ import { planTask, unplanTask } from '@/lib/plan/entries';
 import { placeList, type TaskList } from './lists';
 import { skipOccurrence } from './occurrences';
 import { idsOf, type Task } from './rows';
-import { rescheduleTask, setTaskDone } from './tasks';
+import { createTask, rescheduleTask, setTaskDone, type NewTask } from './tasks';
 import { deleteTasks } from './trash';
 import { moveTasks, placeTask } from './tree';
 
@@ -21,14 +21,21 @@ type Named = Pick<Task, 'id' | 'title'>;
 export const nameOf = (chosen: Pick<Task, 'title'>[]): string =>
   chosen.length === 1 ? `“${chosen[0]?.title}”` : countOf(chosen.length, 'task');
 
-const commitEach = (
-  chosen: Task[],
-  work: (tx: Tx, task: Task) => Promise<unknown>,
+export const commitEach = <T>(
+  chosen: T[],
+  work: (tx: Tx, task: T) => Promise<unknown>,
   message: string,
 ): Promise<boolean> =>
   commit(async (tx) => {
     for (const task of chosen) await work(tx, task);
   }, message);
+
+export const commitNewSubtasks = (parent: Task, subtasks: NewTask[]): Promise<boolean> =>
+  commitEach(
+    subtasks,
+    (tx, subtask) => createTask(tx, { ...subtask, parentId: parent.id }),
+    `Added ${nameOf(subtasks)}`,
+  );
 
 export const commitDone = (chosen: Task[], done: boolean): Promise<boolean> =>
   commitEach(chosen, (tx, { id }) => setTaskDone(tx, id, done), `${done ? 'Completed' : 'Reopened'} ${nameOf(chosen)}`);

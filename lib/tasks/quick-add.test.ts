@@ -4,7 +4,7 @@ import { act, listed } from '@/test/tasks';
 
 import { linesError, linesOf } from './lines';
 import { createList } from './lists';
-import { addAtTop, readLine } from './quick-add';
+import { addAtTop, NOT_FOR_SUBTASKS, readLine } from './quick-add';
 
 const context = { lists: ['Inbox', 'Work'], goals: [], habits: [], categories: { expense: [], income: [] } };
 const setting = { now: '2027-01-06T10:00', zone: 'America/New_York', currency: 'USD', context };
@@ -17,6 +17,9 @@ test.each([
   ['https://example.com/2027/01/08 notes', [], { title: 'https://example.com/2027/01/08 notes' }],
   ['iPhone repair tomorrow', ['when'], { title: 'iPhone repair tomorrow' }],
   ['call Bo at 3pm PST', [], { title: 'Call Bo', dueAt: '2027-01-06T18:00' }],
+  ['book hotel fri', NOT_FOR_SUBTASKS, { title: 'Book hotel', dueAt: '2027-01-08' }],
+  ['bins every monday', NOT_FOR_SUBTASKS, { title: 'Bins every monday' }],
+  ['add slides to my work list', NOT_FOR_SUBTASKS, { title: 'Add slides to my work list' }],
   ['read The 5th Wave', [], { title: 'Read The 5th Wave' }],
   ['add slides to my work list tomorrow', [], { title: 'Slides', list: 'Work', dueAt: '2027-01-07' }],
   ['add tomorrow slides to my work list', ['when'], { title: 'Tomorrow slides', list: 'Work' }],

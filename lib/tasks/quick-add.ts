@@ -23,6 +23,9 @@ export type Reading = 'when' | 'repeat' | 'reminder' | 'list' | 'goal' | 'detail
 /** A task as typed, which knows its list and goal by name. */
 export type TypedTask = NewTask & { list?: string; goal?: string };
 
+/** A subtask can have a date, but takes no other reading. */
+export const NOT_FOR_SUBTASKS: Reading[] = ['repeat', 'reminder', 'list', 'goal', 'details'];
+
 /** Letters that mean nothing to the grammar. */
 const standIn = (index: number): string => `Zqx${'q'.repeat(index)}xqz`;
 const STAND_IN = /zqx(q*)xqz/gi;
@@ -91,9 +94,7 @@ export function readLine(text: string, setting: Setting, refused: Reading[] = []
 /** A task for each line. Text that is far too long to be added is not worth reading at each keystroke. */
 export function readLines(lines: string[], setting: Setting, refused: Reading[]): TypedTask[] {
   const readable = (line: string): boolean => lines.length <= MAX_LINES && line.length <= LONGEST_READ;
-  return lines.map((line) =>
-    readable(line) ? readLine(line, setting, lines.length > 1 ? [] : refused) : { title: line },
-  );
+  return lines.map((line) => (readable(line) ? readLine(line, setting, refused) : { title: line }));
 }
 
 type Defaults = Pick<NewTask, 'listId' | 'goalId'>;
