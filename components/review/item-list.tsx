@@ -1,12 +1,20 @@
 import type { ItemType, ParseContext } from '@voice-planner/language';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
-import { correctItem, createName, isShared, replaceItem, shareField, tasksUnlike } from '@/lib/capture/card';
+import {
+  correctItem,
+  createName,
+  followersOf,
+  isShared,
+  replaceItem,
+  shareField,
+  tasksUnlike,
+} from '@/lib/capture/card';
 import { settingOf, type Capture } from '@/lib/capture/drafts';
-import { TYPE_NAMES, wordsOf, type CardItem, type FieldName } from '@/lib/capture/items';
+import { TYPE_NAMES, wordsOf, type CardFields, type CardItem, type FieldName } from '@/lib/capture/items';
 import { usableNames } from '@/lib/capture/problems';
 import { blankItem } from '@/lib/capture/retype';
 import { useToday } from '@/lib/device/clock';
@@ -38,6 +46,16 @@ function AddItem({ onAdd }: { onAdd: (type: ItemType) => void }): ReactNode {
       {open && <TypeSheet title="Add an item" onChoose={onAdd} onClose={() => setOpen(false)} />}
     </>
   );
+}
+
+type EditorProps = Omit<ComponentProps<typeof FieldSheet>, 'onChange'> & {
+  items: CardItem[];
+  onChange: (change: CardFields, followers: string[]) => void;
+};
+
+function ItemEditor({ items, onChange, ...sheet }: EditorProps): ReactNode {
+  const [followers] = useState(() => followersOf(items, sheet.item));
+  return <FieldSheet {...sheet} onChange={(change) => onChange(change, followers)} />;
 }
 
 type Props = {
@@ -97,11 +115,13 @@ export function ItemList({ capture, context, items, onChange, editing, onEdit }:
       )}
       <AddItem onAdd={add} />
       {editing && edited && (
-        <FieldSheet
+        <ItemEditor
+          key={edited.key}
+          items={items}
           item={{ ...edited, ...surroundings }}
           field={editing.field}
-          onChange={(change) => {
-            onChange(correctItem(items, edited, change, context));
+          onChange={(change, followers) => {
+            onChange(correctItem(items, edited, change, context, followers));
             setCorrected(editing);
           }}
           onClose={() => onEdit()}

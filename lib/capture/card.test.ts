@@ -5,7 +5,7 @@ import { fakeParser } from '@/test/fake-backend';
 import { rowsIn } from '@/test/planner';
 import { SPEAKER } from '@/test/speaker';
 
-import { correctItem, createName, replaceItem, shareField, tasksUnlike } from './card';
+import { correctItem, createName, followersOf, replaceItem, shareField, tasksUnlike } from './card';
 import { firstProblem } from './problems';
 import { saveCapture } from './save';
 import { keepEdits, submitCapture } from './submit';
@@ -45,6 +45,36 @@ test('a dropped item stays dropped when its sentence grows, and can be asked for
   expect(await keepTalking(edited, 'and eggs')).toEqual(['Flour', 'Eggs']);
 });
 
+describe('an edited item that more speech adds to', () => {
+  const visit = (text, type, fields) => [
+    { type, fields: { title: 'Dentist', date: '2027-01-08', ...fields }, confidence: 0.9, heard: { text } },
+  ];
+  async function afterMore(edit, more) {
+    fakeParser({
+      'Dentist Friday.': visit('Dentist Friday.', 'task'),
+      'Dentist Friday at 3': visit('Dentist Friday at 3', 'event', { time: '15:00' }),
+      'Dentist Friday no Monday': visit('Dentist Friday no Monday', 'task', { date: '2027-01-11' }),
+    });
+    const spoken = await submitted('Dentist Friday.');
+    await write((tx) => keepEdits(tx, spoken.id, edit(spoken.proposal)));
+    await submitCapture({ ...spoken, transcript: more });
+    return (await stored(spoken)).proposal;
+  }
+  const corrected = (card) => correctItem(card, card[0], { title: 'Check-up', date: '2027-01-09' }, context);
+
+  test.each([
+    ['Dentist Friday at 3', { type: 'event', fields: { title: 'Check-up', date: '2027-01-09', time: '15:00' } }],
+    ['Dentist Friday no Monday', { type: 'task', fields: { title: 'Check-up', date: '2027-01-11' } }],
+  ])('keeps the edits that "%s" does not overrule', async (more, item) => {
+    expect(await afterMore(corrected, more)).toMatchObject([item]);
+  });
+
+  test('keeps them on a stored card that does not say what was proposed', async () => {
+    const bare = (card) => corrected(card).map(({ proposed: _, ...item }) => ({ ...item, key: 'any' }));
+    expect(await afterMore(bare, 'Dentist Friday.')).toMatchObject([{ fields: { title: 'Check-up' } }]);
+  });
+});
+
 test('a list that the user names is made once, and takes every task in one step', async () => {
   const named = correctItem(items, items[0], { list: 'Market' }, context);
   expect(tasksUnlike(named, named[0], 'list')).toEqual([items[1]]);
@@ -80,6 +110,8 @@ test('a name that exists, or that the card is making, is not made again', () => 
 test('the steps of a new goal follow it while its name is typed again, and other tasks do not', () => {
   let card = [{ key: 'goal', type: 'goal', fields: { name: 'Learn Danish' } }, ...items];
   card = correctItem(card, card[1], { goal: 'Learn Danish' }, context);
-  for (const name of ['', 'Spanish']) card = correctItem(card, card[0], { name }, context);
-  expect(card.map(({ fields }) => fields.goal)).toEqual([undefined, 'Spanish', undefined]);
+  card = correctItem(card, card[2], { goal: 'Run' }, context);
+  const followers = followersOf(card, card[0]);
+  for (const name of ['', 'Run', 'Run far']) card = correctItem(card, card[0], { name }, context, followers);
+  expect(card.map(({ fields }) => fields.goal)).toEqual([undefined, 'Run far', 'Run']);
 });

@@ -22,21 +22,31 @@ export const createName = (items: CardItem[], item: CardItem, field: NameField):
       : other,
   );
 
-/** The tasks of a new goal, and the logs of a new habit, follow it to another name. */
-function followRename(items: CardItem[], { type, fields }: CardItem, { name }: CardFields): CardItem[] {
-  if (name === undefined || (type !== 'goal' && type !== 'habit')) return items;
-  const refers = (other: CardItem): boolean =>
-    other.fields[type] !== undefined && isSameName(other.fields[type], fields.name);
-  return items.map((other) => (refers(other) ? editItem(other, { [type]: name }) : other));
-}
+/** The keys of a new goal's tasks, or of a new habit's logs. */
+export const followersOf = (items: CardItem[], { type, fields: { name } }: CardItem): string[] =>
+  type === 'goal' || type === 'habit'
+    ? items.filter(({ fields }) => fields[type] !== undefined && isSameName(fields[type], name)).map(({ key }) => key)
+    : [];
 
-/** The user's correction to one item. A new name that they enter themselves needs no second yes. */
-export function correctItem(items: CardItem[], item: CardItem, change: CardFields, context: ParseContext): CardItem[] {
+/**
+ * The user's correction to one item. A new name that they enter themselves needs no second yes. `followers` take
+ * its new name too: choose them before typing begins, since a half-typed name may be another goal's.
+ */
+export function correctItem(
+  items: CardItem[],
+  item: CardItem,
+  change: CardFields,
+  context: ParseContext,
+  followers: string[] = [],
+): CardItem[] {
   const edited = editItem(item, change);
   const entered = unknownNames(edited, usableNames(context, replaceItem(items, edited))).filter(
     (field) => field in change,
   );
-  return replaceItem(followRename(items, item, change), entered.reduce(agreeToCreate, edited));
+  const followed = items.map((other) =>
+    'name' in change && followers.includes(other.key) ? editItem(other, { [item.type]: change.name }) : other,
+  );
+  return replaceItem(followed, entered.reduce(agreeToCreate, edited));
 }
 
 /** What the tasks of one breath often have in common, as the lines of a shopping list do. */

@@ -5,9 +5,10 @@ import { mentionsSelfHarm } from '@/lib/mood/crisis';
 import { findOpenTasks } from '@/lib/tasks/match';
 
 import type { Capture } from './drafts';
+import { withEarlierEdits } from './earlier-edits';
 import type { CardItem } from './items';
 import { noteOf, retype } from './retype';
-import { asNewTask } from './task-change';
+import { asNewTask, rejoinChanges } from './task-change';
 
 /** Low enough to be flagged, so that the card asks what the item is. */
 const DOUBTFUL = REVIEW_BELOW / 2;
@@ -37,10 +38,14 @@ function withoutHarmfulPlan(item: CardItem): CardItem {
 
 /** A card from the phone's grammar alone. It cannot tell the type, so the user picks that. */
 export function draftProposal(capture: Capture, setting: Setting): CardItem[] {
-  if (mentionsSelfHarm(capture.transcript)) return withEarlierEdits([noteOf(capture.transcript)], capture);
+  if (mentionsSelfHarm(capture.transcript)) return withEarlierEdits([noteOf(capture.transcript)], capture, setting);
   const type = presetType(capture);
   const item = retype(noteOf(capture.transcript), type ?? 'task', setting);
-  return withEarlierEdits([inPresetList({ ...item, confidence: type ? REVIEW_BELOW : DOUBTFUL }, capture)], capture);
+  return withEarlierEdits(
+    [inPresetList({ ...item, confidence: type ? REVIEW_BELOW : DOUBTFUL }, capture)],
+    capture,
+    setting,
+  );
 }
 
 /** "Move the sofa on Friday" is a new task when there is no task about a sofa. */
@@ -48,22 +53,6 @@ async function orNewTask(db: Db, item: CardItem, setting: Setting): Promise<Card
   const { action, match = '' } = item.fields;
   if (item.type !== 'task_change' || action === 'complete' || (await findOpenTasks(db, match)).length) return item;
   return { ...asNewTask(item, setting), unmatched: match };
-}
-
-/** An item's key is what was proposed, so the same proposal has the same key each time that the words are read. */
-function keyed(items: CardItem[]): CardItem[] {
-  const proposals = items.map(({ type, fields }) => JSON.stringify([type, fields]));
-  return items.map((item, index) => {
-    const repeats = proposals.slice(0, index).filter((earlier) => earlier === proposals[index]).length;
-    return { ...item, key: `${proposals[index]}${repeats}` };
-  });
-}
-
-/** After more speech or a corrected transcript, an item that is proposed again keeps the user's edits. */
-function withEarlierEdits(items: CardItem[], { proposal }: Capture): CardItem[] {
-  const edits = (proposal ?? []).filter(({ edited }) => edited);
-  const merged = keyed(items).map((item) => edits.find(({ key }) => key === item.key) ?? item);
-  return [...merged, ...edits.filter(({ heard }) => !heard)];
 }
 
 /** Turns the parser's answer into the card. */
@@ -82,7 +71,7 @@ export async function proposalFrom(
     heardItems = [{ ...noteOf(capture.transcript), fields: { kind, text: capture.transcript } }];
   }
   const items: CardItem[] = [];
-  for (const item of heardItems)
+  for (const item of await rejoinChanges(db, heardItems))
     items.push(inPresetList(await orNewTask(db, asPresetType(item, type, setting), setting), capture));
-  return withEarlierEdits(items.map(withoutHarmfulPlan), capture);
+  return withEarlierEdits(items.map(withoutHarmfulPlan), capture, setting);
 }

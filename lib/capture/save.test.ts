@@ -135,6 +135,31 @@ test('edits outlive more speech, for the items that are heard the same', async (
 
 describe('a change to a task', () => {
   const change = async (fields, text) => cardOf([parsed('task_change', fields, text)]);
+  const tickOff = (...matches) =>
+    cardOf(matches.map((match) => parsed('task_change', { action: 'complete', match }, 'tick them off')));
+
+  test.each([
+    [['Buy salt and pepper', 'Pepper spray'], ['salt and pepper']],
+    [
+      ['Salt', 'Pepper', 'Fill the salt and pepper mills'],
+      ['salt', 'pepper'],
+    ],
+    [
+      ['Buy salt', 'Buy pepper'],
+      ['salt', 'pepper'],
+    ],
+  ])('with %j open, "salt and pepper" names %j', async (titles, matches) => {
+    for (const title of titles) await addTask(title);
+    const { proposal } = await tickOff('salt', 'pepper');
+    expect(proposal.map(({ fields }) => fields.match)).toEqual(matches);
+  });
+
+  test('two that name one repeating task complete it once', async () => {
+    await write((tx) => createTask(tx, { title: 'Water ferns', dueAt: DAY, repeat: { every: 'week', interval: 1 } }));
+    const { id, proposal } = await change({ action: 'complete', match: 'ferns' });
+    await saveCard(id, [...proposal, ...proposal]);
+    expect(await rowsIn(tables.tasks)).toMatchObject([{ done: true }, { done: false, dueAt: '2027-01-13' }]);
+  });
 
   test.each([
     [{ date: '2027-01-08' }, '2027-01-08T15:00'],

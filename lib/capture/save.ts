@@ -17,7 +17,7 @@ import { removeCapture, type Capture } from './drafts';
 import { keptItems, reminderOf, type CardItem, type NameField } from './items';
 import { agreedNames, recordFields } from './problems';
 import { EVERY_DAY } from './retype';
-import { applyChange } from './task-change';
+import { applyChanges } from './task-change';
 
 type Kind = {
   all: (db: Db) => Promise<Named[]>;
@@ -68,8 +68,6 @@ async function saveItem(tx: Tx, item: CardItem, capture: Capture): Promise<unkno
   switch (item.type) {
     case 'task':
       return saveTask(tx, item, capture);
-    case 'task_change':
-      return applyChange(tx, fields);
     case 'habit_log': {
       const { habit, date, value } = fieldSchemas.habit_log.parse(fields);
       const habitId = await idOf(tx, item, 'habit');
@@ -93,8 +91,8 @@ async function saveItem(tx: Tx, item: CardItem, capture: Capture): Promise<unkno
   }
 }
 
-/** Changes must match the tasks that the card showed, not new ones; other items may name a new goal or habit. */
-const goesFirst = ({ type }: CardItem): number => Number(type === 'task_change' || type === 'goal' || type === 'habit');
+/** Other items may name a new goal or habit. */
+const goesFirst = ({ type }: CardItem): number => Number(type === 'goal' || type === 'habit');
 
 /**
  * Removing the capture in the same transaction is what makes a second Save do nothing.
@@ -104,6 +102,8 @@ export async function saveCapture(tx: Tx, id: string, items: CardItem[]): Promis
   const capture = await removeCapture(tx, id);
   if (!capture) return undefined;
   const kept = keptItems(items);
+  // Changes must match the tasks that the card showed, not new ones.
+  await applyChanges(tx, kept.filter(({ type }) => type === 'task_change').map(recordFields));
   await createAgreedNames(tx, kept);
   let moodId: string | undefined;
   for (const item of kept.sort((a, b) => goesFirst(b) - goesFirst(a))) {

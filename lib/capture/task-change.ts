@@ -13,7 +13,8 @@ import { RuleError } from '@/lib/common/errors';
 import type { Db, Tx } from '@/lib/db';
 import { today } from '@/lib/device/clock';
 import { planTask } from '@/lib/plan/entries';
-import { findOpenTasks } from '@/lib/tasks/match';
+import { findOpenTasks, nameOneTask } from '@/lib/tasks/match';
+import { requireTask } from '@/lib/tasks/rows';
 import { rescheduleTask, setTaskDone, type Task } from '@/lib/tasks/tasks';
 
 import { editItem, type CardFields, type CardItem } from './items';
@@ -27,19 +28,45 @@ export const chosenTask = (matches: Task[], { taskId }: CardFields): Task | unde
 export const movedDueAt = ({ dueAt }: Task, { date, time }: CardFields, day: Day): Day | WallTime =>
   joinDayAndTime(date ?? dayOf(dueAt ?? day), time ?? timeOf(dueAt ?? day));
 
-export async function applyChange(tx: Tx, fields: CardFields): Promise<void> {
+async function requireChosen(db: Db, fields: CardFields): Promise<Task> {
   const { match = '' } = fields;
-  const matches = await findOpenTasks(tx, match);
+  const matches = await findOpenTasks(db, match);
   const task = chosenTask(matches, fields);
-  if (!task)
-    throw new RuleError(
-      matches.length
-        ? `Choose the task that “${match}” means.`
-        : `No open task matches “${match}”. Drop it, or add it as a new task.`,
-    );
-  if (fields.action === 'complete') await setTaskDone(tx, task.id, true);
-  else if (fields.action === 'plan') await planTask(tx, task.id, fields.date ?? today());
-  else await rescheduleTask(tx, task.id, movedDueAt(task, fields, today()));
+  if (task) return task;
+  throw new RuleError(
+    matches.length
+      ? `Choose the task that “${match}” means.`
+      : `No open task matches “${match}”. Drop it, or add it as a new task.`,
+  );
+}
+
+/** Every task is found before any is changed, so each is the one that the card showed, never a repeat's next. */
+export async function applyChanges(tx: Tx, changes: CardFields[]): Promise<void> {
+  const chosen: [string, CardFields][] = [];
+  for (const fields of changes) chosen.push([(await requireChosen(tx, fields)).id, fields]);
+  for (const [id, fields] of chosen) {
+    if (fields.action === 'complete') await setTaskDone(tx, id, true);
+    else if (fields.action === 'plan') await planTask(tx, id, fields.date ?? today());
+    else await rescheduleTask(tx, id, movedDueAt(await requireTask(tx, id), fields, today()));
+  }
+}
+
+const areSiblings = (one: CardItem, other: CardItem): boolean =>
+  one.type === 'task_change' && other.type === 'task_change' && one.heard?.text === other.heard?.text;
+
+/** The parser cuts "tick off salt and pepper" in two. Only the phone knows whether that is one task's title. */
+export async function rejoinChanges(db: Db, items: CardItem[]): Promise<CardItem[]> {
+  const joined: CardItem[] = [];
+  for (const item of items) {
+    const last = joined.at(-1);
+    const [first = '', second = ''] = [last?.fields.match, item.fields.match];
+    if (last?.heard && areSiblings(last, item) && (await nameOneTask(db, first, second))) {
+      const match = `${first} and ${second}`;
+      const heard = { ...last.heard, fields: { ...last.heard.fields, match } };
+      joined[joined.length - 1] = { ...last, heard, fields: { ...last.fields, match } };
+    } else joined.push(item);
+  }
+  return joined;
 }
 
 /** A change to no task, as a new one. In "move the sofa" the verb belongs to the title; in "mark it done" it does not. */

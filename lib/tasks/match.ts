@@ -30,10 +30,9 @@ function fitOf(said: string[], title: string[]): number {
   return shared > said.length / 2 ? 1 : 0;
 }
 
-/** The open tasks that these words most likely name, best first. Only those that fit equally well are given. */
-export async function findOpenTasks(db: Db, words: string): Promise<Task[]> {
+async function bestMatches(db: Db, words: string): Promise<{ fit: number; tasks: Task[] }> {
   const said = stemsIn(words).slice(0, MAX_WORDS);
-  if (!said.length) return [];
+  if (!said.length) return { fit: 0, tasks: [] };
   // Without its last "y", "battery" is also the start of "batteries".
   const hits = said.map((stem) => mentions(stem.replace(/(?<=..)y$/, '')));
   const candidates = await db
@@ -43,6 +42,15 @@ export async function findOpenTasks(db: Db, words: string): Promise<Task[]> {
     .orderBy(desc(sql`(${sql.join(hits, sql` + `)})`), sql`length(${tasks.title})`)
     .limit(MAX_CANDIDATES);
   const fits = candidates.map(({ title }) => fitOf(said, stemsIn(title)));
-  const best = Math.max(1, ...fits);
-  return candidates.filter((_, index) => fits[index] === best).slice(0, MAX_MATCHES);
+  const fit = Math.max(0, ...fits);
+  return { fit, tasks: candidates.filter((_, index) => fit && fits[index] === fit).slice(0, MAX_MATCHES) };
+}
+
+/** The open tasks that these words most likely name, best first. Only those that fit equally well are given. */
+export const findOpenTasks = async (db: Db, words: string): Promise<Task[]> => (await bestMatches(db, words)).tasks;
+
+/** Whether "salt" and "pepper" are halves of one open task's title, and not each the very title of another. */
+export async function nameOneTask(db: Db, first: string, second: string): Promise<boolean> {
+  const fitFor = async (words: string): Promise<number> => (await bestMatches(db, words)).fit;
+  return (await fitFor(`${first} ${second}`)) >= Math.max(2, Math.min(await fitFor(first), await fitFor(second)));
 }

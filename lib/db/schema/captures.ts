@@ -31,6 +31,8 @@ export type CardItem = Pick<ParsedItem, 'confidence' | 'unsure' | 'heard'> & {
   key: string;
   type: ItemType;
   fields: CardFields;
+  /** What it was before the user's edits. */
+  proposed?: { type: ItemType; fields: CardFields };
   /** The unknown names that the user agreed to create. */
   create?: ('list' | 'goal' | 'habit')[];
   /** Set on a task that was heard as a change to one that does not exist. */
