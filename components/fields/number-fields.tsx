@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { rescale } from '@voice-planner/language';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import { amountText, readAmount } from '@/lib/money/typed-amounts';
 
@@ -18,12 +19,17 @@ type Props = FieldProps & {
 /** Money, in minor units. */
 export function AmountField({ value, onChange, currency, error, ...field }: Props & { currency: string }): ReactNode {
   const [text, setText] = useState(value === undefined ? '' : amountText(value, currency));
-  // The same figure is another number of minor units in another currency.
-  const readAgain = useEffectEvent((code: string) => {
-    const { amountMinor } = readAmount(text, code);
-    if (amountMinor !== value) onChange(amountMinor);
+  const typedIn = useRef(currency);
+  // The figure stays, which is another number of minor units. Read again, 12.000 dinars would be 12,000 yen.
+  const keepFigure = useEffectEvent((code: string) => {
+    if (code === typedIn.current) return;
+    const amountMinor =
+      value === undefined ? readAmount(text, code).amountMinor : rescale(value, typedIn.current, code);
+    typedIn.current = code;
+    if (amountMinor !== undefined) setText(amountText(amountMinor, code));
+    onChange(amountMinor);
   });
-  useEffect(() => readAgain(currency), [currency]);
+  useEffect(() => keepFigure(currency), [currency]);
   return (
     <TextField
       hint={currency}

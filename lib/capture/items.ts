@@ -3,7 +3,7 @@ import {
   addMinutes,
   daysBetween,
   foldText,
-  minorDigits,
+  rescale,
   timeOf,
   type Day,
   type ItemType,
@@ -57,12 +57,6 @@ export const isSameName = (a = '', b = ''): boolean => foldText(a) === foldText(
 export function reminderOf({ type, fields: { reminderMinutesBefore, time } }: CardItem): number | null {
   if (reminderMinutesBefore !== undefined) return reminderMinutesBefore;
   return type === 'task' && time ? 0 : null;
-}
-
-/** The same figure in another currency's minor units, or nothing if that currency cannot hold it. */
-function rescale(amountMinor: number | undefined, from: string, to: string): number | undefined {
-  const scaled = ((amountMinor ?? NaN) * 10 ** minorDigits(to)) / 10 ** minorDigits(from);
-  return Number.isInteger(scaled) ? scaled : undefined;
 }
 
 /** The end day, unless it goes without saying: the day of the start, or the next for "22:00 to 01:00". */

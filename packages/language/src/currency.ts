@@ -24,6 +24,12 @@ export const isCurrency = (code: string): boolean => DIGITS.has(code);
 
 export const minorDigits = (currency: string): number => DIGITS.get(currency) ?? 2;
 
+/** The same figure in another currency's minor units, or nothing if that currency cannot hold it. */
+export function rescale(amountMinor: number | undefined, from: string, to: string): number | undefined {
+  const scaled = ((amountMinor ?? NaN) * 10 ** minorDigits(to)) / 10 ** minorDigits(from);
+  return Number.isInteger(scaled) ? scaled : undefined;
+}
+
 /** 1250 US cents as "12.50". */
 export function decimalText(amountMinor: number, currency: string): string {
   const digits = minorDigits(currency);
