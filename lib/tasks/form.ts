@@ -5,7 +5,7 @@ import type { Db, Tx } from '@/lib/db';
 import { goals, INBOX_ID } from '@/lib/db/schema';
 import { plannedDayOf, planTask, unplanTask } from '@/lib/plan/entries';
 
-import { firstOccurrence } from './repeat';
+import { firstOccurrence, followingDate } from './repeat';
 import { changeTasks, findTask, idsOf, subtasksOf, type Task } from './rows';
 import { createTask, reminderAfterMove, setTaskDone, updateTask } from './tasks';
 import { deleteTasks } from './trash';
@@ -69,7 +69,7 @@ export const goalChoices = (db: Db, ownId: string | null): Promise<{ id: string;
 export const withDue = (form: TaskForm, dueAt: string | null): Partial<TaskForm> => ({
   dueAt,
   reminderMinutesBefore: reminderAfterMove(form.reminderMinutesBefore, form.dueAt, dueAt),
-  repeat: dueAt ? form.repeat : null,
+  repeat: dueAt && form.repeat ? followingDate(form.repeat) : null,
 });
 
 /** A repeat needs a day to start from. One that it chose itself follows the rule as that is edited. */

@@ -53,12 +53,22 @@ export function keepingDate(repeat: Repeat, day: Day): Repeat {
   return byDate && !repeat.monthDay && date > SHORTEST_MONTH ? { ...repeat, monthDay: date } : repeat;
 }
 
-/** Notes the weekday or date that the rule takes from `day`, so that putting off one occurrence leaves the rest. */
-export function keepingRhythm(repeat: Repeat, day: Day): Repeat {
-  // Longer intervals are counted from the due date, and so move with it.
-  if (repeat.interval > 1) return repeat;
-  if (repeat.every === 'week') return { ...repeat, weekdays: repeat.weekdays ?? [weekdayOf(day)] };
-  return repeat.every === 'month' ? { ...repeat, monthDay: repeat.monthDay || partsOf(day).date } : repeat;
+/** A yearly rule shows no date of its own, so it must follow a task that is given another. */
+export const followingDate = (repeat: Repeat): Repeat =>
+  repeat.every === 'year' ? { every: 'year', interval: repeat.interval } : repeat;
+
+/**
+ * The rule of a task that moves. Putting it off notes the weekday or date that it had, so that the rest stay. Years and
+ * longer intervals are counted from the due date, so theirs move with one that leaves its week or month.
+ */
+export function keepingRhythm(repeat: Repeat, from: Day, to: Day): Repeat {
+  const { every, interval, weekdays, monthDay } = repeat;
+  if (from === to || every === 'day') return repeat;
+  const near = every === 'week' ? startOfWeek(from) === startOfWeek(to) : from.slice(0, 7) === to.slice(0, 7);
+  if (to < from || !(near || (interval === 1 && every !== 'year'))) return followingDate(repeat);
+  return every === 'week'
+    ? { ...repeat, weekdays: weekdays ?? [weekdayOf(from)] }
+    : { ...repeat, monthDay: monthDay || partsOf(from).date };
 }
 
 export function describeMonthDay(monthDay: number): string {

@@ -204,9 +204,21 @@ test.each([
   ['week', '2027-01-11', '2027-01-12', '2027-01-18'],
   ['month', '2027-01-31', '2027-02-01', '2027-02-28'],
   ['week', '2027-01-11', '2027-01-09', '2027-01-16'],
+  ['year', '2027-01-06', '2027-01-07', '2028-01-06'],
+  ['year', '2027-01-06', '2027-03-07', '2028-03-07'],
 ])('a task of every %s, due %s and moved to %s, is next due %s', async (every, dueAt, movedTo, next) => {
   const id = await add({ title: 'Bins', dueAt, repeat: { every, interval: 1 } });
   await act((tx) => rescheduleTask(tx, id, movedTo));
+  await tick(id);
+  expect(await listed()).toMatchObject([{ dueAt: next }]);
+});
+
+test.each([
+  ['week', 2, '2027-01-20'],
+  ['month', 3, '2027-04-06'],
+])('a task of every few %ss keeps its day when it is put off by one', async (every, interval, next) => {
+  const id = await add({ title: 'Bins', dueAt: '2027-01-06', repeat: { every, interval } });
+  await act((tx) => rescheduleTask(tx, id, '2027-01-07'));
   await tick(id);
   expect(await listed()).toMatchObject([{ dueAt: next }]);
 });

@@ -101,11 +101,11 @@ export async function updateTask(tx: Tx, id: string, change: TaskChange): Promis
   });
 }
 
-/** Taking the date away takes the reminder and the repeat with it. Putting a repeat off moves only this occurrence. */
+/** Taking the date away takes the reminder and the repeat with it. */
 export async function rescheduleTask(tx: Tx, id: string, dueAt: string | null): Promise<void> {
   const { repeat, dueAt: before } = await requireTask(tx, id);
-  const putOff = repeat && before && dueAt && dayOf(dueAt) > dayOf(before);
-  await updateTask(tx, id, { dueAt, repeat: putOff ? keepingRhythm(repeat, dayOf(before)) : undefined });
+  const moved = repeat && before && dueAt ? keepingRhythm(repeat, dayOf(before), dayOf(dueAt)) : undefined;
+  await updateTask(tx, id, { dueAt, repeat: moved });
 }
 
 /** Does nothing to a task that is done or gone, since a notification can outlive it. */
