@@ -51,6 +51,10 @@ const LOCAL_DATE = [
   selector,
   message: 'Hermes keeps the old offset after a change of zone. Use lib/device/clock.',
 }));
+const BARE_TEXT = [
+  'JSXElement[openingElement.name.name!=/^(Txt|Text)$/] > JSXExpressionContainer > Literal[raw!="null"]',
+  'JSXElement[openingElement.name.name!=/^(Txt|Text)$/] > JSXText[value=/\\S|^ +$/]',
+].map((selector) => ({ selector, message: 'A phone draws text only inside Txt.' }));
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'ios', 'android', '.expo', '.data', 'test-results', 'playwright-report']),
@@ -75,7 +79,11 @@ module.exports = defineConfig([
   },
   { files: ['lib/**', 'backend/**'], ignores: TESTS, rules: banImports(DEVICE, RXJS) },
   { files: ['lib/device/**'], rules: banImports(RXJS) },
-  { files: PHONE_CODE, ignores: TESTS, rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES, ...LOCAL_DATE] } },
+  {
+    files: PHONE_CODE,
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES, ...LOCAL_DATE, ...BARE_TEXT] },
+  },
   { files: ['**/*.{js,mjs,mts}'], languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } } },
   // Playwright's fixtures call a function named `use`, which is no hook.
   { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },

@@ -22,7 +22,6 @@ function Behind({ swipe: { label, icon, danger = false }, side }: { swipe: Swipe
   return (
     <View aria-hidden style={styles.behind(side, danger)}>
       <View style={styles.sign}>
-        {' '}
         <Icon name={icon} size={20} color={ink} />
         <Txt kind="tab" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {label}

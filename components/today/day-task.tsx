@@ -19,7 +19,6 @@ export function DayTask({ task, extras, shift }: { task: Task; extras: Extra[]; 
     <>
       {/* A browser would take the end of the long press for a tap on the sheet that it has opened. */}
       <View onTouchEnd={(touch) => open && touch.preventDefault()}>
-        {' '}
         <TaskRow task={task} extras={extras} shift={shift} onLongPress={task.done ? undefined : offer} />
       </View>
       {open && <TaskSheet task={task} onClose={() => setOpen(false)} />}
