@@ -26,6 +26,7 @@ export async function confidentItems(db: Db, id: string): Promise<CardItem[] | u
       item.type === 'task_change' ||
       item.unmatched !== undefined ||
       item.edited ||
+      item.create?.length ||
       unknownNames(item, names).length ||
       Object.keys(problemsOf(item, names)).length ||
       (item.type === 'task' && (await likelyDuplicate(db, wordsOf(item))));

@@ -22,8 +22,8 @@ const kindOf = ({ type, fields }: CardItem): string =>
   (type === 'transaction' && fields.direction) ||
   (type === 'journal' ? 'journal entry' : TYPE_NAMES[type].toLowerCase());
 
-function whenOf({ type, fields: { date, time } }: CardItem, today: Day): string | undefined {
-  if (!date) return undefined;
+function whenOf({ type, fields: { date, time, plannedFor } }: CardItem, today: Day): string | undefined {
+  if (!date) return type === 'task' && plannedFor ? `Planned: ${formatDay(plannedFor, today)}` : undefined;
   if (type === 'task' || type === 'event' || type === 'task_change')
     return formatWhen(joinDayAndTime(date, time), today);
   // A log is for today unless it says otherwise.

@@ -128,6 +128,8 @@ describe('changing the type', () => {
 
   test('a time is not taken for an amount', () => {
     expect(retype(milk, 'transaction', setting).fields.amountMinor).toBeUndefined();
+    const call = { ...noteOf('at 3 call Ann'), type: 'task', fields: { title: 'Call Ann', time: '15:00' } };
+    expect(retype(call, 'transaction', setting).fields.amountMinor).toBeUndefined();
     expect(retype(noteOf('taxi at 7 for 30'), 'transaction', setting).fields.amountMinor).toBe(3000);
   });
 

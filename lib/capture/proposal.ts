@@ -6,7 +6,7 @@ import { findOpenTasks } from '@/lib/tasks/match';
 
 import type { Capture } from './drafts';
 import { withEarlierEdits } from './earlier-edits';
-import type { CardItem } from './items';
+import { isSameName, type CardItem } from './items';
 import { noteOf, retype } from './retype';
 import { asNewTask, rejoinChanges } from './task-change';
 
@@ -55,6 +55,20 @@ async function orNewTask(db: Db, item: CardItem, setting: Setting): Promise<Card
   return { ...asNewTask(item, setting), unmatched: match };
 }
 
+const ASKS_FOR_A_LIST = /\b(?:(?:create|make|start|set up)(?: me)? an? (?:\S+ ){0,3}|new )list\b/i;
+
+/** A list that the words ask for needs no second yes. */
+function withAskedLists(items: CardItem[], lists: string[] = []): CardItem[] {
+  const known = [...lists];
+  return items.map((item) => {
+    const { list } = item.fields;
+    if (!list || !ASKS_FOR_A_LIST.test(item.heard?.text ?? '')) return item;
+    const isNew = !known.some((name) => isSameName(name, list));
+    known.push(list);
+    return { ...item, unsure: item.unsure?.filter((name) => name !== 'list'), create: isNew ? ['list'] : undefined };
+  });
+}
+
 /** Turns the parser's answer into the card. */
 export async function proposalFrom(
   db: Db,
@@ -71,7 +85,7 @@ export async function proposalFrom(
     heardItems = [{ ...noteOf(capture.transcript), fields: { kind, text: capture.transcript } }];
   }
   const items: CardItem[] = [];
-  for (const item of await rejoinChanges(db, heardItems))
+  for (const item of await rejoinChanges(db, withAskedLists(heardItems, setting.context?.lists)))
     items.push(inPresetList(await orNewTask(db, asPresetType(item, type, setting), setting), capture));
   return withEarlierEdits(items.map(withoutHarmfulPlan), capture, setting);
 }

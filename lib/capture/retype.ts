@@ -3,6 +3,7 @@ import {
   dayOf,
   draftTask,
   findAmount,
+  findHighlights,
   findWhen,
   foldText,
   OTHER_CATEGORY,
@@ -31,15 +32,16 @@ function sentenceOf(item: CardItem): string {
   return unchanged ? capitalise(spoken) : words;
 }
 
+/** The 7 of "at 7" is no amount. */
+const withoutTimes = (sentence: string, setting: Setting): string =>
+  findHighlights(sentence, setting)
+    .filter(({ kind }) => kind === 'when')
+    .reduceRight((rest, { start, end }) => rest.slice(0, start) + rest.slice(end), sentence);
+
 /** What a type needs that the item may not have yet. */
-function startingFields(type: ItemType, { fields, heard }: CardItem, sentence: string, setting: Setting): CardFields {
+function startingFields(type: ItemType, fields: CardFields, sentence: string, setting: Setting): CardFields {
   const date = dayOf(setting.now);
-  // The 7 of "at 7" is no amount.
-  const timePhrases = [heard?.fields?.time, heard?.fields?.date].filter((phrase) => phrase !== undefined);
-  const spoken = findAmount(
-    timePhrases.reduce((rest, phrase) => rest.replace(phrase, ''), sentence),
-    setting,
-  );
+  const spoken = findAmount(withoutTimes(sentence, setting), setting);
   const amount = fields.amountMinor ?? fields.targetMinor ?? spoken?.amountMinor;
   const currency = spoken?.currency ?? setting.currency;
   const known = setting.context?.habits.find(({ name }) => foldText(sentence).includes(foldText(name)));
@@ -72,7 +74,7 @@ export function retype(item: CardItem, type: ItemType, setting: Setting): CardIt
   const fields = { ...given(draft?.fields ?? {}), ...given({ date: item.fields.deadline, ...given(item.fields) }) };
   const heard = item.heard && { ...item.heard, fields: { ...draft?.heard?.fields, ...item.heard.fields } };
   if (PAST.includes(type) && heard?.fields.date) fields.date = findWhen(sentence, setting, false)?.date ?? fields.date;
-  const starting = startingFields(type, { ...item, fields, heard }, sentence, setting);
+  const starting = startingFields(type, fields, sentence, setting);
   return {
     ...chosen,
     heard,

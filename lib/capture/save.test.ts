@@ -1,6 +1,7 @@
 import { useToast } from '@/lib/common/toast';
-import { undo, write } from '@/lib/db';
+import { read, undo, write } from '@/lib/db';
 import * as tables from '@/lib/db/schema';
+import { plannedDayOf, planTask } from '@/lib/plan/entries';
 import { createTask } from '@/lib/tasks/tasks';
 import { connectedPlanner, stored, submitted } from '@/test/captures';
 import { fakeParser } from '@/test/fake-backend';
@@ -188,10 +189,21 @@ describe('a change to a task', () => {
       ...parsed('task_change', { action: 'plan', match, date: DAY }),
       heard: { text, fields: { match } },
     });
-    const { proposal } = await cardOf([plan('slides'), plan('taxes')]);
+    const { id, proposal } = await cardOf([plan('slides'), plan('taxes')]);
     expect(proposal).toMatchObject(
-      ['Slides', 'Taxes'].map((title) => ({ type: 'task', fields: { title, date: DAY } })),
+      ['Slides', 'Taxes'].map((title) => ({ type: 'task', fields: { title, plannedFor: DAY } })),
     );
+    await saveCard(id, proposal);
+    expect(await rowsIn(tables.tasks)).toMatchObject([{ dueAt: null }, { dueAt: null }]);
+    expect(await rowsIn(tables.planEntries)).toMatchObject([{ day: DAY }, { day: DAY }]);
+  });
+
+  test('moving a planned task to a later day takes it off today’s plan', async () => {
+    const taskId = await addTask('Laundry');
+    await write((tx) => planTask(tx, taskId, DAY));
+    const { id, proposal } = await change({ action: 'reschedule', match: 'laundry', date: '2027-01-08' });
+    await saveCard(id, proposal);
+    expect(await read((db) => plannedDayOf(db, taskId))).toBe('2027-01-08');
   });
 
   test('no match offers a new task', async () => {
@@ -203,6 +215,18 @@ describe('a change to a task', () => {
       { type: 'task', unmatched: 'the sofa', fields: { title: 'Move the sofa', date: '2027-01-08' } },
     ]);
   });
+});
+
+test.each([
+  ['create a list called camping with tent and stove', ['Inbox', 'Camping']],
+  ['start a camping list: tent and stove', ['Inbox', 'Camping']],
+  ['add tent and stove to my camping list', ['Inbox']],
+])('after "%s" the lists are %j', async (text, names) => {
+  const { id, proposal } = await cardOf(
+    ['Tent', 'Stove'].map((title) => parsed('task', { title, list: 'Camping' }, text)),
+  );
+  await saveCard(id, proposal);
+  expect((await rowsIn(tables.taskLists)).map(({ name }) => name)).toEqual(names);
 });
 
 describe('a link’s preset', () => {

@@ -2,6 +2,7 @@ import { dayOf, fieldSchemas, joinDayAndTime, wallTimeIn } from '@voice-planner/
 
 import { RuleError } from '@/lib/common/errors';
 import type { Db, Tx } from '@/lib/db';
+import { today } from '@/lib/device/clock';
 import { createEvent } from '@/lib/events/events';
 import { createGoal, openGoals } from '@/lib/goals/goals';
 import { activeHabits, addToHabit, createHabit } from '@/lib/habits/habits';
@@ -9,6 +10,7 @@ import { createEntry } from '@/lib/journal/entries';
 import { createMoneyGoal } from '@/lib/money/money-goals';
 import { createTransaction } from '@/lib/money/transactions';
 import { createMood } from '@/lib/mood/moods';
+import { planTask } from '@/lib/plan/entries';
 import { allLists, createList } from '@/lib/tasks/lists';
 import { idNamed, type Named } from '@/lib/tasks/names';
 import { createTask } from '@/lib/tasks/tasks';
@@ -51,7 +53,7 @@ async function createAgreedNames(tx: Tx, items: CardItem[]): Promise<void> {
 async function saveTask(tx: Tx, item: CardItem, { createdAt, timezone }: Capture): Promise<string> {
   const { title, notes, date, time, subtasks, repeat } = fieldSchemas.task.parse(recordFields(item));
   const day = date ?? (time ? dayOf(wallTimeIn(createdAt, timezone)) : undefined);
-  return createTask(tx, {
+  const id = await createTask(tx, {
     title,
     notes,
     subtasks,
@@ -61,6 +63,10 @@ async function saveTask(tx: Tx, item: CardItem, { createdAt, timezone }: Capture
     listId: await idOf(tx, item, 'list'),
     goalId: await idOf(tx, item, 'goal'),
   });
+  const { plannedFor } = item.fields;
+  // A card can wait until its day is over.
+  if (plannedFor) await planTask(tx, id, plannedFor < today() ? today() : plannedFor);
+  return id;
 }
 
 async function saveItem(tx: Tx, item: CardItem, capture: Capture): Promise<unknown> {

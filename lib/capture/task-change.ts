@@ -12,7 +12,7 @@ import {
 import { RuleError } from '@/lib/common/errors';
 import type { Db, Tx } from '@/lib/db';
 import { today } from '@/lib/device/clock';
-import { planTask } from '@/lib/plan/entries';
+import { plannedDayOf, planTask } from '@/lib/plan/entries';
 import { findOpenTasks, nameOneTask } from '@/lib/tasks/match';
 import { requireTask } from '@/lib/tasks/rows';
 import { rescheduleTask, setTaskDone, type Task } from '@/lib/tasks/tasks';
@@ -40,6 +40,13 @@ async function requireChosen(db: Db, fields: CardFields): Promise<Task> {
   );
 }
 
+/** A task that is moved to a later day leaves the plan that it was on, for that day's. */
+async function moveTask(tx: Tx, id: string, fields: CardFields): Promise<void> {
+  await rescheduleTask(tx, id, movedDueAt(await requireTask(tx, id), fields, today()));
+  const planned = await plannedDayOf(tx, id);
+  if (planned && fields.date && planned < fields.date) await planTask(tx, id, fields.date);
+}
+
 /** Every task is found before any is changed, so each is the one that the card showed, never a repeat's next. */
 export async function applyChanges(tx: Tx, changes: CardFields[]): Promise<void> {
   const chosen: [string, CardFields][] = [];
@@ -47,7 +54,7 @@ export async function applyChanges(tx: Tx, changes: CardFields[]): Promise<void>
   for (const [id, fields] of chosen) {
     if (fields.action === 'complete') await setTaskDone(tx, id, true);
     else if (fields.action === 'plan') await planTask(tx, id, fields.date ?? today());
-    else await rescheduleTask(tx, id, movedDueAt(await requireTask(tx, id), fields, today()));
+    else await moveTask(tx, id, fields);
   }
 }
 
@@ -74,8 +81,11 @@ export function asNewTask(change: CardItem, setting: Setting): CardItem {
   // One of several in a sentence has words of its own.
   const own = change.heard?.fields?.match;
   const task = retype(own ? { ...change, heard: { text: own } } : change, 'task', setting);
-  const { action, match = '' } = change.fields;
-  return action === 'complete' ? editItem(task, { title: capitalise(match) }) : task;
+  const { action, match = '', date } = change.fields;
+  if (action === 'complete') return editItem(task, { title: capitalise(match) });
+  if (action !== 'plan') return task;
+  // A place on a plan is no deadline, unless it has an hour.
+  return { ...task, fields: { ...task.fields, plannedFor: date, date: task.fields.time ? date : undefined } };
 }
 
 const gistOf = (title: string): string =>

@@ -40,6 +40,7 @@ export function layoutOf({ type, fields }: CardItem): Layout {
         always: ['date', ...when(fields.date || fields.time, 'time'), 'list'],
         extra: [
           ...when(fields.date || fields.time || fields.repeat, 'reminderMinutesBefore'),
+          'plannedFor',
           'repeat',
           'goal',
           'subtasks',

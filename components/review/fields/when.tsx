@@ -26,9 +26,11 @@ const NEAR_DAYS: Partial<Record<ItemType, number[]>> = {
 };
 const NEEDS_A_DAY: ItemType[] = ['event', 'transaction', 'habit_log'];
 
-function daySpec(name: 'date' | 'endDate' | 'deadline', label: string, prefix = ''): FieldSpec {
+function daySpec(name: 'date' | 'endDate' | 'deadline' | 'plannedFor', label: string, prefix = ''): FieldSpec {
   function Editor({ item: { type, fields, today }, field, change, choose }: EditorProps): ReactNode {
-    const days = ((name === 'date' && NEAR_DAYS[type]) || []).map((count) => addDays(today, count));
+    const days = (((name === 'date' || name === 'plannedFor') && NEAR_DAYS[type]) || []).map((count) =>
+      addDays(today, count),
+    );
     const required = name === 'date' && NEEDS_A_DAY.includes(type);
     const options = [
       ...days.map((day) => ({ value: day, label: formatDay(day, today) })),
@@ -91,6 +93,7 @@ export const WHEN_FIELDS = {
   date: daySpec('date', 'Date'),
   endDate: daySpec('endDate', 'End date', 'Ends '),
   deadline: daySpec('deadline', 'Deadline', 'By '),
+  plannedFor: { ...daySpec('plannedFor', 'Planned day', 'Planned: '), icon: 'wb-sunny' },
   time: {
     label: 'Time',
     icon: 'schedule',

@@ -1,4 +1,4 @@
-import type { FieldsOf, ItemType, ParsedItem } from '@voice-planner/language';
+import type { Day, FieldsOf, ItemType, ParsedItem } from '@voice-planner/language';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** What a shortcut link asked for: the list that tasks go to, or the kind of record to make. */
@@ -22,6 +22,8 @@ type EveryField = FieldsOf<'task'> &
 export type CardFields = Partial<Omit<EveryField, 'reminderMinutesBefore'>> & {
   /** `null` once the user has turned the reminder off. */
   reminderMinutesBefore?: number | null;
+  /** The day on whose plan a new task goes. */
+  plannedFor?: Day;
   /** The task that the user chose for a change. */
   taskId?: string;
 };
