@@ -30,6 +30,10 @@ test('check 10: a task done before its reminder stays quiet, while another remin
   await user.button('Snooze').click();
   await expect(user.text('Snoozed “Call the bank” for 10 minutes')).toBeVisible();
   await expect(reminder).toBeHidden();
+  // Reads take turns, so once Today has drawn the task the snooze has been scheduled too.
+  await user.tab('Today');
+  await expect(user.screen('Today').getByRole('checkbox', { name: 'Call the bank' })).toBeVisible();
+  await user.tab('Tasks');
   await page.clock.fastForward('10:30');
   await reminder.getByRole('button', { name: 'Done' }).click();
   await expect(checkbox('Call the bank')).toBeHidden();
