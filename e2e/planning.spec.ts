@@ -250,7 +250,7 @@ test.describe('travelling', () => {
     await open.click();
     await expect(open).toHaveCount(0);
     await expect(today).toContainText(/Done.*Take pills/);
-    await expect(today).not.toContainText('Nothing yet');
+    await expect(today).not.toContainText(/Nothing (yet|for today)/);
 
     await flyTo('Asia/Tokyo');
     await resumeAt(page, '2027-03-21T17:00');

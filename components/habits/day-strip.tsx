@@ -21,7 +21,7 @@ const LOOKS = {
   complete: { fill: 'accent', edge: 'accent' },
   begun: { fill: 'accentTint', edge: 'accentText' },
   due: { fill: 'clear', edge: 'outline' },
-  rest: { fill: 'sunken', edge: 'sunken' },
+  rest: { fill: 'clear', edge: 'clear' },
 } satisfies Record<string, { fill: ColorName; edge: ColorName }>;
 
 function lookOf(habit: TrackedHabit, day: Day): keyof typeof LOOKS {
@@ -49,6 +49,7 @@ function StripDay({ habit, day, today, onCount }: Props & { day: Day }): ReactNo
       </Txt>
       <View style={styles.mark(LOOKS[look].fill, LOOKS[look].edge)}>
         {look === 'complete' && <Icon name="check" size={16} color="onAccent" />}
+        {look === 'rest' && <Icon name="remove" size={16} color="outline" />}
         {look === 'begun' && (
           <Txt kind="tab" color="accentText" allowFontScaling={false}>
             {value < 100 ? value : '…'}

@@ -10,15 +10,17 @@ import type { ColorName } from '@/constants/theme';
 import { formatCalendar, formatDay } from '@/lib/common/format';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
+import { daysWithDueTasks } from '@/lib/plan/beside-plan';
 import { dayTallies } from '@/lib/plan/completion';
 
 const DAYS = 7;
 
-/** Yesterday and the days ahead, so that tomorrow is one tap away on a Sunday too. A dot marks a plan. */
+/** Yesterday and the days ahead, so that tomorrow is one tap away on a Sunday too. A dot marks tasks. */
 export function DaySwitcher({ day: chosen, onChoose }: { day: Day; onChoose: (day: Day) => void }): ReactNode {
   const today = useToday();
   const first = addDays(today, -1);
   const tallies = useQuery(dayTallies, first, DAYS);
+  const dueDays = useQuery(daysWithDueTasks, first, addDays(first, DAYS - 1));
   return (
     <Inline gap="none" role="radiogroup" aria-label="Day" style={styles.strip}>
       {daysFrom(first, DAYS).map((day) => {
@@ -40,7 +42,7 @@ export function DaySwitcher({ day: chosen, onChoose }: { day: Day; onChoose: (da
               <Txt kind="strong" color={accented} maxFontSizeMultiplier={1.3}>
                 {Number(day.slice(8))}
               </Txt>
-              <View style={styles.dot(planned ? (accented ?? 'accentText') : 'clear')} />
+              <View style={styles.dot(planned || dueDays?.includes(day) ? (accented ?? 'accentText') : 'clear')} />
             </View>
           </Tap>
         );

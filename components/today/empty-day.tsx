@@ -16,7 +16,7 @@ const EXAMPLES: [IconName, string][] = [
 ];
 
 /** For a day with no tasks: the prompt, unless it holds something else. */
-export function EmptyDay({ day, withExamples }: { day: Day; withExamples: boolean }): ReactNode {
+export function EmptyDay({ day, anyOpen }: { day: Day; anyOpen: boolean }): ReactNode {
   const { events, zone } = useAgenda(day, day);
   const hasRecords = useQuery(hasOtherRecords, day, zone);
   if (hasRecords !== false || events?.length !== 0) return null;
@@ -24,9 +24,9 @@ export function EmptyDay({ day, withExamples }: { day: Day; withExamples: boolea
     <Card>
       <Inline gap="md">
         <IconBadge name="graphic-eq" size={48} />
-        <Txt kind="strong">{"Nothing yet — tap the mic and say what's on your mind."}</Txt>
+        <Txt kind="strong">{`Nothing ${anyOpen ? 'for today' : 'yet'} — tap the mic and say what's on your mind.`}</Txt>
       </Inline>
-      {withExamples && (
+      {!anyOpen && (
         <>
           <Divider />
           <Column gap="sm">

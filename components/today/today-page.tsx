@@ -49,7 +49,7 @@ export function TodayPage(): ReactNode {
       <ToReview />
       {overview && (
         <>
-          {overview.day === today && hasNoTasks(overview) && <EmptyDay day={today} withExamples={!overview.anyOpen} />}
+          {overview.day === today && hasNoTasks(overview) && <EmptyDay day={today} anyOpen={overview.anyOpen} />}
           <PlanSection overview={overview} />
           <TaskPreviews key={overview.day} overview={overview}>
             <DayEvents day={overview.day} />

@@ -74,7 +74,8 @@ export function Sheet(props: Props): ReactNode {
 
 const styles = StyleSheet.create((theme, runtime) => ({
   veil: { flex: 1, backgroundColor: theme.colors.veil },
-  outside: { flex: 1, minHeight: runtime.insets.top + theme.size.touch },
+  // On the web a new sheet's focus lands here, which must not draw a ring round the page.
+  outside: { flex: 1, minHeight: runtime.insets.top + theme.size.touch, _web: { outlineStyle: 'none' } },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -13,6 +13,15 @@ import { isPlanned } from './day-plan';
 export const dueBetween = (first: Day, last: Day): SQL | undefined =>
   and(isOpen, gte(tasks.dueAt, first), lt(tasks.dueAt, addDays(last, 1)));
 
+/** The days in a span on which an open task is due. */
+export const daysWithDueTasks = async (db: Db, first: Day, last: Day): Promise<Day[]> =>
+  (
+    await db
+      .selectDistinct({ day: sql<Day>`substr(${tasks.dueAt}, 1, 10)` })
+      .from(tasks)
+      .where(dueBetween(first, last))
+  ).map(({ day }) => day);
+
 export const dueBefore = (day: Day): SQL | undefined => and(isOpen, lt(tasks.dueAt, day));
 
 /** Those with a time come first, in order. */
