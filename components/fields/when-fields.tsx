@@ -7,7 +7,10 @@ import { Field, type FieldProps } from './field';
 import { Picker, type PickerProps } from './picker';
 
 type Props = FieldProps &
-  Pick<PickerProps, 'value' | 'onChange'> & { /** Makes the field optional. */ onClear?: () => void };
+  Pick<PickerProps, 'value' | 'onChange'> & {
+    /** Makes the field optional. */
+    onClear?: () => void;
+  };
 
 function PickerField({ mode, value, onChange, onClear, ...field }: Props & Pick<PickerProps, 'mode'>): ReactNode {
   return (

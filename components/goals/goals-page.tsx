@@ -12,7 +12,6 @@ import { useQuery } from '@/lib/db';
 import { toWallTime, useToday } from '@/lib/device/clock';
 import { achievedGoals } from '@/lib/goals/goals';
 import { openGoalProgress } from '@/lib/goals/progress';
-import { useSteady } from '@/lib/tasks/steady';
 
 import { GoalCard } from './goal-card';
 
@@ -23,7 +22,7 @@ const newGoal = (): void => openScreen('GoalEdit');
 export function GoalsPage(): ReactNode {
   const today = useToday();
   const [limit, setLimit] = useState(ACHIEVED_PAGE);
-  const goals = useSteady(useQuery(openGoalProgress, today));
+  const goals = useQuery(openGoalProgress, today);
   const achieved = useQuery(achievedGoals, limit + 1) ?? [];
   return (
     <Page title="Goals" actions={<IconButton label="New goal" icon="add" color="accentText" onPress={newGoal} />}>

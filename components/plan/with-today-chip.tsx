@@ -7,7 +7,12 @@ import { useToday } from '@/lib/device/clock';
 import { commitPlan } from '@/lib/tasks/actions';
 import type { Task } from '@/lib/tasks/tasks';
 
-type Props = { tasks: Task[]; /** What the chip's label calls them. */ name: string; children: ReactNode };
+type Props = {
+  tasks: Task[];
+  /** What the chip's label calls them. */
+  name: string;
+  children: ReactNode;
+};
 
 /** A row with one tap at its end that plans some tasks for today. With none, there is no chip. */
 export function WithTodayChip({ tasks, name, children }: Props): ReactNode {

@@ -9,7 +9,8 @@ import { DayChips } from './choice-sheets';
 type Props = {
   value: string | null;
   onChange: (dueAt: string | null) => void;
-  /** Called after a choice that leaves nothing to type. */ onSettled?: () => void;
+  /** Called after a choice that leaves nothing to type. */
+  onSettled?: () => void;
 };
 
 /** A day, and a time if one is wanted. A time by itself means today. */

@@ -19,7 +19,8 @@ type FactProps = {
   text?: string;
   label?: string;
   color?: ColorName;
-  /** A day is never cut short, as a name is. */ whole?: boolean;
+  /** A day is never cut short, as a name is. */
+  whole?: boolean;
 };
 
 function Fact({ icon, text, label, color = 'textSoft', whole }: FactProps): ReactNode {

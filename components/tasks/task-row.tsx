@@ -12,7 +12,6 @@ import { useQuery } from '@/lib/db';
 import { commitNewSubtasks } from '@/lib/tasks/actions';
 import { useSubtaskCounts } from '@/lib/tasks/row-details';
 import { subtasksOf } from '@/lib/tasks/rows';
-import { useSteady } from '@/lib/tasks/steady';
 import type { Task } from '@/lib/tasks/tasks';
 import { useTick } from '@/lib/tasks/ticks';
 
@@ -28,7 +27,11 @@ type TextProps = {
   /** Under its parent, which it then need not name. */
   nested?: boolean;
 };
-type Props = TextProps & { /** Lets it, and its subtasks, be swiped. */ shift?: Shift; onLongPress?: () => void };
+type Props = TextProps & {
+  /** Lets it, and its subtasks, be swiped. */
+  shift?: Shift;
+  onLongPress?: () => void;
+};
 
 export function TaskText({
   task,
@@ -48,7 +51,7 @@ export function TaskText({
 }
 
 function Subtasks({ parent, shift }: { parent: Task; shift?: Shift }): ReactNode {
-  const subtasks = useSteady(useQuery(subtasksOf, parent.id));
+  const subtasks = useQuery(subtasksOf, parent.id);
   const entry = useSubtaskEntry((typed) => commitNewSubtasks(parent, typed));
   if (!subtasks) return null;
   return (

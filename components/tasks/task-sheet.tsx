@@ -12,7 +12,12 @@ import type { Task } from '@/lib/tasks/tasks';
 
 import { DayChips, DaySheet } from './choice-sheets';
 
-type Props = { task: Task; /** A row that reorders it. */ order?: ReactNode; onClose: () => void };
+type Props = {
+  task: Task;
+  /** A row that reorders it. */
+  order?: ReactNode;
+  onClose: () => void;
+};
 
 /** The commonest changes to an open task, one tap each. */
 export function TaskSheet({ task, order, onClose }: Props): ReactNode {

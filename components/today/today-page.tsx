@@ -14,7 +14,6 @@ import { formatCalendar, formatDay } from '@/lib/common/format';
 import { openScreen, type TabRoutes } from '@/lib/common/navigation';
 import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
-import { useSteady } from '@/lib/tasks/steady';
 import { useChosenDay } from '@/lib/today/chosen-day';
 import { hasNoTasks, overviewOf } from '@/lib/today/overview';
 
@@ -28,7 +27,7 @@ import { TaskPreviews } from './task-previews';
 export function TodayPage(): ReactNode {
   const today = useToday();
   const [day, choose] = useChosenDay();
-  const overview = useSteady(useQuery(overviewOf, day, today));
+  const overview = useQuery(overviewOf, day, today);
   const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   useEffect(() => tabs.addListener('tabPress', () => choose(today)));
 

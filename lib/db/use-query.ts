@@ -2,12 +2,13 @@ import { useEffect, useState } from 'react';
 
 import type { Db } from './connection';
 import { watch } from './read';
+import { reusing } from './reusing';
 
 type Argument = string | number | boolean | null;
 
 /**
  * A query's live result: `undefined` at first, then the previous result until the next is ready.
- * `query` must be a module-level function. A failed read goes to the nearest error boundary.
+ * `query` must be a module-level function that answers plain data. A failed read goes to the nearest error boundary.
  */
 export function useQuery<Args extends Argument[], T>(
   query: (db: Db, ...args: Args) => Promise<T>,
@@ -19,7 +20,7 @@ export function useQuery<Args extends Argument[], T>(
     () =>
       watch(
         (db) => query(db, ...(JSON.parse(key) as Args)),
-        (value) => setState({ value }),
+        (fresh) => setState((before) => reusing(before, { value: fresh })),
         (error) => setState({ error }),
       ),
     [query, key],

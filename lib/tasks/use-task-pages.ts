@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { watch, type Db } from '@/lib/db';
+import { reusing, watch, type Db } from '@/lib/db';
 
 import type { Task } from './rows';
-import { reusing } from './steady';
 
 const PAGE_SIZE = 30;
 /** As many as are worth changing in one transaction. */

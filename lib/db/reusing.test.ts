@@ -1,4 +1,4 @@
-import { reusing } from './steady';
+import { reusing } from './reusing';
 
 const rows = () => [
   { id: 'a', done: false, repeat: { every: 'week', weekdays: [1, 3] } },
@@ -18,4 +18,8 @@ test('a row that only moved keeps its identity, and one that changed does not', 
   expect(after[1]).toBe(before[0]);
   expect(reusing(before, rows().slice(0, 1))).toEqual([before[0]]);
   expect(reusing(before, [{ ...rows()[0], repeat: { every: 'week' } }])[0].repeat).toEqual({ every: 'week' });
+});
+
+test('an empty field does not stand for another', () => {
+  expect(reusing({ time: '09:00' }, { date: undefined })).toStrictEqual({ date: undefined });
 });

@@ -1,13 +1,14 @@
-import { useState } from 'react';
-
 type Fields = Record<string, unknown>;
 
 const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
 const sameValues = (a: object, b: object): boolean =>
   Object.keys(a).length === Object.keys(b).length &&
-  Object.entries(a).every(([key, value]) => value === (b as Fields)[key]);
+  Object.entries(a).every(([key, value]) => key in b && value === (b as Fields)[key]);
 
-/** `fresh`, built from the parts of `before` that have not changed. Rows are matched by id, wherever they have moved. */
+/**
+ * `fresh`, built from the parts of `before` that have not changed, so that one tick draws one row. Both are plain
+ * data. Rows are matched by id, wherever they have moved.
+ */
 export function reusing<T>(before: unknown, fresh: T): T {
   if (!isFields(before) || !isFields(fresh)) return fresh;
   let next: object;
@@ -17,13 +18,4 @@ export function reusing<T>(before: unknown, fresh: T): T {
     next = fresh.map((item, index) => reusing(known.get(keyOf(item, index)), item));
   } else next = Object.fromEntries(Object.entries(fresh).map(([key, value]) => [key, reusing(before[key], value)]));
   return (sameValues(next, before) ? before : next) as T;
-}
-
-/** A query's result in which whatever did not change keeps its identity, so that one tick draws one row. */
-export function useSteady<T>(fresh: T): T {
-  const [kept, setKept] = useState({ fresh, steady: fresh });
-  if (kept.fresh === fresh) return kept.steady;
-  const steady = reusing(kept.steady, fresh);
-  setKept({ fresh, steady });
-  return steady;
 }
