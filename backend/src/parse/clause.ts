@@ -19,6 +19,8 @@ export type Draft<Type extends ItemType = ItemType> = { [T in Type]: Omit<ItemOf
   chance?: number;
   /** Signs of trouble, each of which the calibration has a weight for. */
   doubts?: string[];
+  /** It must not save itself, though no one field is a guess. */
+  isHeld?: boolean;
 };
 
 /** A choice that the model gives less than this is named as a guess. */

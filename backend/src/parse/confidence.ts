@@ -46,7 +46,7 @@ export function chanceFrom(signs: Record<string, number>, weights: Calibration['
 /** A bare hour follows a fixed rule and may save itself; any other guess is the user's to confirm. */
 export function needsReview({ draft, doubts }: Reading): boolean {
   const guesses = draft.unsure?.filter((field) => field !== 'time' || !doubts.includes('meridiem'));
-  return Boolean(guesses?.length) || ALWAYS_REVIEWED.has(draft.type);
+  return Boolean(guesses?.length || draft.isHeld) || ALWAYS_REVIEWED.has(draft.type);
 }
 
 export function confidenceOf(reading: Reading, { weights, safeFrom }: Calibration): number {

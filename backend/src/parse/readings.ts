@@ -8,6 +8,7 @@ import { RECORD_TYPES, type Model, type RecordType } from './model/model';
 import { indexOfMost, sumOf } from './model/rows';
 import { segmentsOf, type Segment } from './segments';
 import { withDayShared } from './shared-day';
+import { withHeadingShared } from './shared-heading';
 import { RAMBLE_WORDS, withStoriesJoined, type Part } from './stories';
 
 /** One proposed item, with all that its confidence is worked out from. */
@@ -62,7 +63,7 @@ function partOf(segment: Segment): Part {
 
 function readBetween(model: Model, speech: Speech, start: number, end: number): Reading[] {
   const alone = segmentsOf(model, speech, start, end).map(partOf);
-  const parts = alone.length > 1 ? withDayShared(withStoriesJoined(alone)) : alone;
+  const parts = alone.length > 1 ? withHeadingShared(withDayShared(withStoriesJoined(alone))) : alone;
   const readings: Reading[] = [];
   for (const { segment, drafts, typeChance } of parts) {
     const shared = doubtsAbout(drafts[0]!, segment, parts.length > 1);
@@ -77,7 +78,7 @@ function readBetween(model: Model, speech: Speech, start: number, end: number): 
 function readRetracted(model: Model, speech: Speech, start: number, end: number): Reading[] {
   const readings = readBetween(model, speech, start, end);
   const last = readings.pop();
-  const isWhole = last?.draft.type === 'task' && !last.doubts.includes('listed');
+  const isWhole = last?.draft.type === 'task' && (last.draft.isHeld || !last.doubts.includes('listed'));
   // Dropping too little can be seen on the card, and dropping too much cannot.
   const joint = isWhole && last.segment.words.findLast(({ gap }, i) => i > 1 && gap.includes('and'));
   return joint ? readBetween(model, speech, start, joint.start) : readings;

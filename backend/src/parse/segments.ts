@@ -1,7 +1,8 @@
-import { spansIn, type Speech } from '@voice-planner/language';
+import { spansIn, wordSet, type Speech } from '@voice-planner/language';
 
 import { indexAt, rangeBetween, type Clause } from './clause';
 import { withFragmentsJoined } from './fragments';
+import { findNewList, startOfItems } from './items/list-words';
 import { findSubtaskCue } from './items/subtasks';
 import { bestRuns, chainEvidence, cutChances, scoreChain, typeScores, type Chain, type Run } from './model/chain';
 import { recordEvidence } from './model/evidence';
@@ -9,6 +10,7 @@ import type { Model } from './model/model';
 import { softmax, sumOf } from './model/rows';
 import { wordsOf, type Word } from './model/words';
 import { withRivalsParted } from './rivals';
+import { withCommandsWhole } from './whole-commands';
 
 export type Segment = Clause & {
   /** The chance that a record begins and ends just here. */
@@ -17,6 +19,7 @@ export type Segment = Clause & {
   typeChances: number[];
 };
 
+const MAKING = wordSet('make create start set new');
 const NEVER = 25;
 const SELDOM = 4;
 /** The two judges of a type saw the same words, so their scores are averaged and not added. */
@@ -41,6 +44,10 @@ function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
     if (gap === '-') discourage(i, i + 1, NEVER);
     else if (!gap && /^(?:to|the|a|my|of)$/.test(words[i - 1]!.text)) discourage(i, i + 1, SELDOM);
   });
+  const list = words.some(({ text }) => MAKING.has(text)) ? findNewList({ speech, words }) : undefined;
+  if (list?.isAsked && startOfItems(words, list.to) === list.to && !words[list.to]!.gap.includes('.')) {
+    discourage(list.from + 1, list.to + 2, NEVER);
+  }
   const cue = findSubtaskCue(words);
   if (!cue) return;
   const stop = words.findIndex(({ gap }, i) => i > cue.to && /\.|also|um and/.test(gap));
@@ -66,7 +73,7 @@ export function segmentsOf(model: Model, speech: Speech, start: number, end: num
   for (const run of isOneRecord ? [{ from: 0, to: words.length }] : bestRuns(chain)) {
     runs.push(...withRivalsParted(speech, words, run, cuts));
   }
-  return withFragmentsJoined(speech, words, runs).map((run) => {
+  return withCommandsWhole(speech, words, withFragmentsJoined(speech, words, runs)).map((run) => {
     const own = words.slice(run.from, run.to);
     const scores = typeScores(chain, run);
     const asWhole = model.layers.type.score(recordEvidence(own));

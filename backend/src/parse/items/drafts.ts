@@ -2,6 +2,7 @@ import { mentionsSelfHarm, textOf, type ItemType } from '@voice-planner/language
 
 import type { Clause, Draft } from '../clause';
 import { taskChangesOf } from './changes';
+import { isCommand } from './commands';
 import { goalsOf, moneyGoalsOf } from './goals';
 import { habitLogsOf, habitsOf } from './habits';
 import { transactionsOf } from './money';
@@ -30,6 +31,8 @@ export function draftsOf(type: ItemType, clause: Clause): Draft[] | undefined {
   const text = textOf(clause.speech, clause.range);
   // Words of self-harm are kept as they were said, and are never offered as something to do.
   if (type !== 'journal' && type !== 'mood' && mentionsSelfHarm(text)) return [plainNote(text)];
+  // No item deletes, renames, refiles or adds to a task, and a near miss would do harm.
+  if (isCommand(clause.speech, clause.words)) return [plainNote(text)];
   const drafts = BUILDERS[type](clause);
   for (const draft of drafts ?? []) draft.heard ??= { text };
   return drafts;

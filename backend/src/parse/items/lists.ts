@@ -5,15 +5,15 @@ import type { Run } from '../model/chain';
 import { isContent } from '../model/word-classes';
 import type { Word } from '../model/words';
 import { cutsIn, MOST_LIST_WORDS, opensWithVerb, othersOf, type Cuts } from './cuts';
-import { findNewList, trimmed } from './list-words';
+import { doingsIn } from './doings';
+import { findNewList, startOfItems, trimmed } from './list-words';
 
 const REASON = /^(?:because|cause|cos|since|as)$/;
 
+const opensReason = (words: Word[], i: number): boolean => REASON.test(words[i]!.text) && words[i + 1]?.text !== 'well';
+
 /** A reason is no item, and nor is the "for Priya" of "on the work list for Priya add the rota". */
-const opensStretch = (words: Word[], i: number): boolean =>
-  REASON.test(words[i]!.text)
-    ? words[i + 1]?.text !== 'well'
-    : words[i]!.text === 'add' && words[i - 2]?.text === 'for';
+const isAside = ([first]: Word[]): boolean => REASON.test(first!.text) || first!.text === 'for';
 
 /** The stretches of words between those that name the list, without the dates at their ends. The items are the first. */
 function stretchesOf(words: Word[], spans: Span[], naming: Run | undefined): Word[][] {
@@ -22,11 +22,15 @@ function stretchesOf(words: Word[], spans: Span[], naming: Run | undefined): Wor
   const isOwn = (word: Word): boolean => !liesIn(dates, word);
   const undated = (some: Word[]): Word[] =>
     some.slice(Math.max(some.findIndex(isOwn), 0), some.findLastIndex(isOwn) + 1);
-  const weightOf = (stretch: Word[]): number => (REASON.test(stretch[0]!.text) ? 0 : stretch.length);
+  const weightOf = (stretch: Word[]): number => (isAside(stretch) ? 0 : stretch.length);
+  const isNaming = (i: number): boolean =>
+    liesIn(names, words[i]!) || Boolean(naming && i >= naming.from && i < naming.to);
+  const purpose = words.findIndex(({ text }, i) => text === 'for' && i > 0 && isNaming(i - 1) && !isNaming(i));
+  const afterPurpose = purpose < 0 ? undefined : startOfItems(words, purpose + 1);
   const stretches: Word[][] = [[]];
   words.forEach((word, i) => {
-    if (liesIn(names, word) || (naming && i >= naming.from && i < naming.to)) stretches.push([]);
-    else if (opensStretch(words, i)) stretches.push([word]);
+    if (isNaming(i)) stretches.push([]);
+    else if (i === afterPurpose || opensReason(words, i)) stretches.push([word]);
     else stretches.at(-1)!.push(word);
   });
   return stretches
@@ -48,15 +52,17 @@ export function tasksFrom({ speech, range }: Clause, { ranges, chance }: Cuts): 
 }
 
 /** A task for each thing that is put on a list or towards a goal. */
-export function listedTasksOf(clause: Clause, spans: Span[]): Draft[] | undefined {
+export function listedTasksOf(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
   const { speech, range, words } = clause;
   if (words.length > MOST_LIST_WORDS) return undefined;
   const hasList = spans.some(({ kind }) => kind === 'list');
   const naming = hasList ? undefined : findNewList(clause);
   if (!hasList && !naming && !spans.some(({ kind }) => kind === 'goal')) return undefined;
   const [body, ...rest] = stretchesOf(words, spans, naming);
-  if (!body) return undefined;
-  const cuts = cutsIn(clause, body);
+  // "Make a packing list for the trip" lists nothing, and is itself the thing to do.
+  if (!body || (naming?.isAsked && isAside(body))) return undefined;
+  const listed = cutsIn(clause, body);
+  const cuts = (listed.ranges.length === 1 && doingsIn(speech, body)) || listed;
   // "Buy shoes and socks for my marathon goal" is one errand.
   if (!hasList && !naming && (cuts.firsts.length === 1 || !cuts.firsts.every(opensWithVerb))) return undefined;
   if (cuts.ranges.length === 1 && !naming?.name)
@@ -68,10 +74,11 @@ export function listedTasksOf(clause: Clause, spans: Span[]): Draft[] | undefine
     .map((stretch) => speech.text.slice(stretch[0]!.start, stretch.at(-1)!.end))
     .join(' ');
   for (const task of tasks) {
+    task.isHeld = cuts !== listed;
     if (notes) task.fields.notes = capitalise(notes);
     if (!naming?.name) continue;
     task.fields.list = naming.name;
-    task.unsure = [...(task.unsure ?? []), 'list'];
+    if (!naming.isAsked) task.unsure = [...(task.unsure ?? []), 'list'];
   }
   return tasks;
 }

@@ -4,17 +4,15 @@ import { flagged, liesIn, rangeBetween, spelled, type Clause, type Draft } from 
 import type { Run } from '../model/chain';
 import type { Word } from '../model/words';
 import { cutsIn, opensWithVerb } from './cuts';
+import { findNewList } from './list-words';
 
 const SIGNS = wordSet('sub subtask subtasks substeps steps checklist break split first which');
 const LEADS_UP = /^(?:with|the|these|following|a|its|add|has|two|three|four|five|0)$/;
 const LEADS_ON = /^(?:are|being|is|of|include|like)$/;
 const PHRASE = /^(?:(?:break|split) (?:it|that|this) (?:down |up )?into|which (?:involves|includes|consists of))(?= )/;
-/** "Add a subtask to the party: buy candles", and "add buy candles as a subtask of the party". */
-const PARENT_FIRST = /^(?:please )?(?:add|create|new) (?:an? )?sub ?tasks? (?:to|for|under)(?= )/;
 /** "Make a checklist for the move: book the van…", and "break down the move into…". */
 const BREAKDOWN =
   /^(?:please )?(?:(?:make|create|start|new) (?:an? )?checklist (?:for|called|named)|break (?:down|up))(?= )/;
-const PARENT_LAST = /^as (?:an? )?sub ?tasks? (?:to|of|for|under)(?= )/;
 
 const lengthOf = (phrase: RegExp, words: Word[], at: number): number =>
   phrase.exec(spelled(words.slice(at, at + 7)))?.[0].split(' ').length ?? 0;
@@ -79,47 +77,26 @@ export function stepsIn(clause: Clause, words: Word[]): { titles: string[]; chan
   return titles.every((title) => title.length <= MAX_TITLE_LENGTH) ? { titles, chance } : undefined;
 }
 
-/** The words that name the parent and those that list its steps, in a sentence that opens by asking for steps. */
-function findAddedSteps(words: Word[]): { parent: Word[]; steps: Word[]; isNew?: true } | undefined {
-  const breakdown = lengthOf(BREAKDOWN, words, 0);
-  if (breakdown) {
-    const at = words.findIndex(
-      ({ text, gap }, i) => i > breakdown && (/^[,:.]/.test(gap) || /^(?:into|with)$/.test(text)),
-    );
-    if (at < 0 || !words.slice(at + 1).some(({ gap }) => gap)) return undefined;
-    return { parent: words.slice(breakdown, at), steps: words.slice(words[at]!.gap ? at : at + 1), isNew: true };
-  }
-  const opening = lengthOf(PARENT_FIRST, words, 0);
-  if (opening) {
-    const at = words.findIndex((word, i) => i > opening && (word.gap || opensWithVerb(word)));
-    return at < 0 ? undefined : { parent: words.slice(opening, at), steps: words.slice(at) };
-  }
-  const at = words.findIndex(({ text }, i) => i > 0 && text === 'as' && lengthOf(PARENT_LAST, words, i));
-  if (at < 0) return undefined;
-  const steps = words.slice(/^(?:add|put)$/.test(words[0]!.text) ? 1 : 0, at);
-  return { parent: words.slice(at + lengthOf(PARENT_LAST, words, at)), steps };
-}
-
-/** No item can add to a task that exists, so for that this proposes a task of its name, for the speaker to check. */
-function taskWithAddedSteps(clause: Clause): Draft | undefined {
+/** A sentence that opens by asking for steps names the task, and then lists them. */
+function taskBrokenDown(clause: Clause): Draft<'task'> | undefined {
   const { speech, words } = clause;
-  const added = findAddedSteps(words);
-  const steps = added && stepsIn(clause, added.steps);
+  const from = lengthOf(BREAKDOWN, words, 0);
+  if (!from) return undefined;
+  const at = words.findIndex(({ text, gap }, i) => i > from && (/^[,:.]/.test(gap) || /^(?:into|with)$/.test(text)));
+  if (at < 0 || !words.slice(at + 1).some(({ gap }) => gap)) return undefined;
+  const steps = stepsIn(clause, words.slice(words[at]!.gap ? at : at + 1));
   if (!steps) return undefined;
-  const { fields } = buildTask(speech, rangeBetween(speech, added.parent[0]!.start, added.parent.at(-1)!.end));
-  return {
-    type: 'task',
-    fields: { ...fields, subtasks: steps.titles },
-    unsure: flagged({ title: !added.isNew }),
-    chance: steps.chance,
-  };
+  const { fields } = buildTask(speech, rangeBetween(speech, words[from]!.start, words[at - 1]!.end));
+  return { type: 'task', fields: { ...fields, subtasks: steps.titles }, chance: steps.chance };
 }
 
-export function taskWithSubtasks(clause: Clause, spans: Span[]): Draft | undefined {
+export function taskWithSubtasks(clause: Clause, spans: Span[]): Draft<'task'> | undefined {
   const { speech, range, words } = clause;
-  const added = words.some(({ text }) => SIGNS.has(text)) && taskWithAddedSteps(clause);
-  if (added) return added;
-  const cue = findSubtaskCue(words) ?? (spans.some(({ kind }) => kind === 'list') ? undefined : findColon(words));
+  const brokenDown = words.some(({ text }) => SIGNS.has(text)) && taskBrokenDown(clause);
+  if (brokenDown) return brokenDown;
+  const colon = findColon(words);
+  const isList = colon && (spans.some(({ kind }) => kind === 'list') || findNewList(clause)?.isAsked);
+  const cue = findSubtaskCue(words) ?? (isList ? undefined : colon);
   const listed = cue ? withoutLastAsides(words.slice(cue.to), spans) : [];
   const steps = stepsIn(clause, listed);
   if (!cue || !steps) return undefined;

@@ -1,32 +1,68 @@
-import { buildEvent, buildTask, cleanTitle, spansIn, type Span } from '@voice-planner/language';
+import {
+  buildEvent,
+  buildTask,
+  capitalise,
+  cleanTitle,
+  MAX_NAME_LENGTH,
+  spansIn,
+  type Span,
+} from '@voice-planner/language';
 
-import { liesIn, spelled, type Clause, type Draft } from '../clause';
-import { cutsIn, MOST_LIST_WORDS, opensWithVerb } from './cuts';
+import { indexAt, liesIn, spelled, type Clause, type Draft } from '../clause';
+import type { Word } from '../model/words';
+import { cutsIn, MOST_LIST_WORDS, opensWithVerb, type Cuts } from './cuts';
 import { dayPlanIn, plannedTasksOf } from './day-plans';
+import { doingsIn, mayHoldTwoDoings, opensDoing } from './doings';
 import { listedTasksOf, tasksFrom } from './lists';
 import { taskWithSubtasks } from './subtasks';
 
 const BEFORE_ERRANDS =
-  /^(?:(?:i|we|also|still|really|just|please|remind|me|need|have|got|gotta|must|should|want|to) ?)*$/;
+  /^(?:(?:i|we|also|still|really|just|please|remind|me|need|have|got|gotta|must|should|want|to|dont|forget|remember|id|like|im|going|gonna|ive|can|you) ?)*$/;
+const GOAL_HEADING = /^(?:for|towards?) (?:my|our) (?:\w+ ){1,4}goal(?= (?!of |to ))/;
 /** "Add eggs to hardware" may mean a list that does not exist. */
 const ADDS_TO_A_NAME = /^(?:please )?add .+ to (?!it$|that$)[a-z]+$/;
 
-/** "On Saturday wash the car, mow the lawn and call Mum". Two doings with an "and" are as often one job. */
-function errandsOf(clause: Clause, spans: Span[]): Draft[] | undefined {
-  const { speech, words } = clause;
+/** "On Saturday wash the car, mow the lawn and call Mum", as the model cuts it. */
+function listedErrandsIn(clause: Clause, words: Word[]): Cuts | undefined {
   const fewest = words.some((word) => word.gap === ',' && opensWithVerb(word)) ? 2 : 3;
-  if (words.length > MOST_LIST_WORDS || words.filter(opensWithVerb).length < fewest) return undefined;
-  const first = words.findIndex(opensWithVerb);
-  if (!BEFORE_ERRANDS.test(spelled(words.slice(0, first).filter((word) => !liesIn(spans, word))))) return undefined;
-  const cuts = cutsIn(clause, words.slice(first));
+  if (words.filter(opensWithVerb).length < fewest) return undefined;
+  const cuts = cutsIn(clause, words);
   const isEachWhole =
-    cuts.firsts.every(opensWithVerb) && cuts.ranges.every((each) => cleanTitle(speech, each).includes(' '));
+    cuts.firsts.every(opensWithVerb) && cuts.ranges.every((each) => cleanTitle(clause.speech, each).includes(' '));
   const isOneJob = words.some(({ text }) => /^(?:it|them|her|him)$/.test(text));
-  return cuts.ranges.length >= fewest && isEachWhole && !isOneJob ? tasksFrom(clause, cuts) : undefined;
+  return cuts.ranges.length >= fewest && isEachWhole && !isOneJob ? cuts : undefined;
 }
 
-function oneTask({ speech, range, words }: Clause): Draft {
+/** In "call Ann and email Bob tomorrow", the only day that was said may be meant for both. */
+function shareLastDay(tasks: Draft<'task'>[]): void {
+  const { date, reminderMinutesBefore } = tasks.at(-1)!.fields;
+  const earlier = tasks.slice(0, -1);
+  if (!date || earlier.some(({ fields }) => fields.date)) return;
+  for (const task of earlier) {
+    Object.assign(task.fields, { date }, reminderMinutesBefore === 0 && { reminderMinutesBefore });
+    task.unsure = [...(task.unsure ?? []), 'date'];
+  }
+}
+
+/** A task for each of several things to do. */
+function errandsOf(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
+  const { speech, words } = clause;
+  const first = words.findIndex((word) => opensDoing(word) && !liesIn(spans, word));
+  if (words.length > MOST_LIST_WORDS || first < 0 || !words.some((word, i) => i > first && opensDoing(word)))
+    return undefined;
+  if (!BEFORE_ERRANDS.test(spelled(words.slice(0, first).filter((word) => !liesIn(spans, word))))) return undefined;
+  const listed = listedErrandsIn(clause, words.slice(first));
+  if (listed) return tasksFrom(clause, listed);
+  const doings = doingsIn(speech, words.slice(first));
+  if (!doings) return undefined;
+  const tasks = tasksFrom(clause, doings).map((task) => ({ ...task, isHeld: true }));
+  shareLastDay(tasks);
+  return tasks;
+}
+
+function oneTask({ speech, range, words }: Clause): Draft<'task'> {
   const task: Draft<'task'> = buildTask(speech, range);
+  task.isHeld = mayHoldTwoDoings(words);
   if (task.fields.list) return task;
   if (words.some(({ text }) => text === 'list')) task.doubts!.push('leftover');
   else if (words.some(({ text }) => text === 'add') && ADDS_TO_A_NAME.test(spelled(words))) {
@@ -35,8 +71,30 @@ function oneTask({ speech, range, words }: Clause): Draft {
   return task;
 }
 
-export function tasksOf(clause: Clause): Draft[] {
+/** "For my half marathon goal buy shoes", where the speaker has no such goal. */
+function tasksForNewGoal(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
+  const { speech, range, words } = clause;
+  const heading = GOAL_HEADING.exec(spelled(words.slice(0, 8)))?.[0].split(' ');
+  if (!heading || spans.some(({ kind }) => kind === 'goal')) return undefined;
+  const goal = capitalise(speech.text.slice(words[2]!.start, words[heading.length - 2]!.end));
+  if (goal.length > MAX_NAME_LENGTH) return undefined;
+  const rest = words.slice(heading.length);
+  const tasks = tasksOf({
+    ...clause,
+    words: rest,
+    range: { from: indexAt(speech.tokens, rest[0]!.start), to: range.to },
+  });
+  for (const task of tasks) {
+    task.fields.goal = goal;
+    task.unsure = [...(task.unsure ?? []), 'goal'];
+  }
+  return tasks;
+}
+
+export function tasksOf(clause: Clause): Draft<'task'>[] {
   const spans = spansIn(clause.speech, clause.range);
+  const towardsGoal = tasksForNewGoal(clause, spans);
+  if (towardsGoal) return towardsGoal;
   const parent = taskWithSubtasks(clause, spans);
   if (parent) return [parent];
   const plan = dayPlanIn(clause);

@@ -1,8 +1,10 @@
 import { clue } from './pattern';
 
-const BOOK = `(calendar|calender|diary|schedule|agenda|planner|reminders?|[to do|todo|tasks?|reminders?] list|to do's?|todos?|tasks)`;
+const BOOK = `(calendar|calender|diary|schedule|agenda|planner|reminders?|[[things] to do|todo|tasks?|reminders?] list|to do's?|todos?|tasks)`;
 const NOTE = `(reminder [alarm]|reminders|remainder|notification|alert|task|to do|todo|[calendar] (event|entry)|note to self)`;
-const STRESS = '[really|also|still|just|definitely|probably|do|actually|urgently]';
+const ADVERBS = 'really|also|still|just|definitely|probably|actually|urgently';
+/** "Do" is stress in "I do need to", and the task's own verb in "I need to do". */
+const STRESS = `[${ADVERBS}|do]`;
 
 /** Words that open a sentence and say nothing. */
 export const OPENERS = clue(`
@@ -31,8 +33,8 @@ export const CARRIERS = clue(`
   [to|for|about|that|of|called|named|titled|saying|:]|
   (set|add|create) [me|the] ${NOTE} [to|for|about|that|called|:]|(reminder|task|to do|todo|event) (:|-|,)|
   (reminder|task) (to|for|about)|todo|[i|we|i've|we've|i'm|we're|i am|i'll|i will] ${STRESS} ${STRESS} (need
-  to|have to|[have] got to|gotta|ought to|supposed to|going to|gonna|want to|wanna|planning to) ${STRESS}|
-  (i|we) ${STRESS} (should|must|had better|better|will|would like to|plan to) ${STRESS}|(should|must) ${STRESS}|
+  to|have to|[have] got to|gotta|ought to|supposed to|going to|gonna|want to|wanna|planning to) [${ADVERBS}]|
+  (i|we) ${STRESS} (should|must|had better|better|will|would like to|plan to) [${ADVERBS}]|(should|must) [${ADVERBS}]|
   i'd (better|like to)|i'll|we'll|let's`);
 
 /** The same for an event. */

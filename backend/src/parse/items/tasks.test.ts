@@ -1,0 +1,95 @@
+import { AUTO_SAVE_FROM } from '@voice-planner/language';
+import { describe, expect, test } from 'vitest';
+
+import { say } from '../../../test/speaker';
+
+const tasks = (titles: string[], shared = {}) =>
+  titles.map((title) => ({ type: 'task', fields: { title, ...shared } }));
+
+describe('several doings', () => {
+  test.each([
+    ['call ann and email bob', ['Call ann', 'Email bob'], undefined],
+    [
+      'this weekend clean out the garage and fix the leaky tap',
+      ['Clean out the garage', 'Fix the leaky tap'],
+      '2027-01-09',
+    ],
+    [
+      'tomorrow I want to work on the slides do laundry and pick up the dry cleaning',
+      ['Work on the slides', 'Do laundry', 'Pick up the dry cleaning'],
+      '2027-01-07',
+    ],
+    ['remind me to pay rent and water the plants tomorrow', ['Pay rent', 'Water the plants'], '2027-01-07'],
+  ])('"%s" is a task for each', (said, titles, date) => {
+    expect(say(said)).toMatchObject(tasks(titles, date && { date }));
+  });
+
+  test.each([
+    'Go to the shop and buy milk',
+    'Call Ann and ask about Friday',
+    'Call the dentist and book a cleaning',
+    'Print the form and sign it',
+    'Wash and fold the laundry',
+    'Ask Bob to call Ann and email Tom',
+    'Buy milk and water filters',
+  ])('"%s" stays one task, held for review', (said) => {
+    const items = say(said);
+    expect(items).toMatchObject(tasks([said]));
+    expect(items[0].confidence).toBeLessThan(AUTO_SAVE_FROM);
+  });
+});
+
+describe('a list or goal that is said first', () => {
+  test.each([
+    ['On my work list finish the Q1 budget by Friday and email Tom about the contract', { list: 'Work' }, undefined],
+    ['For my marathon goal buy running shoes and sign up for a 10K', { goal: 'Run a marathon' }, undefined],
+    ['on my garden list prune the roses on Friday and order compost tomorrow', { list: 'Garden' }, ['list']],
+    ['For my half marathon goal buy running shoes and sign up for a 10K', { goal: 'Half marathon' }, ['goal']],
+  ])('reaches both tasks of "%s"', (said, fields, unsure) => {
+    const items = say(said);
+    expect(items).toMatchObject([{ fields }, { fields }]);
+    expect(items.map((item) => item.unsure)).toEqual([unsure, unsure]);
+  });
+
+  test.each([
+    ['on my work list email Tom tomorrow and put milk on the grocery list', 'Groceries'],
+    ['On my work list email Tom tomorrow. Remind me to call mum on Friday.', undefined],
+  ])('stops at the next request of "%s"', (said, list) => {
+    expect(say(said).map(({ fields }) => ('list' in fields ? fields.list : undefined))).toEqual(['Work', list]);
+  });
+});
+
+describe('a new list', () => {
+  test.each([
+    ['Create a list called camping with tent, stove and matches', 'Camping', ['Tent', 'Stove', 'Matches']],
+    ['create a new list called Camping and add tent and stove to it', 'Camping', ['Tent', 'Stove']],
+    ['new list called Picnic with eggs and bread', 'Picnic', ['Eggs', 'Bread']],
+    ['start a list called road trip with snacks and water', 'Road trip', ['Snacks', 'Water']],
+    ['Start a packing list for Lisbon with passport and sunglasses', 'Packing for Lisbon', ['Passport', 'Sunglasses']],
+    ['make a packing list for Lisbon: passport, charger', 'Packing for Lisbon', ['Passport', 'Charger']],
+  ])('that "%s" asks for is no guess', (said, list, titles) => {
+    const items = say(said);
+    expect(items).toMatchObject(tasks(titles, { list }));
+    expect(items.flatMap(({ unsure }) => unsure ?? [])).toEqual([]);
+  });
+
+  test.each([
+    ['add Dune and Project Hail Mary to my books to read list', 'Books to read', ['Dune', 'Project Hail Mary']],
+    ['add sunscreen to my summer road trip list', 'Summer road trip', ['Sunscreen']],
+    ['add weed the beds to my garden to do list', 'Garden', ['Weed the beds']],
+  ])('that "%s" mentions keeps its whole name, as a guess', (said, list, titles) => {
+    expect(say(said)).toMatchObject(tasks(titles, { list }).map((task) => ({ ...task, unsure: ['list'] })));
+  });
+
+  test('with no items, making it is the task', () => {
+    expect(say('make a packing list for the trip')).toMatchObject(tasks(['Make a packing list for the trip']));
+  });
+});
+
+test.each([
+  ['I have to do the dishes', 'Do the dishes'],
+  ['I should do yoga', 'Do yoga'],
+  ['I do need to call mum', 'Call mum'],
+])('"do" is kept only as the task’s own verb in "%s"', (said, title) => {
+  expect(say(said)).toMatchObject(tasks([title]));
+});
