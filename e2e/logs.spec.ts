@@ -124,8 +124,12 @@ test('check 8: moods 2 and 4 on one day make a trend point of 3', async ({ page,
   await user.button('Save').click();
   const trend = page.getByRole('img', { name: /^Daily mood/ });
   await expect(trend).toHaveAccessibleName(/: Today 3$/);
-  // The one point lies on the middle guide of the five.
-  const [point, guide] = [await trend.locator('path').boundingBox(), await trend.locator('line').nth(2).boundingBox()];
+  // The one point lies on the middle guide of the five. Both are read at once, as the reply above moves the chart.
+  const [point, guide] = await trend
+    .locator('path')
+    .evaluate((path) =>
+      [path, path.closest('svg').querySelectorAll('line')[2]].map((shape) => shape.getBoundingClientRect().toJSON()),
+    );
   expect(point.y + point.height / 2).toBeCloseTo(guide.y + guide.height / 2, 0);
 
   await user.button(/^Low/).click();
