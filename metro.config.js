@@ -2,6 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// On two cores Metro would use one.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 // SQLite on the web.
 config.resolver.assetExts.push('wasm');
 // zod lists its messages in sixty languages, and imports the English ones by themselves.
