@@ -55,7 +55,7 @@ export function history({ days, tasks, today = '2027-01-06', seed = 1 }) {
       done,
       doneAt: done ? at(day, 20) : undefined,
       parentId: parent?.id,
-      goalId: parent || random(20) ? undefined : pick(goals).id,
+      goalId: i % 20 ? undefined : goals[(i / 20) % goals.length].id,
       sortOrder: i,
       createdAt: at(day),
       updatedAt: at(day),
