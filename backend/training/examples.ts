@@ -13,7 +13,7 @@ export type Examples = {
   nextSequences(): Sequence[];
 };
 
-const COUNTS = { joined: 6500, rambles: 900, lists: 7000, phrased: 3500, planning: 1300 };
+const COUNTS = { joined: 6500, rambles: 900, lists: 7000, phrased: 3500, planning: 1900 };
 /** Each has a file of the phrases that can fill it. */
 const SLOTS = 'when past occasion amount logged aside aim routine days purpose sum deadline day job'.split(' ');
 

@@ -2,8 +2,9 @@ import { findHabits, spansIn, textOf, type Speech } from '@voice-planner/languag
 
 import { spelled, type Draft } from './clause';
 import { doubtsAbout } from './doubts';
+import { statedAction } from './items/change-cues';
 import { draftsOf, plainNote } from './items/drafts';
-import { addressesDiary, hasHeading } from './items/writing';
+import { addressesDiary, hasHeading, offersIdea } from './items/writing';
 import { RECORD_TYPES, type Model, type RecordType } from './model/model';
 import { indexOfMost, sumOf } from './model/rows';
 import { segmentsOf, type Segment } from './segments';
@@ -17,6 +18,7 @@ export type Reading = { draft: Draft; segment: Segment; typeChance: number; doub
 /** The share of a ruled-out type's chance that still counts against the type that is taken. */
 const RULED_OUT_DOUBT = 0.2;
 const OBLIGATION = /^(?:i |we )?(?:(?:have|need|got) to|must|gotta|remind me to) (?!meet|be|attend|go|see)/;
+const UNPAID = /^(?:i |we )?(?:nearly|almost) (?:paid|spent|bought)\b/;
 const ASCII = /^[ -~]*$/;
 const OTHER_SCRIPT = /[^\p{Script=Latin}\P{L}]/u;
 
@@ -29,13 +31,21 @@ function oddsOfTypes(segment: Segment): number[] {
   const { speech, range, words, typeChances } = segment;
   const habits = findHabits(speech, range);
   const namesHabit = habits.some(({ exact }) => exact);
-  const isDated = spansIn(speech, range).some(({ kind }) => kind === 'when' || kind === 'repeat');
+  const spans = spansIn(speech, range);
+  const [opening] = spans;
+  const isDated = spans.some(({ kind }) => kind === 'when' || kind === 'repeat');
+  const line = spelled(words);
   const odds = typeChances.slice();
   const weigh = (type: RecordType, weight: number): number => (odds[RECORD_TYPES.indexOf(type)]! *= weight);
   weigh('habit_log', namesHabit ? 6 : habits.length ? 2 : 1);
   weigh('task_change', namesHabit && !words.some(({ text }) => text === 'task') ? 0.05 : 1);
-  weigh('event', isDated && !OBLIGATION.test(spelled(words)) ? 1 : 0.03);
-  weigh('journal', addressesDiary(segment) ? 1e6 : hasHeading(segment) ? 30 : 1);
+  weigh('task_change', !namesHabit && statedAction(words) ? 1000 : 1);
+  weigh('task', opening && /list|goal/.test(opening.kind) && opening.start === words[0]!.start ? 30 : 1);
+  weigh('event', isDated && !OBLIGATION.test(line) ? 1 : 0.03);
+  weigh(
+    'journal',
+    addressesDiary(segment) || UNPAID.test(line) ? 1e6 : hasHeading(segment) || offersIdea(segment) ? 30 : 1,
+  );
   return odds;
 }
 

@@ -2,6 +2,7 @@ import { spansIn, wordSet, type Speech } from '@voice-planner/language';
 
 import { indexAt, rangeBetween, type Clause } from './clause';
 import { withFragmentsJoined } from './fragments';
+import { numberedStepsIn } from './items/cuts';
 import { findNewList, startOfItems } from './items/list-words';
 import { findSubtaskCue } from './items/subtasks';
 import { bestRuns, chainEvidence, cutChances, scoreChain, typeScores, type Chain, type Run } from './model/chain';
@@ -22,9 +23,16 @@ export type Segment = Clause & {
 const MAKING = wordSet('make create start set new');
 const NEVER = 25;
 const SELDOM = 4;
+const QUESTION_WORDS = 4;
 /** The two judges of a type saw the same words, so their scores are averaged and not added. */
 const CHAIN_SHARE = 0.4;
 const RECORD_SHARE = 0.7;
+
+/** What "ask whether" asks takes a few words, unless the speaker pauses first. */
+function endOfQuestion(words: Word[], from: number): number {
+  const pause = words.slice(from, from + QUESTION_WORDS).findIndex(({ gap }) => gap);
+  return from + (pause < 0 ? QUESTION_WORDS : pause);
+}
 
 /** Tells the chain what the grammar knows: no record begins inside a date, or in the middle of a correction. */
 function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
@@ -43,6 +51,7 @@ function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
   words.forEach(({ gap }, i) => {
     if (gap === '-') discourage(i, i + 1, NEVER);
     else if (!gap && /^(?:to|the|a|my|of)$/.test(words[i - 1]!.text)) discourage(i, i + 1, SELDOM);
+    else if (!gap && /^(?:whether|why)$/.test(words[i - 1]!.text)) discourage(i, endOfQuestion(words, i), SELDOM * 3);
   });
   const list = words.some(({ text }) => MAKING.has(text)) ? findNewList({ speech, words }) : undefined;
   if (list?.isAsked && startOfItems(words, list.to) === list.to && !words[list.to]!.gap.includes('.')) {
@@ -50,7 +59,9 @@ function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
   }
   const cue = findSubtaskCue(words);
   if (!cue) return;
-  const stop = words.findIndex(({ gap }, i) => i > cue.to && /\.|also|um and/.test(gap));
+  const lastStep = numberedStepsIn(words).at(-1);
+  if (lastStep) discourage(cue.from, lastStep.to + 1, NEVER);
+  const stop = words.findIndex(({ gap }, i) => i > (lastStep ?? cue).to && /\.|also|um and/.test(gap));
   discourage(cue.from, stop < 0 ? words.length : stop, SELDOM * 2);
 }
 
@@ -80,11 +91,13 @@ export function segmentsOf(model: Model, speech: Speech, start: number, end: num
     for (let type = 0; type < scores.length; type++) {
       scores[type] = CHAIN_SHARE * scores[type]! + RECORD_SHARE * asWhole[type]!;
     }
+    const { from, to } = rangeBetween(speech, run.from ? own[0]!.start : start, words[run.to]?.start ?? end);
     return {
       model,
       speech,
       words: own,
-      range: rangeBetween(speech, run.from ? own[0]!.start : start, words[run.to]?.start ?? end),
+      // The "okay" of "I'm okay" is its last word, though it looks as if it only joined.
+      range: { from, to: Math.max(to, indexAt(speech.tokens, own.at(-1)!.end)) },
       splitChance: splitChanceOf(run, cuts),
       typeChances: softmax(scores),
     };

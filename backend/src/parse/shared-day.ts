@@ -1,19 +1,22 @@
 import { resolveWhen, spansIn, type Day } from '@voice-planner/language';
 
-import { rangeBetween, spelled } from './clause';
+import { rangeBetween, spelled, type Draft } from './clause';
 import { dayPlanIn } from './items/day-plans';
 import { draftsOf } from './items/drafts';
 import { CLEAR_START, type Part } from './stories';
 
 const isPlanned = ({ drafts: [draft] }: Part): boolean => draft!.type === 'task' || draft!.type === 'event';
+const isLog = (draft: Draft): draft is Draft<'habit_log' | 'transaction'> =>
+  draft.type === 'habit_log' || draft.type === 'transaction';
+const isLogged = ({ drafts: [draft] }: Part): boolean => isLog(draft!);
 
 /** The day of "tomorrow I need to…" or "my plan for Friday is…", which is said once for all that follows. */
 function openingDayOf(part: Part): Day | undefined {
   const { speech, words } = part.segment;
   const plan = part.drafts[0]!.type === 'task_change' || isPlanned(part) ? dayPlanIn(part.segment) : undefined;
-  if (plan || !isPlanned(part)) return plan?.date;
+  if (plan || !(isPlanned(part) || isLogged(part))) return plan?.date;
   const [opening] = spansIn(speech, rangeBetween(speech, words[0]!.start, words[0]!.end));
-  const when = opening?.kind === 'when' ? resolveWhen(speech, opening, 'future') : undefined;
+  const when = opening?.kind === 'when' ? resolveWhen(speech, opening, isLogged(part) ? 'past' : 'future') : undefined;
   return when?.saidDay ? when.date : undefined;
 }
 
@@ -24,7 +27,7 @@ function carriesOn(part: Part): boolean {
       span.kind === 'list' || span.kind === 'repeat' || (span.kind === 'when' && span.parts.day && span.rank > 0),
   );
   return (
-    isPlanned(part) && !hasOwn && !/\.|also|um/.test(words[0]!.gap) && !CLEAR_START.test(spelled(words.slice(0, 4)))
+    !hasOwn && !/\.|also|um/.test(words[0]!.gap) && (isLogged(part) || !CLEAR_START.test(spelled(words.slice(0, 4))))
   );
 }
 
@@ -35,17 +38,20 @@ function onDay(part: Part, day: Day): Part {
   const drafts = draftsOf(part.drafts[0]!.type, { ...part.segment, speech: { ...speech, setting } })!;
   for (const draft of drafts) {
     if (draft.type === 'task') draft.fields.date ??= day;
+    if (isLog(draft)) draft.fields.date = day;
     draft.unsure = [...new Set([...(draft.unsure ?? []), 'date'])];
   }
   return { ...part, drafts };
 }
 
-/** In "tomorrow I need to call the bank and go to the post office", both are tomorrow. */
+/** Both things share the day of "tomorrow call the bank and buy stamps", or of "yesterday I meditated and read". */
 export function withDayShared(parts: Part[]): Part[] {
   let day: Day | undefined;
+  let isAlike = isPlanned;
   return parts.map((part) => {
-    if (day && carriesOn(part)) return onDay(part, day);
+    if (day && isAlike(part) && carriesOn(part)) return onDay(part, day);
     day = openingDayOf(part);
+    isAlike = isLogged(part) ? isLogged : isPlanned;
     return part;
   });
 }

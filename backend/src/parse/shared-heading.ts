@@ -1,6 +1,7 @@
 import { spansIn } from '@voice-planner/language';
 
 import { liesIn, spelled, type Draft } from './clause';
+import { trimmed } from './items/list-words';
 import { CLEAR_START, type Part } from './stories';
 
 const FIELDS = ['list', 'goal'] as const;
@@ -13,24 +14,25 @@ function headedTaskOf({ segment: { speech, range, words }, drafts: [draft] }: Pa
   const dates = spans.filter(({ kind }) => kind === 'when');
   const names = spans.filter(({ kind }) => kind === 'list' || kind === 'goal');
   const undated = words.filter((word) => !liesIn(dates, word));
-  const opens = undated[0] && (liesIn(names, undated[0]) || HEADING.test(spelled(undated.slice(0, 9))));
+  const [first] = trimmed(undated);
+  const opens = first && (liesIn(names, first) || HEADING.test(spelled(undated.slice(0, 9))));
   return opens ? draft : undefined;
 }
+
+const isSetApart = ({ segment: { words } }: Part): boolean => /\.|also|um/.test(words[0]!.gap);
 
 const carriesOn = ({ segment: { words }, drafts }: Part, heading: Draft<'task'>): boolean =>
   drafts.every(
     (draft) => draft.type === 'task' && FIELDS.every((field) => !(draft.fields[field] && heading.fields[field])),
-  ) &&
-  !/\.|also|um/.test(words[0]!.gap) &&
-  !CLEAR_START.test(spelled(words.slice(0, 4)));
+  ) && !CLEAR_START.test(spelled(words.slice(0, 4)));
 
-function under(heading: Draft<'task'>, draft: Draft): Draft {
+function under(heading: Draft<'task'>, draft: Draft, isGuess: boolean): Draft {
   if (draft.type !== 'task') return draft;
   const shared = FIELDS.filter((field) => heading.fields[field]);
   return {
     ...draft,
     fields: { ...draft.fields, ...Object.fromEntries(shared.map((field) => [field, heading.fields[field]])) },
-    unsure: [...(draft.unsure ?? []), ...shared.filter((field) => heading.unsure?.includes(field))],
+    unsure: [...(draft.unsure ?? []), ...shared.filter((field) => isGuess || heading.unsure?.includes(field))],
     doubts: [...(draft.doubts ?? []), 'listed'],
   };
 }
@@ -40,7 +42,11 @@ export function withHeadingShared(parts: Part[]): Part[] {
   let heading: Draft<'task'> | undefined;
   return parts.map((part) => {
     const shared = heading;
-    if (shared && carriesOn(part, shared)) return { ...part, drafts: part.drafts.map((draft) => under(shared, draft)) };
+    // A new sentence may still be more of the list, unless it has a day of its own.
+    const isGuess = isSetApart(part);
+    if (shared && carriesOn(part, shared) && !(isGuess && 'date' in part.drafts[0]!.fields)) {
+      return { ...part, drafts: part.drafts.map((draft) => under(shared, draft, isGuess)) };
+    }
     heading = headedTaskOf(part);
     return part;
   });

@@ -47,6 +47,10 @@ test.each([
   expect(say(said)).toMatchObject([{ type: 'task', fields: { title } }]);
 });
 
+test('what may ask to delete a task does not save itself as one', () => {
+  expect(say('Delete the dry cleaning')[0]!.confidence).toBeLessThan(0.85);
+});
+
 test('the records around a command are still read', () => {
   expect(say('spent 12 on lunch and move email Priya to my work list and remind me to call mum')).toMatchObject([
     { type: 'transaction' },

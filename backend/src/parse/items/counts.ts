@@ -21,6 +21,8 @@ function countOf({ tokens }: Speech, span: Span, end: number): Count | undefined
   }
   if (span.kind === 'when') {
     const { minutes = 0 } = span.parts;
+    if (minutes > 0 && /^sec/.test(tokens[to - 1]!.word))
+      return { from, to, value: Math.round(minutes * 60), unit: 'seconds' };
     return minutes > 0 && minutes < MINUTES_PER_DAY ? { from, to, value: minutes, unit: 'minutes' } : undefined;
   }
   if (span.kind !== 'number' || span.value < 1 || span.value > 1e6 || !Number.isInteger(span.value)) return undefined;

@@ -8,7 +8,8 @@ import { tasksFrom } from './lists';
 const NOUNS = wordSet('plan plans agenda priorities top things todos dos tasks jobs');
 const HEADING_WORDS = wordSet('my the our heres here is are daily day for on to do list two three four five main 0');
 const POSSESSIVE = /days$|^tomorrows$/;
-const LINK = /^(?:(?:is|are|will be|should include|includes?|needs)(?: to)?|(?:i|we) (?:need|have|want) to|add)(?: |$)/;
+const LINK =
+  /^(?:(?:is|are|will be|should (?:include|have)|includes?|needs)(?: to)?|(?:i|we) (?:need|have|want) to|add)(?: |$)/;
 
 type DayPlan = Cuts & { date: Day };
 

@@ -2,7 +2,7 @@ import { spansIn, wordSet, type Speech } from '@voice-planner/language';
 
 import { liesIn, rangeBetween } from '../clause';
 import type { Word } from '../model/words';
-import { opensWithVerb, type Cuts } from './cuts';
+import { actsAsVerb, opensWithVerb, type Cuts } from './cuts';
 
 /** Verbs that the model does not class as such, since they are as often nouns. */
 const ALSO_VERBS = wordSet('work water plan study practice practise meet wax dry sand sync log stop head run see');
@@ -62,7 +62,7 @@ export function doingsIn(speech: Speech, words: Word[]): Cuts | undefined {
   const lastJoint = words.findLastIndex(
     (word, i) => i > 0 && /and|then/.test(word.gap) && takesObject(speech, words, i),
   );
-  if (lastJoint < 0 || !opensDoing(words[0]!)) return undefined;
+  if (lastJoint < 0 || !(opensDoing(words[0]!) || actsAsVerb(words, 0))) return undefined;
   const end = words.at(-1)!.end;
   const spans = spansIn(speech, rangeBetween(speech, words[0]!.start, end));
   if (spans.some(({ kind }) => kind === 'correction')) return undefined;
@@ -80,4 +80,4 @@ export function doingsIn(speech: Speech, words: Word[]): Cuts | undefined {
 
 /** Whether words that stayed one task have a second verb after an "and". */
 export const mayHoldTwoDoings = (words: Word[]): boolean =>
-  words.some((word, i) => i > 1 && i < words.length - 1 && word.gap.includes('and') && opensDoing(word));
+  words.some((word, i) => i > 0 && i < words.length - 1 && word.gap.includes('and') && opensDoing(word));

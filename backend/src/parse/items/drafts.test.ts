@@ -79,23 +79,8 @@ describe('a day’s plan', () => {
   });
 });
 
-describe('changes to tasks', () => {
-  test.each([
-    ["add the slide deck task to tomorrow's plan", '**task change** plan, “slide deck”, 2027-01-07'],
-    ["I've finished the quarterly report, you can tick that off.", '**task change** complete, “quarterly report”'],
-    ["I won't get to the blog post, so push it back to Monday.", '**task change** reschedule, “blog post”, 2027-01-11'],
-    ['move the dentist from tuesday to thursday at 4', '**task change** reschedule, “dentist”, 2027-01-14, 16:00'],
-  ])('%s', gives);
-
-  test('a delay counts from today, as a guess', () => {
-    expect(say('push the report back two days')).toMatchObject([
-      { fields: { action: 'reschedule', match: 'report', date: '2027-01-08' }, unsure: ['date'] },
-    ]);
-  });
-
-  test.each(["take the report off today's plan", 'mark the report as not done'])('"%s" is never its opposite', (said) =>
-    expect(say(said).map(({ type }) => type)).not.toContain('task_change'),
-  );
+test('"let’s see" is a title’s own verb where something is seen', () => {
+  expect(say("let's see the new film on friday")).toMatchObject([{ fields: { title: 'See the new film' } }]);
 });
 
 describe('goals, habits and money', () => {
@@ -120,10 +105,33 @@ describe('goals, habits and money', () => {
       'new habit half an hour of piano every night except saturday',
       '**habit** “Piano”, count, target 30, minutes, Sun Mon Tue Wed Thu Fri',
     ],
+    ['Another goal, please. Learn to sail.', '**goal** “Learn to sail”'],
+    ["let's see i want to save 900 for a hot tub", '**money goal** “Hot tub”, 900.00 USD'],
+    ['we need 5000 for the wedding set up a savings goal', '**money goal** “Wedding”, 5000.00 USD'],
+    ['new habit walk the dog weekends only', '**habit** “Walk the dog”, check, target 1, Sun Sat'],
+    ['give me a habit to tick off every day for stretching', '**habit** “Stretching”, check, target 1, every day'],
+    ['track whether i make my bed every day', '**habit** “Make my bed”, check, target 1, every day'],
     ['new goal pass my JLPT N3 in December', '**goal** “Pass my JLPT N3”, 2027-12-31'],
     ['savings goal iPhone 17 1200', '**money goal** “iPhone 17”, 1200.00 USD'],
     ['Just Eat order 23 pounds', '**transaction** 23.00 GBP, expense, Food, 2027-01-06, “Just Eat order”'],
     ['spent 12 at In-N-Out', '**transaction** 12.00 USD, expense, Food, 2027-01-06, “In-N-Out”'],
     ['Venmo Carlos $40 tomorrow', '**task** “Venmo Carlos $40”, 2027-01-07'],
   ])('%s', gives);
+});
+
+test.each([
+  [
+    'paid the rent on the first six hundred dollars',
+    '**transaction** 600.00 USD, expense, Housing, 2027-01-01, “Rent”',
+  ],
+  ["dentist monday at eleven oh hang on it's tuesday not monday", '**event** “Dentist”, 2027-01-12, 11:00'],
+  ['new daily habit plank for sixty seconds', '**habit** “Plank”, count, target 60, seconds, every day'],
+])('%s', gives);
+
+test('money that was nearly spent is no transaction', () => {
+  expect(say('nearly paid 300 dollars for a dash cam')).toMatchObject([{ type: 'journal' }]);
+});
+
+test('a mood keeps its "okay" when another record follows', () => {
+  expect(say("I'm feeling okay and remind me to call mum")[0]).toMatchObject({ fields: { note: "I'm feeling okay" } });
 });

@@ -1,5 +1,6 @@
 import {
   asTitle,
+  buildTask,
   clue,
   MAX_TITLE_LENGTH,
   nameIn,
@@ -17,33 +18,38 @@ import { flagged, rangeBetween, spelled, type Clause, type Draft } from '../clau
 import { findSubtaskCue, stepsIn } from './subtasks';
 import { tasksOf } from './tasks';
 
-const DEADLINE = '[with] [a|an|the|my] (deadline|(target|due|end|finish) date) [is|of|for|:]';
+const DEADLINE = '[with] [a|an|the|my|no] (deadline|(target|due|end|finish) date) [is|of|for|:]';
 const GOAL: Wrapping = {
   aside: clue(`${DEADLINE}|[for|sometime] this (year|quarter)|for the year|right now|(one|some) day`),
   afterword: clue(`
     [and|so] [please] (make|add|set|put|save|track) (that|it|this) [down] [as|to|on|in] (an?|my|one of my)
     [new|long term] goals?|(that's|that is) (my|the|a) [new|big|next] goal`),
   tail: clue(`
-    [as] (an?|my|one of my) [new|long term|personal|big|next] goals?|(on|to|in|under) [my] [long term] goals [list]|
+    [down] [as] (an?|my|one of my) [new|long term|personal|big|next] goals?|(on|to|in|
+    under) [my] [long term] goals [list]|
     by|in|for|before|is|and|with|due|target|aiming for|[and] i want (it|that) done`),
   heading: clue(
-    '(want to|to) achieve is|working towards is|goals?|resolution|ambition|aim|objective|target|mission|dream',
+    "(want to|to) achieve is|working towards is|goal's|goals?|resolution|ambition|aim|objective|target|mission|dream",
   ),
   lead: clue(`
-    of mine|for (me|myself|[the|this] _ (:|is))|(i've|i have) set my sights on|[which|that] (is|will be|would be)|
-    it's|of|for|called|named|titled|like|put|add|make|set|(i'm|i am) (determined|aiming|working|hoping|committing)|
+    please|of mine|for (me|myself|you|[the|this] _ (:|is))|(i've|i have) set my sights on|[which|
+    that] (is|will be|would be)|
+    long term|it's|of|for|called|named|titled|like|put|add|make|set|(i'm|i am) (determined|aiming|
+    working|hoping|committing)|
     (i|we) (want|hope|aim|plan)|i'd (love|like)|towards?|to`),
 };
 const SAVING: Wrapping = {
   aside: clue(`${DEADLINE}|in total|altogether|(an?|per|each) (week|month)|[for] this year`),
   tail: clue(`
+    ((make|add|set|track) (that|it|this) [up] [as]|set up|create|start) an? [new] (savings?|money) goal|
     [savings?|money] (target|goal) [amount]|[it|that] (costs|will cost)|it's|it'll cost|amount|[i|we] (need|want)|
     i'll need|[i'm|we're] (aim|aiming) [for|at]|saved [up]|put (by|aside|away)|with|an?|the|my|our|of|by|for|is|at|
     in|to|and|so|about|around|like|make (it|that)|(to|into) savings`),
   heading: clue('goal|target'),
   lead: clue(`
-    [i'm|we're|i am|we are] (trying|aiming|hoping|planning|going|starting)|i'm|we're|i'd|we'd|i|we|am|are|want|like|
-    need|hope|plan|aim|help (me|us)|let's|set [up]|start|create|make|add|build [up]|have|new|track|me|an?|my|our|
+    [i'm|we're|i am|we are] (trying|aiming|hoping|planning|going|starting)|[i've|we've] started|
+    i'm|we're|i'd|we'd|i|we|am|are|want|like|
+    please|need|hope|plan|aim|help (me|us)|let's|set [up]|start|create|make|add|build [up]|have|new|track|me|an?|my|our|
     the|some|money|(save|saved|saving) [up]|savings? [pot|jar|fund]|
     (put|putting|set|setting|sock|squirrel|stash|tuck) [money] (aside|away|by)|stash|accumulate|
     (fund|pot|jar) (for|called)|to (buy|get|pay for)|is|of|for|to|towards?|called|named|about|around|like`),
@@ -62,7 +68,10 @@ function deadlineIn(
   const line = spelled(words);
   const spans = spansIn(speech, range);
   const repeats = spans.filter(({ kind }) => kind === 'repeat');
-  const when = resolveWhen(speech, range, 'future', { skip: repeats, useMentions: /\b(?:deadline|date)\b/.test(line) });
+  const when = resolveWhen(speech, range, 'future', {
+    skip: repeats,
+    useMentions: /\b(?:deadline|date)\b/.test(line),
+  });
   if (when?.saidDay) return { date: when.lastDate ?? when.date, unsure: when.doubts.length > 0, spans: when.spans };
   const { year } = partsOf(speech.setting.now);
   for (const span of /\bgoals? for 0000\b/.test(line) ? spans : []) {
@@ -85,12 +94,11 @@ export function goalsOf(clause: Clause): Draft[] | undefined {
   const { date, unsure, spans } = deadlineIn(clause, range);
   const name = nameOf(speech, range, spans, GOAL);
   if (!name) return undefined;
-  const tasks = (steps?.titles ?? []).map((title): Draft => ({
-    type: 'task',
-    fields: { title, goal: name },
-    chance: steps!.chance,
-    doubts: ['listed'],
-  }));
+  const tasks = (steps?.ranges ?? []).map((step): Draft => {
+    const task = buildTask(speech, step);
+    const doubts = [...task.doubts, 'listed'];
+    return { ...task, fields: { ...task.fields, goal: name }, chance: steps!.chance, doubts };
+  });
   return [{ type: 'goal', fields: { name, ...(date && { date }) }, unsure: flagged({ date: unsure }) }, ...tasks];
 }
 

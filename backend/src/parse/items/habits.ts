@@ -34,8 +34,9 @@ const HABIT: Wrapping = {
   heading: clue('habits? [tracker]|routine of|streak|tracker'),
   lead: clue(`
     i|i'm|i'd|want|like|going|trying|plan|to|start|starting|begin|take up|track|tracking|keep track of|make|add|put|
-    create|set [up]|build|help me|let me|commit to|get me started on|my|an?|new|of|for|called|named|do|doing|
-    where i|[which|that] is|it's|on|how (many|much)`),
+    create|set [up]|build|help me|let me|commit to|get me started on|my|an?|new|of|for [me]|called|named|do|doing|
+    please|(tick|check) off|where i|[which|that] is|it's|on|how (many|much)|can i have`),
+  verb: clue('(whether|if) i'),
 };
 const CUE = /\b(?:habit|track|streak|routine|start|begin|daily|from now on|(?:a|per) (?:day|night))/;
 const COUNTED_IN = /\b(?:count|measure|track)\w* (?:it )?in (\w+)/;

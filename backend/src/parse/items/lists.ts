@@ -4,11 +4,12 @@ import { liesIn, type Clause, type Draft } from '../clause';
 import type { Run } from '../model/chain';
 import { isContent } from '../model/word-classes';
 import type { Word } from '../model/words';
-import { cutsIn, MOST_LIST_WORDS, opensWithVerb, othersOf, type Cuts } from './cuts';
+import { actsAsVerb, cutsIn, MOST_LIST_WORDS, othersOf, type Cuts } from './cuts';
 import { doingsIn } from './doings';
+import { findSwap, swapItem } from './item-swaps';
 import { findNewList, startOfItems, trimmed } from './list-words';
 
-const REASON = /^(?:because|cause|cos|since|as)$/;
+export const REASON = /^(?:because|cause|cos|since|as)$/;
 
 const opensReason = (words: Word[], i: number): boolean => REASON.test(words[i]!.text) && words[i + 1]?.text !== 'well';
 
@@ -58,16 +59,21 @@ export function listedTasksOf(clause: Clause, spans: Span[]): Draft<'task'>[] | 
   const hasList = spans.some(({ kind }) => kind === 'list');
   const naming = hasList ? undefined : findNewList(clause);
   if (!hasList && !naming && !spans.some(({ kind }) => kind === 'goal')) return undefined;
-  const [body, ...rest] = stretchesOf(words, spans, naming);
+  const swap = findSwap(clause, spans);
+  const [body, ...rest] = stretchesOf(swap ? words.filter(({ start }) => start < swap.start) : words, spans, naming);
   // "Make a packing list for the trip" lists nothing, and is itself the thing to do.
   if (!body || (naming?.isAsked && isAside(body))) return undefined;
   const listed = cutsIn(clause, body);
-  const cuts = (listed.ranges.length === 1 && doingsIn(speech, body)) || listed;
+  const isForGoal = !hasList && !naming;
+  const isCut =
+    listed.ranges.length > 1 && (!isForGoal || listed.firsts.every((first) => actsAsVerb(words, words.indexOf(first))));
+  const cuts = isCut ? listed : (doingsIn(speech, body) ?? listed);
   // "Buy shoes and socks for my marathon goal" is one errand.
-  if (!hasList && !naming && (cuts.firsts.length === 1 || !cuts.firsts.every(opensWithVerb))) return undefined;
+  if (isForGoal && !isCut && cuts === listed) return undefined;
   if (cuts.ranges.length === 1 && !naming?.name)
     return [Object.assign(buildTask(speech, range), { chance: cuts.chance })];
   const tasks = tasksFrom(clause, cuts);
+  if (swap) swapItem(tasks, swap);
   // Words that are no item, as in "because we are baking", are not lost.
   const notes = rest
     .filter((stretch) => stretch.some(({ wordClass }) => isContent(wordClass)))

@@ -12,7 +12,7 @@ import {
 } from '@voice-planner/language';
 
 import { ask, flagged, GUESS_BELOW, liesIn, type Clause, type Draft } from '../clause';
-import type { Word } from '../model/words';
+import { isPast } from '../model/word-classes';
 import { categoryOf } from './categories';
 
 /** For these, "twelve fifty" is more likely 1250 than 12.50. */
@@ -25,8 +25,6 @@ const NOTE: Wrapping = {
     'was|were|is|it|that|which|costs?|set me back|me|us|came (to|in)|for|of|at|about|around|like|paid|spent|i|and',
   ),
 };
-
-const isPast = ({ wordClass, text }: Word): boolean => wordClass === 'past' || wordClass === 'was' || text === 'cost';
 
 /** Korean won are no winnings. */
 const withoutWon = (clause: Clause, amount: Span): Clause => ({

@@ -1,15 +1,25 @@
-import { buildTask, cleanTitle, MAX_TITLE_LENGTH, wordSet, type Span } from '@voice-planner/language';
+import {
+  buildTask,
+  cleanTitle,
+  MAX_TITLE_LENGTH,
+  spansIn,
+  wordSet,
+  type Span,
+  type Speech,
+  type TokenRange,
+} from '@voice-planner/language';
 
 import { flagged, liesIn, rangeBetween, spelled, type Clause, type Draft } from '../clause';
 import type { Run } from '../model/chain';
 import type { Word } from '../model/words';
-import { cutsIn, opensWithVerb } from './cuts';
+import { actsAsVerb, cutsIn, numberedStepsIn, opensWithVerb } from './cuts';
 import { findNewList } from './list-words';
 
-const SIGNS = wordSet('sub subtask subtasks substeps steps checklist break split first which');
+const SIGNS = wordSet('sub subtask subtasks substeps steps checklist break split first which that under');
 const LEADS_UP = /^(?:with|the|these|following|a|its|add|has|two|three|four|five|0)$/;
 const LEADS_ON = /^(?:are|being|is|of|include|like)$/;
-const PHRASE = /^(?:(?:break|split) (?:it|that|this) (?:down |up )?into|which (?:involves|includes|consists of))(?= )/;
+const PHRASE =
+  /^(?:(?:break|split) (?:it|that|this) (?:down |up )?into|(?:which|that) (?:involves|includes|consists of)|under (?:it|that) (?:add|put))(?= )/;
 /** "Make a checklist for the move: book the van…", and "break down the move into…". */
 const BREAKDOWN =
   /^(?:please )?(?:(?:make|create|start|new) (?:an? )?checklist (?:for|called|named)|break (?:down|up))(?= )/;
@@ -38,7 +48,7 @@ const opensSteps = (words: Word[], i: number): boolean =>
   i > 1 &&
   words[i - 1]!.wordClass !== 'determiner' &&
   !words[i + 1]!.gap.includes('then') &&
-  opensWithVerb(words[i + 1]!) &&
+  actsAsVerb(words, i + 1) &&
   words[i - 1]!.wordClass !== 'modal' &&
   words.slice(i + 2, i + 16).some(({ gap }) => gap.includes('then'));
 
@@ -50,7 +60,8 @@ export function findSubtaskCue(words: Word[]): Run | undefined {
     const cue = length ? { from: i, to: i + length } : namedCueAt(words, i);
     if (cue) return cue;
   }
-  return undefined;
+  const from = numberedStepsIn(words)[0]?.from;
+  return from ? { from, to: from } : undefined;
 }
 
 /** "Clean the flat: kitchen, bathroom, stairs". */
@@ -69,12 +80,26 @@ function withoutLastAsides(steps: Word[], spans: Span[]): Word[] {
   return steps.slice(0, steps.findLastIndex((word) => !liesIn(asides, word)) + 1);
 }
 
-/** The titles of the steps that `words` list, unless one is too long to be a title. */
-export function stepsIn(clause: Clause, words: Word[]): { titles: string[]; chance: number } | undefined {
+function isOnlyDate(speech: Speech, range: TokenRange): boolean {
+  const dates = spansIn(speech, range).filter(({ kind }) => kind === 'when' || kind === 'repeat');
+  return !cleanTitle(speech, range, dates);
+}
+
+type Steps = { titles: string[]; ranges: TokenRange[]; chance: number };
+
+/** The steps that `words` list, unless one is too long to be a title. A date alone is part of the step before it. */
+export function stepsIn(clause: Clause, words: Word[]): Steps | undefined {
   if (!words.length) return undefined;
-  const { ranges, chance } = cutsIn(clause, words);
-  const titles = ranges.map((each) => cleanTitle(clause.speech, each)).filter(Boolean);
-  return titles.every((title) => title.length <= MAX_TITLE_LENGTH) ? { titles, chance } : undefined;
+  const { speech } = clause;
+  const cuts = cutsIn(clause, words);
+  const ranges: TokenRange[] = [];
+  for (const range of cuts.ranges.filter((each) => cleanTitle(speech, each))) {
+    const before = ranges.at(-1);
+    if (before && isOnlyDate(speech, range) && !isOnlyDate(speech, before)) before.to = range.to;
+    else ranges.push(range);
+  }
+  const titles = ranges.map((each) => cleanTitle(speech, each));
+  return titles.every(({ length }) => length <= MAX_TITLE_LENGTH) ? { titles, ranges, chance: cuts.chance } : undefined;
 }
 
 /** A sentence that opens by asking for steps names the task, and then lists them. */
@@ -95,7 +120,10 @@ export function taskWithSubtasks(clause: Clause, spans: Span[]): Draft<'task'> |
   const brokenDown = words.some(({ text }) => SIGNS.has(text)) && taskBrokenDown(clause);
   if (brokenDown) return brokenDown;
   const colon = findColon(words);
-  const isList = colon && (spans.some(({ kind }) => kind === 'list') || findNewList(clause)?.isAsked);
+  const isList =
+    colon &&
+    (spans.some(({ kind, to }) => kind === 'list' || (kind === 'goal' && speech.tokens[to]?.word === ':')) ||
+      findNewList(clause)?.isAsked);
   const cue = findSubtaskCue(words) ?? (isList ? undefined : colon);
   const listed = cue ? withoutLastAsides(words.slice(cue.to), spans) : [];
   const steps = stepsIn(clause, listed);

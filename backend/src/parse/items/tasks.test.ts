@@ -93,3 +93,51 @@ test.each([
 ])('"do" is kept only as the task’s own verb in "%s"', (said, title) => {
   expect(say(said)).toMatchObject(tasks([title]));
 });
+
+describe('a list or goal', () => {
+  test.each([
+    [
+      'Three things for the Work list: order toner, file the contracts, and update the rota.',
+      ['Order toner', 'File the contracts', 'Update the rota'],
+      { list: 'Work' },
+    ],
+    ['Scrub the oven and mow the lawn, both on the Home list.', ['Scrub the oven', 'Mow the lawn'], { list: 'Home' }],
+    ["We're out of coffee filters, so add them to Groceries.", ['Coffee filters'], { list: 'Groceries' }],
+    ['pop marmalade on the groceries list would you', ['Marmalade'], { list: 'Groceries' }],
+    ['groceries honey lemons and bread', ['Honey', 'Lemons', 'Bread'], { list: 'Groceries' }],
+    ['add 2 kg rice and iced coffee to groceries', ['2 kg rice', 'Iced coffee'], { list: 'Groceries' }],
+    ['new task in work plan the offsite', ['Plan the offsite'], { list: 'Work' }],
+    ['find a tutor and link it to learn spanish', ['Find a tutor'], { goal: 'Learn Spanish' }],
+  ])('takes all of "%s"', (said, titles, place) => expect(say(said)).toMatchObject(tasks(titles, place)));
+
+  test('is a guess for the sentences that follow its heading', () => {
+    expect(say('Home list. Hang the curtains. Fix the doorbell.')[1]).toMatchObject({
+      fields: { list: 'Home' },
+      unsure: ['list'],
+    });
+  });
+
+  test.each([
+    'Buy paint and put it in the home office',
+    'Take two things to work',
+    'Do step 1 and step 2 of the tutorial',
+    'Give the landlord my sixty days notice',
+    'Report the scratch that I found on the van',
+  ])('or any other field is not read into "%s"', (said) =>
+    expect(say(said).map(({ fields }) => fields)).toEqual([{ title: said }]),
+  );
+});
+
+test.each([
+  ['Add yogurt, grapes and bagels to Groceries. Sorry, not grapes, plums.', ['Yogurt', 'Plums', 'Bagels']],
+  ['Add almond milk to Groceries. Actually, oat milk instead.', ['Oat milk']],
+  ['put pretzels and almond milk no oat milk on the grocery list', ['Pretzels', 'Oat milk']],
+])('"%s" replaces one item', (said, titles) => expect(say(said)).toMatchObject(tasks(titles)));
+
+test.each([
+  ['Hello, yes, please remind me to drain the pipes.', 'Drain the pipes'],
+  ['yo remind me to grab my laundry', 'Grab my laundry'],
+  ["mustn't forget to read the meter", 'Read the meter'],
+  ['update the passbook today itself', 'Update the passbook'],
+  ['Ask accounts whether the $200 deposit was paid', 'Ask accounts whether the $200 deposit was paid'],
+])('"%s" is one task with a clean title', (said, title) => expect(say(said)).toMatchObject(tasks([title])));

@@ -21,6 +21,8 @@ const BEFORE_ERRANDS =
 const GOAL_HEADING = /^(?:for|towards?) (?:my|our) (?:\w+ ){1,4}goal(?= (?!of |to ))/;
 /** "Add eggs to hardware" may mean a list that does not exist. */
 const ADDS_TO_A_NAME = /^(?:please )?add .+ to (?!it$|that$)[a-z]+$/;
+/** "Delete the dry cleaning" may be about a task, though "delete the old photos" is one. */
+const MAY_DELETE_A_TASK = /^(?:please )?(?:delete|remove)\b/;
 
 /** "On Saturday wash the car, mow the lawn and call Mum", as the model cuts it. */
 function listedErrandsIn(clause: Clause, words: Word[]): Cuts | undefined {
@@ -62,7 +64,7 @@ function errandsOf(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
 
 function oneTask({ speech, range, words }: Clause): Draft<'task'> {
   const task: Draft<'task'> = buildTask(speech, range);
-  task.isHeld = mayHoldTwoDoings(words);
+  task.isHeld = mayHoldTwoDoings(words) || MAY_DELETE_A_TASK.test(spelled(words.slice(0, 2)));
   if (task.fields.list) return task;
   if (words.some(({ text }) => text === 'list')) task.doubts!.push('leftover');
   else if (words.some(({ text }) => text === 'add') && ADDS_TO_A_NAME.test(spelled(words))) {

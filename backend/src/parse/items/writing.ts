@@ -1,11 +1,12 @@
 import { capitalise, textOf } from '@voice-planner/language';
 
-import { ask, flagged, GUESS_BELOW, type Clause, type Draft } from '../clause';
+import { ask, flagged, GUESS_BELOW, spelled, type Clause, type Draft } from '../clause';
 import { QUESTIONS } from '../model/model';
 
 /** Words that ask for an entry and are no part of it. */
 const HEADING =
   /^(?:(?:(?:just |make |take )?(?:a )?(?:quick )?note(?: to self| that)?(?![ ,:]+(?:to|for|down) )|(?:journal|diary) entry|(?:work|study|food|diet|meal) (?:log|journal|diary))\b[ ,:.]+|(?:journal|diary) ?[,:] *)(?=\S)/i;
+const IDEA = /^(?:(?:heres|(?:i |ive )?(?:just )?(?:had|have|got)) an idea|idea|for reference)\b/;
 const FEELINGS = new Set(
   `angry annoyed anxious ashamed bored calm cheerful confident confused content depressed disappointed drained
    embarrassed energetic excited exhausted frustrated grateful guilty happy hopeful hurt irritable jealous lonely
@@ -24,8 +25,10 @@ export const hasHeading = ({ speech, range }: Clause): boolean => HEADING.test(t
 
 export const addressesDiary = ({ words }: Clause): boolean => words[0]!.text === 'dear' && words[1]?.text === 'diary';
 
+export const offersIdea = ({ words }: Clause): boolean => IDEA.test(spelled(words.slice(0, 6)));
+
 export function entriesOf(clause: Clause): Draft[] {
-  const { answer: kind, chance } = ask(clause, 'kind');
+  const { answer: kind, chance } = ask(offersIdea(clause) ? { given: { kind: 'note' }, ...clause } : clause, 'kind');
   const said = textOf(clause.speech, clause.range);
   const text = HEADING.test(said) ? capitalise(said.replace(HEADING, '')) : said;
   return [{ type: 'journal', fields: { kind, text }, unsure: flagged({ kind: chance < GUESS_BELOW }), chance }];

@@ -33,7 +33,18 @@ const MEMBERS = {
     read recharge refill register remove renew repair replace reply repot request research reserve reset restock return
     review revise ring rinse run scan schedule scrub sell send service set sew sharpen ship shovel shred sign soak sort
     start submit swap sweep take tell test text thank thaw tidy top transfer trim try turn unload unpack update upload
-    vacuum verify visit walk wash watch weed wipe wrap write`,
+    vacuum verify visit walk wash watch weed wipe wrap write
+    accept adjust align analyse analyze approve assign blanch broil caulk choose configure connect
+    consult convert create debug decide decorate degrease deploy digitise digitize disconnect
+    discuss disinfect dismantle
+    distribute drain enrol enroll escalate evaluate explain explore export extend fertilise fertilize finalise finalize
+    flush inform inspect insulate introduce investigate laminate launder lubricate marinate memorise memorize merge
+    migrate negotiate notarize outline photocopy photograph practise preheat prioritise prioritize publish rearrange
+    reassemble rebook rebuild recheck reconcile recycle redeem redo reformat rehearse reheat reimburse reinstall reorder
+    reorganise reorganize repaint reprint reread reseal resend restart restring resubmit rewire rewrite rotate sanitise
+    sanitize share sterilise sterilize summarise summarize tighten transcribe translate
+    troubleshoot unblock unclog uninstall
+    unplug unsubscribe validate withdraw`,
   past: `went got had did took made spent paid bought sold drank ate ran came gave saw felt found met sat slept woke
     wrote told said thought left lost won kept sent brought caught drove rode swam taught built broke fell flew
     forgave grew heard held knew lent sang spoke stood threw wore began done gone taken`,
@@ -61,3 +72,6 @@ export function classOf(word: string): WordClass {
 /** Whether words of this class name things and doings, as "taxi" does and "for" does not. */
 export const isContent = (wordClass: WordClass): boolean =>
   wordClass === 'open' || wordClass === 'verb' || wordClass === 'plural' || wordClass === 'ing';
+
+export const isPast = ({ wordClass, text }: { wordClass: WordClass; text: string }): boolean =>
+  wordClass === 'past' || wordClass === 'was' || text === 'cost';

@@ -8,15 +8,19 @@ const STRESS = `[${ADVERBS}|do]`;
 
 /** Words that open a sentence and say nothing. */
 export const OPENERS = clue(`
-  (hey|hi|ok|okay) (siri|google|alexa)|oh|eh|ja|oi|abeg|arre|yaar|ok|okay|so|yeah|yep|yes|hey|alright|all right|
+  (hey|hi|ok|okay) (siri|google|alexa)|oh|ugh|eh|ja|oi|abeg|arre|yaar|ok|okay|so [like]|yeah|yep|yes|hey|
+  (hello|hi) (,|there)|alright|all right|do one thing|at some point|brain dump|finally|lastly|
   anyway|and|also|then|plus|but|actually|basically|please|kindly|pls|just|maybe|
-  (right|well|now|like|next|first|separately|finally|lastly|thanks) ,|you know|let's see|let me (see|think)|
+  (right|well|now|like|next|first|separately|thanks) ,|you know|let's see|let me (see|think)|
   by the way|btw|(one more|another|one other|last) thing|before i forget|while i remember|
   (can|could|would|will) you`);
 
+/** An opener that begins as the carrier "let's" does. "Let's see the film" is a plan. */
+export const MUSING = clue("let's see (,|.|-|so|okay|now|i|we|i'm|we're|i'd|new|add|put|set|mark|move|remind)");
+
 /** Openers that are such only before another opener or a carrier: "right so", but not "right shoe". */
 export const WEAK_OPENERS = clue(
-  'right|well|now|like|shoot|damn|crap|shit|oops|whoops|ugh|argh|man|gosh|god|bugger|yikes',
+  'hello|hi|em|ya|yo|right|well|now|like|shoot|damn|crap|shit|oops|whoops|argh|man|gosh|god|bugger|yikes',
 );
 
 export const REMINDING = clue(`
@@ -27,7 +31,7 @@ export const CARRIERS = clue(`
   (i|we) (need|want|would like) you to|i'd like you to|
   (remind|ping|nudge|alert|notify) (me|us) [again] [,] [to|about|of|that|for]|(tell me|remind) to|
   let me know (about|of)|[i (need|want|would like) to] be reminded [to|about|of|that]|
-  [(i|we) (can't|mustn't|must not)|(don't|do not) [let me]] forget (to|about|that)|(don't|do not) [let me] forget|
+  [[i|we] (can't|mustn't|must not)|(don't|do not) [let me]] forget (to|about|that)|(don't|do not) [let me] forget|
   (remember|make sure|be sure) (to|that|i|we)|note to self [to]|(make|leave) a note to|[(i|we) (need|want)|set
   up|set|add|create|make|schedule|put in|put|give me|send me] [me] (a [new]|an|new) ${NOTE} [for me]
   [to|for|about|that|of|called|named|titled|saying|:]|
@@ -59,7 +63,8 @@ export const DESTINATION = clue(
 /** What is left at the end of a sentence once its date is gone. */
 export const CLOSERS = clue(`
   please|pls|thanks|thank you|ok|okay|yeah|for me|as well|too|instead|though|i guess|i think|you know|
-  at the latest|lah|eh|yaar|at some point|(that|which|it) goes|(should|needs to) (be added|go)|
+  at the latest|lah|eh|yaar|at some point|[there] (would|will|could) you|(that|which|it) goes|
+  (should|needs to) (be added|go)|
   [and] [can you|could you] [please] (remind me|(set|send me) [a] reminder) [about (it|that)|to do (it|that)]|
   [and] [i] (need|have) to do (it|that)|[and] (add|put) (it|that|this)|and|or|but|so|then|also|oh|plus`);
 

@@ -34,6 +34,10 @@ const ALIKE = [
 const GROUP_OF = new Map(ALIKE.flatMap((group) => group.map((stem) => [stem, group])));
 /** Units that say nothing of which habit is meant. */
 const COMMON_UNIT = /^(?:min|minut|hour|tim|rep|set|day|km|mil)$/;
+/** After one of these, a habit's name only describes a thing: "water bill", "gym bag". */
+const THINGS = wordSet(
+  'bill bills meter filter heater tank softener company bag membership kit shoes clothes list lamp',
+);
 const PARTICLES = wordSet('up ups out outs');
 const TIMES = wordMap([
   ['once', 1],
@@ -124,7 +128,7 @@ export function findHabits(speech: Speech, range: TokenRange): HabitMention[] {
     const following = at + 1 < range.to ? (speech.tokens[at + 1]?.word ?? '') : '';
     const joined = PARTICLES.has(following) ? cues.get(stemOf(word + following)) : undefined;
     const cue = joined ?? cues.get(stemOf(word));
-    if (cue && cue.strength > (found.get(cue.habit)?.strength ?? 0)) {
+    if (cue && !THINGS.has(following) && cue.strength > (found.get(cue.habit)?.strength ?? 0)) {
       found.set(cue.habit, { from: at, to: at + (joined ? 2 : 1), strength: cue.strength });
     }
   }

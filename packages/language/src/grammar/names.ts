@@ -1,28 +1,41 @@
 import { DEFAULT_CATEGORIES, OTHER_CATEGORY, type Direction } from '../record-rules';
-import type { Cursor } from './cursor';
+import { Cursor } from './cursor';
 import { clue, firstsOf, wordSet } from './pattern';
 import { closestName, indexOfNames, isSlight, stemOf } from './stems';
 import type { SpanValue, Speech, TokenRange } from './types';
 
-const ADD = clue('add|put|pop|stick|chuck');
-const LIST_LEAD = clue('(to|on|onto|on to|in|into|for|under) [my|the|our]');
+const ADD = clue('add|put|pop|stick|chuck|throw');
+const LIST_LEAD = clue('(to|[goes|go] on|onto|on to|in|into|for|under) [my|the|our]');
+/** "Three things for the work list", "both on my home list". */
+const ANNOUNCING = clue(`
+  [(add|i have|i've got|here are)] ([a] (couple [of]|few)|some|two|three|four|five|2|3|4|5) [more|
+  new] (things|tasks|items|jobs)|
+  both|all`);
+/** After these, a bare name is a list or a goal: "file that under Home". */
+const FILING = clue(`
+  (put|file|add|stick|pop|chuck|link|attach) (it|that|this|them|those|these) [all|both]|(that|it|
+  this|they|those) (goes|go|belongs?)`);
+const NEW_TASK = clue('((add|create) a [new]|new) task');
 const MAKING = clue('(make|create|start) (an?|my) [new]');
 const ARTICLE = clue('an?|new');
 const AFTER_PURPOSE = clue(',|:|(i|we) (need|have)|add');
 const LIST_WORD = clue('[to do|todo|tasks?|shopping] (list|checklist)|tasks|to dos|todos');
 const LIST_NAMED = clue('list [called|named|:]');
 const AFTER_LIST_NAME = wordSet('list checklist task tasks dos todos : add');
+const NO_GOODS = clue('at|from|for|on|in|with|and|is|are|was|were|costs?|came|needs?|have|list');
 const OWNER = clue('my|the|our');
 const ADDING = clue('add|put|pop|stick|chuck|throw|file|save|move');
 const GOAL_LEAD = clue(`
-  [(and|that's|it's|this is)] (for|towards?|under|to|as part of|part of|(link|linked|add|attach) [it|that|this] to|on) [my|the|our]`);
+  [(and|that's|it's|this is)] (for|towards?|under|to|as part of|part of|(link|linked|add|
+  attach) [it|that|this] to|on) [my|the|our]`);
 const GOAL_NAMED = clue('goal [of|to|called|:]');
 const AFTER_GOAL_NAME = wordSet('goal');
-const TOWARDS = clue('towards?');
+const GOAL_WORD = clue('goal [tasks]');
+const TOWARDS = clue('towards?|as part of');
 const HEADING = clue(':|[,] add');
 /** No list is named without one of these, and no goal without one of the next. */
-export const LIST_SIGNS = new Set([...AFTER_LIST_NAME, ...firstsOf([ADDING]), '#', 'under']);
-export const GOAL_SIGNS = wordSet('goal toward towards for under');
+export const LIST_SIGNS = new Set([...AFTER_LIST_NAME, ...firstsOf([ADDING]), '#', 'under', 'goes', 'groceries']);
+export const GOAL_SIGNS = wordSet('goal toward towards for under part link attach task');
 const SHOPPING = ['shopping', 'grocery', 'supermarket', 'food'].map(stemOf);
 const LONGEST_NAME = 8;
 
@@ -54,17 +67,32 @@ function synonymOf(names: string[], said: string[]): { name: string; share: numb
   return match && { name: match.name, share: 0.5 };
 }
 
+/** Takes the words that may come before the "to" or "for" of a list or a goal. Each kind implies the next. */
+function readPreamble(cursor: Cursor): { addsTask: boolean; filed: boolean; announced: boolean } {
+  const addsTask = cursor.take(NEW_TASK);
+  const filed = addsTask || cursor.take(FILING);
+  return { addsTask, filed, announced: filed || cursor.take(ANNOUNCING) };
+}
+
+/** "Groceries honey lemons bread", but not "groceries tomorrow" or "groceries forty dollars". */
+function headsGroceries(cursor: Cursor): boolean {
+  if (cursor.word() !== 'groceries') return false;
+  const places = [1, 2, 3].map((ahead) => new Cursor(cursor.source, cursor.setting, cursor.at + ahead));
+  return places.every((place) => place.token() && !place.mayStartValue()) && !places[0]!.sees(NO_GOODS);
+}
+
 export function readList(cursor: Cursor): SpanValue | undefined {
   const names = cursor.setting.context?.lists;
   if (!names?.length) return undefined;
   const opens = cursor.atOpening();
-  const tagged = cursor.skip('#');
+  const tagged = cursor.skip('#') || (opens && headsGroceries(cursor));
+  const { announced, filed, addsTask } = readPreamble(cursor);
   const lead = cursor.word();
   const making = cursor.take(MAKING);
   const led = making || cursor.take(LIST_LEAD);
   if (!led) cursor.take(OWNER);
   const named = led && cursor.take(LIST_NAMED);
-  if (!led && !tagged && !cursor.nears(AFTER_LIST_NAME, 6)) return undefined;
+  if (!led && (announced || (!tagged && !cursor.nears(AFTER_LIST_NAME, 6)))) return undefined;
   const from = cursor.at;
   const name = readName(cursor, names, (share) => {
     // "Make a shopping list" alone is the thing to do.
@@ -77,6 +105,9 @@ export function readList(cursor: Cursor): SpanValue | undefined {
     if (share < 1) return false;
     if (tagged || named) return true;
     if (!led) return opens && (cursor.sees(HEADING) || cursor.skip('task'));
+    if (filed && (cursor.atStop() || (addsTask && lead === 'in'))) return true;
+    // "Take two things to work" names no list.
+    if (announced && !filed) return cursor.word() === ':';
     if (opens && lead === 'for') return cursor.sees(AFTER_PURPOSE);
     // "Add milk to groceries", but not "take the laptop to work".
     return (
@@ -93,14 +124,17 @@ export function readGoal(cursor: Cursor): SpanValue | undefined {
   const names = cursor.setting.context?.goals;
   if (!names?.length) return undefined;
   const opens = cursor.atOpening();
+  const { announced, filed, addsTask } = readPreamble(cursor);
   const towards = cursor.sees(TOWARDS);
   const led = cursor.take(GOAL_LEAD);
-  if (!led && !(opens && cursor.nears(AFTER_GOAL_NAME, 6))) return undefined;
+  if (!led && (announced || !(opens && cursor.nears(AFTER_GOAL_NAME, 6)))) return undefined;
   const named = cursor.take(GOAL_NAMED);
   if (named && !led) return undefined;
   const from = cursor.at;
   const name = readName(cursor, names, (share) => {
-    if (cursor.skip('goal')) return true;
+    if (cursor.take(GOAL_WORD)) return true;
+    // "Add a task to learn Spanish" may be the whole task.
+    if (filed && share === 1 && (!addsTask || cursor.word() === ':')) return true;
     return (
       named ||
       (led &&

@@ -11,6 +11,7 @@ const ASKING = clue(`
   (remind|alert|ping|notify|warn|nudge|buzz|tell) (me|us) [about (it|that|this)|of (it|that)]|let me know|remind|
   [with|set|add|give me|send me|put|i want|i need] [an?|the] ${NOTICE} [for|of|set for|:]`);
 const WITH_A = clue('[with|set|add|give me|send me]');
+const GIVING = clue('(give|serve|hand in|send) (the|my|our|them|him|her|work)');
 const NOTICE_WORD = clue(NOTICE);
 const ROUGHLY = clue('[,] [about|like|around|at least]');
 const BEFORE = clue(`
@@ -41,6 +42,8 @@ function readAsked(cursor: Cursor): number | undefined {
 
 /** "with a 10 minute warning". */
 function readNotice(cursor: Cursor): number | undefined {
+  // "Give the landlord 30 days notice" is the thing to do.
+  if (cursor.saw(GIVING, 5)) return undefined;
   cursor.take(WITH_A);
   const minutes = cursor.read(readOffset) ?? (cursor.skip('a') ? readOffset(cursor) : undefined);
   if (minutes === undefined || !cursor.take(NOTICE_WORD)) return undefined;

@@ -195,8 +195,8 @@ function readPluralDays(cursor: Cursor, led: boolean): RepeatValue | undefined {
   const isList = weekdays.length > 1 && cursor.word(-2) === 'and';
   const partOfDay = PARTS_OF_DAY.get(cursor.word().replace(/s$/, ''));
   if (partOfDay) cursor.at++;
-  if (!led && ((describes && !isList) || cursor.word() === 'with' || !(cursor.atBreak() || cursor.peek(readNumber))))
-    return undefined;
+  const isClosed = cursor.skip('only') || cursor.atBreak() || cursor.peek(readNumber);
+  if (!led && ((describes && !isList) || cursor.word() === 'with' || !isClosed)) return undefined;
   return repeating({ every: 'week', interval: 1, weekdays }, { parts: partOfDay ? { partOfDay } : {} });
 }
 

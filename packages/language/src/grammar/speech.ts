@@ -19,14 +19,17 @@ const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|make 
 /** These take back what was said, whatever follows. */
 const CORRECTION = clue(`
   [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i
-  meant?|correction|or rather|no [,] not _ ,|[no [,]] tell a lie) [[,] (${REPLACING})]`);
+  meant?|correction|or rather|(no|sorry|wait|hang on) [,] not _ ,|[no [,]] tell a lie) [[,] (${REPLACING})]`);
 /** These do so only before another value of the kind just said. */
 const WEAK_CORRECTION = clue(
-  `[oh|or] (well [[,] actually]|actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|(make|change) (that|it) [to]`,
+  `[oh|or] (well [[,] actually]|actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|[better] (make|change) (that|it) [to]`,
 );
 const SECOND_THOUGHTS = firstsOf([RETRACTION, WEAK_RETRACTION, CORRECTION, WEAK_CORRECTION]);
 const PAUSE = clue('[,|.|-|:] [um|uh|er|hmm] [,]');
 const REPORTING = clue('what|that|know');
+const NAMING_A_THING = clue('the|an?|big|little|deep');
+const SWAP = clue('(actually|sorry|no) [,] [make (it|that)] _ [_] [_] instead (.|,|please)');
+const DENIAL = clue('[,] not');
 const APOLOGY = clue('sorry|no');
 const QUOTE_REACH = 16;
 const CORRECTION_REACH = 10;
@@ -83,13 +86,21 @@ function quotationEnd(tokens: Token[], from: number): number | undefined {
 const spanOf = (value: SpanValue, { source: { tokens } }: Cursor, from: number, to: number): Span =>
   Object.assign(value, { from, to, start: tokens[from]!.start, end: tokens[to - 1]!.end });
 
+/** Whether a weak correction replaces plain words: "Brian, sorry, Ryan", or "almond milk no oat milk". */
+const swapsWords = (cursor: Cursor, last: Span | undefined): boolean =>
+  (last?.kind === 'list' && last.to + 1 === cursor.at && cursor.sees(SWAP)) ||
+  (cursor.sees(APOLOGY) &&
+    (cursor.word(-1) === ',' ? cursor.word(1) === ',' : !cursor.atOpening() && cursor.word(-1) === cursor.word(2)));
+
 /** Reads "no wait" and the like, with the value that replaces one of the earlier `spans`. */
 function readSecondThought(cursor: Cursor, spans: Span[]): Span[] | undefined {
   const from = cursor.at;
+  // "The scratch that I found" takes nothing back.
+  if (cursor.sees(NAMING_A_THING, -1)) return undefined;
+  const swaps = swapsWords(cursor, spans.at(-1));
   const retracts =
     cursor.take(RETRACTION) || Boolean(cursor.readAfter(WEAK_RETRACTION, () => cursor.atStop() || undefined));
   const firm = retracts || (!cursor.sees(REPORTING, -1) && cursor.take(CORRECTION));
-  const paused = cursor.word(-1) === ',' && cursor.word(1) === ',' && cursor.sees(APOLOGY);
   if (!firm && !cursor.take(WEAK_CORRECTION)) return undefined;
   const to = cursor.at;
   cursor.take(PAUSE);
@@ -101,11 +112,12 @@ function readSecondThought(cursor: Cursor, spans: Span[]): Span[] | undefined {
       const found = readReplacement(cursor, earlier);
       return retracts && !cursor.atStop() ? undefined : found;
     });
-    if (value)
-      return [spanOf({ kind: 'correction' }, cursor, from, valueFrom), spanOf(value, cursor, valueFrom, cursor.at)];
+    if (!value) continue;
+    cursor.readAfter(DENIAL, () => readReplacement(cursor, earlier));
+    return [spanOf({ kind: 'correction' }, cursor, from, valueFrom), spanOf(value, cursor, valueFrom, cursor.at)];
   }
   cursor.at = to;
-  return firm || paused ? [spanOf({ kind: retracts ? 'retraction' : 'correction' }, cursor, from, to)] : undefined;
+  return firm || swaps ? [spanOf({ kind: retracts ? 'retraction' : 'correction' }, cursor, from, to)] : undefined;
 }
 
 /** Reads `text` once, in time that grows with its length, and finds all that the grammar understands. */

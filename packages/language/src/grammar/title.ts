@@ -6,6 +6,7 @@ import {
   CLOSERS,
   DESTINATION,
   EVENT_CARRIERS,
+  MUSING,
   NEEDING,
   OPENERS,
   OWN_VERB,
@@ -93,7 +94,8 @@ function withoutDestination(line: TokenLine, setting: Setting): Token[] {
   return tokens;
 }
 
-const takeCarrier = (cursor: Cursor): true | undefined => cursor.take(CARRIERS) || cursor.take(OPENERS) || undefined;
+const takeCarrier = (cursor: Cursor): true | undefined =>
+  (cursor.sees(MUSING) && cursor.take(OPENERS)) || cursor.take(CARRIERS) || cursor.take(OPENERS) || undefined;
 
 /** Moves past all that comes before the title. `placed` says that the words named a list or the calendar. */
 function skipOpening(cursor: Cursor, { lifted = [], event }: TitleOptions, placed: boolean): void {

@@ -13,7 +13,8 @@ const DAY_LEADS = wordSet('on by for from before until til till to between over 
 const LIMITING_LEADS = wordSet('by before due than until til till');
 /** What an ordinal describes when it is no date. */
 const RANKED = clue(`
-  floor|street|st|avenue|ave|grade|birthday|anniversary|hole|page|chapter|edition|time|try|attempt|row|shelf|level|round|
+  floor|street|st|avenue|ave|grade|birthday|anniversary|hole|page|chapter|edition|time|try|attempt|
+  row|shelf|level|round|
   draft|half|quarter|century|place|step|one|thing|day|week|month|year|of|wave|season|episode|class|lesson`);
 const SUBJECT = clue('i|we|he|she|they|some|get|just');
 const FRACTION = /^(?:[1-3]\/[2-48]|24\/7|\d+\/(?:5|10))$/;
@@ -25,6 +26,9 @@ const LAST_NIGHT = phrase('last (night|evening)');
 const FIRST_THING = phrase('first thing [in the morning]');
 const END_OF_DAY = phrase('[the] (end of [the] [work|business] day|(end|close) of (business|play)|eod|cob)');
 const PART_WORDS = new Set([...PARTS_OF_DAY.keys(), ...wordSet('tonight tonite thing day business play eod cob')]);
+const PRICE = clue(
+  'set (me|us) back|cost (me|us)|came to|[_] [_] (hundred|thousand|dollars|bucks|pounds|quid|euros?|rupees)',
+);
 const IN_THE = phrase('[early|late|later] [in the|at|during the] [early|late|mid]');
 
 /** "the evening of the 15th". */
@@ -98,7 +102,9 @@ function readLoneMonthDay(cursor: Cursor, { lead, first, corrects }: Place): Day
   }
   const everydayWord = inWords && (day.monthDay ?? 0) < 4;
   if (cursor.sees(RANKED) || (everydayWord && !the)) return undefined;
-  if (!cursor.atBreak() && cursor.token()?.kind !== 'number') return firmlyLed && !everydayWord ? day : undefined;
+  const isPriced = lead === 'on' && cursor.sees(PRICE);
+  if (!cursor.atBreak() && cursor.token()?.kind !== 'number' && !isPriced)
+    return firmlyLed && !everydayWord ? day : undefined;
   cursor.read(() => (cursor.skip(',') && cursor.pick(WEEKDAYS) === weekdayOf(day.future)) || undefined);
   return the || DAY_LEADS.has(lead) || !first || corrects ? day : undefined;
 }

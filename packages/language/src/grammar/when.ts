@@ -15,7 +15,8 @@ import { readZone } from './zones';
 const NOT_LASTING = clue('from (now|today|tomorrow)|time');
 const LEAD = phrase(`
   [due|starting|starts|beginning|sometime|some time|anytime|scheduled|later|earlier]
-  [on or before|(no|not) later than|up (to|until)|on|by|at|@|for|from|before|until|till?|between|over|around|about|to|after]`);
+  [on or before|(no|not) later than|up (to|until)|on|by|at|@|for|from|before|until|till?|between|
+  over|around|about|to|after]`);
 const ROUGHLY = phrase('around|about|approximately|approx|roughly|like|exactly');
 const EDGE_OF_DAY = phrase('[the] end of');
 const ONE_DAY = clue('today|tomorrow');
@@ -103,5 +104,7 @@ export function readWhen(cursor: Cursor, corrects?: WhenParts, said?: WhenParts)
   const { parts } = opening;
   if (ENDING_LEADS.has(opening.lead)) parts.until = true;
   for (let more; (more = cursor.read(() => readMore(cursor, parts, corrects)));) Object.assign(parts, more);
+  // Indian English stresses a day so: "today itself".
+  cursor.skip('itself');
   return { kind: 'when', parts, rank: corrects ? RANK.led : rankOf(cursor, from, opening.lead, parts) };
 }
