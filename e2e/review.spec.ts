@@ -184,6 +184,23 @@ test('Keep talking adds to the card, and keeps the edits made so far', async ({ 
     await expect(user.button(name)).toBeVisible();
 });
 
+test('a list that several items name is asked about once, and made for them all', async ({ page, user }) => {
+  const goods = ['Milk', 'Eggs', 'Coffee'];
+  await answerParse(
+    page,
+    goods.map((title) => parsed('task', { title, list: 'Shopping' })),
+  );
+  await user.openSignedIn();
+  await user.speak('some shopping');
+  await expect(user.button('Create list')).toHaveCount(1);
+  await itemCard(page, 'Task').first().getByRole('button', { name: 'Drop this item' }).click();
+  await user.button('Create list').click();
+  await user.button('Save').click();
+  await user.tab('Tasks');
+  await user.tab('Shopping');
+  await expect(user.screen('Tasks').getByRole('checkbox')).toHaveCount(2);
+});
+
 test.describe('on a 24-hour clock', () => {
   test.use({ locale: 'de-DE' });
 

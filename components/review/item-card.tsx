@@ -21,9 +21,9 @@ import { TypeButton, TypeQuestion } from './type-choice';
 
 type Props = {
   item: CardItem;
+  earlier: CardItem[];
   surroundings: Surroundings;
   setting: Setting;
-  /** Off when the item's words are the whole transcript, which is just above, or the next item's too. */
   showHeard: boolean;
   onChange: (item: CardItem) => void;
   onEdit: (field: FieldName) => void;
@@ -34,6 +34,7 @@ type Props = {
 /** One proposed record. */
 export function ItemCard({
   item,
+  earlier,
   surroundings,
   setting,
   showHeard,
@@ -83,7 +84,7 @@ export function ItemCard({
           onFlip={() => onChange(flipTime(item))}
         />
       </Column>
-      <ItemNotices item={view} problems={problems} onCreate={onCreate} />
+      <ItemNotices item={view} earlier={earlier} problems={problems} onCreate={onCreate} />
       {flagged && <TypeQuestion value={item.type} onChoose={chooseType} />}
       {children}
       {showHeard && !!item.heard && (

@@ -14,7 +14,15 @@ import {
   tasksUnlike,
 } from '@/lib/capture/card';
 import { settingOf, type Capture } from '@/lib/capture/drafts';
-import { TYPE_NAMES, wordsOf, type CardFields, type CardItem, type FieldName } from '@/lib/capture/items';
+import {
+  isSameName,
+  keptItems,
+  TYPE_NAMES,
+  wordsOf,
+  type CardFields,
+  type CardItem,
+  type FieldName,
+} from '@/lib/capture/items';
 import { usableNames } from '@/lib/capture/problems';
 import { blankItem } from '@/lib/capture/retype';
 import { useToday } from '@/lib/device/clock';
@@ -82,6 +90,9 @@ export function ItemList({ capture, context, items, onChange, editing, onEdit }:
     onEdit({ key: item.key, field: layoutOf(item).headline });
   }
 
+  /** An item's words may be the whole transcript, its own title, or the next item's too. */
+  const shownAnyway = ({ heard, fields }: CardItem, index: number): boolean =>
+    [transcript, fields.title, items[index + 1]?.heard?.text].some((text) => isSameName(text, heard?.text));
   function offerToShare(item: CardItem): ReactNode {
     const field = corrected?.key === item.key ? corrected.field : '';
     if (!isShared(field) || !tasksUnlike(items, item, field).length) return null;
@@ -102,9 +113,10 @@ export function ItemList({ capture, context, items, onChange, editing, onEdit }:
           <ItemCard
             key={item.key}
             item={item}
+            earlier={keptItems(items.slice(0, index))}
             surroundings={surroundings}
             setting={setting}
-            showHeard={items.length > 1 && ![transcript, items[index + 1]?.heard?.text].includes(item.heard?.text)}
+            showHeard={items.length > 1 && !shownAnyway(item, index)}
             onChange={(next) => onChange(replaceItem(items, next))}
             onEdit={(field) => onEdit({ key: item.key, field })}
             onCreate={(field) => onChange(createName(items, item, field))}
