@@ -97,6 +97,21 @@ test('tasks are typed, pasted, dragged, swiped, selected, found and restored', a
     await expectOrder(screen, [dentist, film, cafe, milk]);
   });
 
+  await test.step('a list is made while moving tasks to it', async () => {
+    await user.button('Select and reorder').click();
+    await box(page, `Select ${film}`).click();
+    await user.button('Move').click();
+    await user.field('New list').fill('INBOX');
+    await user.button('Create list').click();
+    await expect(user.text('There is already a list called “Inbox”.')).toBeVisible();
+    await user.field('New list').fill('Films');
+    await user.field('New list').press('Enter');
+    await expect(user.text(/^Moved .* to Films$/)).toBeVisible();
+    await expectOrder(screen, [dentist, cafe, milk]);
+    await user.button('Undo').click();
+    await expectOrder(screen, [dentist, film, cafe, milk]);
+  });
+
   await box(page, cafe).click();
   await expectOrder(screen, [dentist, film, milk]);
   await user.button(/^1 done today/).click();
@@ -143,6 +158,8 @@ test('a repeating task with subtasks is edited, completed, undone and skipped', 
   await user.button(/^Due/).click();
   await page.getByRole('radio', { name: 'Tomorrow' }).click();
   await user.button(/^Due.*Tomorrow/).click();
+  await page.getByRole('radio', { name: 'Sun, Jan 10' }).click();
+  await user.button(/^Due.*Jan 10/).click();
   await user.field('Due date').fill('2027-01-08');
   await user.field('Time').fill('09:30');
   await user.button('Done').click();

@@ -1,14 +1,14 @@
-import { addDays, startOfWeek, type Day } from '@voice-planner/language';
+import type { Day } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
+import { DayChips } from '@/components/fields/day-chips';
 import { DayField } from '@/components/fields/when-fields';
 import { Button } from '@/components/ui/button';
 import { RowCard } from '@/components/ui/card';
-import { ChoiceChips, type Option } from '@/components/ui/chip';
+import type { Option } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { useToday } from '@/lib/device/clock';
 
 type SheetProps<T> = { title: string; value?: T; onChoose: (value: T) => void; onClose: () => void };
 
@@ -19,9 +19,10 @@ export function OptionSheet<T>({
   value,
   onChoose,
   onClose,
-}: SheetProps<T> & { options: Option<T>[] }): ReactNode {
+  footer,
+}: SheetProps<T> & { options: Option<T>[]; footer?: ReactNode }): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} footer={footer}>
       <RowCard>
         {options.map((option, index) => (
           <Row
@@ -40,21 +41,7 @@ export function OptionSheet<T>({
   );
 }
 
-type ChipsProps = { label?: string; value: Day | null | undefined; onChange: (day: Day | null) => void };
-
-export function DayChips({ label = 'Common days', value, onChange }: ChipsProps): ReactNode {
-  const today = useToday();
-  const [tomorrow, monday] = [addDays(today, 1), addDays(startOfWeek(today), 7)];
-  const options: Option<Day | null>[] = [
-    { value: today, label: 'Today' },
-    { value: tomorrow, label: 'Tomorrow' },
-    ...(monday === tomorrow ? [] : [{ value: monday, label: 'Next week' }]),
-    { value: null, label: 'None' },
-  ];
-  return <ChoiceChips label={label} options={options} value={value} onChange={onChange} />;
-}
-
-/** A common day takes one tap, and any other is picked and confirmed. */
+/** A day of the coming week takes one tap, and any other is picked and confirmed. */
 export function DaySheet({ title, value, onChoose, onClose }: SheetProps<Day | null>): ReactNode {
   const [picked, setPicked] = useState(value ?? undefined);
   function choose(day: Day | null): void {
@@ -67,7 +54,7 @@ export function DaySheet({ title, value, onChoose, onClose }: SheetProps<Day | n
       onClose={onClose}
       footer={<Button label="Done" disabled={!picked} onPress={() => choose(picked ?? null)} />}
     >
-      <DayChips value={value} onChange={choose} />
+      <DayChips none="None" value={value} onChange={choose} />
       <DayField label="Day" value={picked} onChange={setPicked} />
     </Sheet>
   );

@@ -1,10 +1,9 @@
 import { dayOf, joinDayAndTime, timeOf } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
+import { DayChips } from '@/components/fields/day-chips';
 import { DayField, TimeField } from '@/components/fields/when-fields';
 import { useToday } from '@/lib/device/clock';
-
-import { DayChips } from './choice-sheets';
 
 type Props = {
   value: string | null;
@@ -22,6 +21,7 @@ export function DueFields({ value, onChange, onSettled }: Props): ReactNode {
   return (
     <>
       <DayChips
+        none="None"
         value={day}
         onChange={(next) => {
           setDay(next);

@@ -6,16 +6,14 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/stack';
 import { Tap } from '@/components/ui/tap';
 import { Txt } from '@/components/ui/txt';
-import { useQuery } from '@/lib/db';
 import { commitDelete, commitDone, commitDueDay, commitMove, commitPlan } from '@/lib/tasks/actions';
-import { allLists } from '@/lib/tasks/lists';
 import type { Task } from '@/lib/tasks/tasks';
 
-import { DaySheet, OptionSheet } from './choice-sheets';
+import { DaySheet } from './choice-sheets';
+import { ListChoiceSheet } from './list-choice-sheet';
 
 /** What can be done to the selected tasks. `onFinish` is called once one of these has been saved. */
 export function SelectionBar({ chosen, onFinish }: { chosen: Task[]; onFinish: () => void }): ReactNode {
-  const lists = useQuery(allLists) ?? [];
   const [open, setOpen] = useState<'plan' | 'due' | 'move'>();
   const close = (): void => setOpen(undefined);
   const finish = (saved: Promise<boolean>): void => void saved.then((yes) => yes && onFinish());
@@ -50,12 +48,7 @@ export function SelectionBar({ chosen, onFinish }: { chosen: Task[]; onFinish: (
         <DaySheet title="Due on" onClose={close} onChoose={(day) => finish(commitDueDay(stillOpen, day))} />
       )}
       {open === 'move' && (
-        <OptionSheet
-          title="Move to"
-          options={lists.map((list) => ({ value: list, label: list.name }))}
-          onClose={close}
-          onChoose={(list) => finish(commitMove(chosen, list))}
-        />
+        <ListChoiceSheet title="Move to" onClose={close} onChoose={(list) => finish(commitMove(chosen, list))} />
       )}
     </>
   );

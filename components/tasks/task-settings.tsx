@@ -22,6 +22,7 @@ import { describeRepeat } from '@/lib/tasks/repeat';
 
 import { DaySheet, OptionSheet } from './choice-sheets';
 import { DueFields } from './due-fields';
+import { ListChoiceSheet } from './list-choice-sheet';
 import { ParentSheet } from './parent-sheet';
 import { isWholeRepeat, RepeatField } from './repeat-field';
 
@@ -86,12 +87,15 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
         </Sheet>
       )}
       {open === 'reminder' && (
-        <Sheet {...sheet} footer={done}>
+        <Sheet {...sheet}>
           <ReminderField
             label="Remind me"
             hint={timeOf(dueAt ?? '') ? undefined : `Counted from ${formatTime(DAY_ONLY_TIME)} on the day it is due.`}
             value={reminder}
-            onChange={(reminderMinutesBefore) => onChange({ reminderMinutesBefore })}
+            onChange={(reminderMinutesBefore) => {
+              onChange({ reminderMinutesBefore });
+              sheet.onClose();
+            }}
           />
         </Sheet>
       )}
@@ -102,12 +106,7 @@ export function TaskSettings({ id, form, onChange }: Props): ReactNode {
       )}
       {open === 'plan' && <DaySheet {...sheet} value={form.planDay} onChoose={(planDay) => onChange({ planDay })} />}
       {open === 'list' && (
-        <OptionSheet
-          {...sheet}
-          options={lists.map((list) => ({ value: list.id, label: list.name }))}
-          value={form.listId}
-          onChoose={(listId) => onChange({ listId })}
-        />
+        <ListChoiceSheet {...sheet} value={form.listId} onChoose={(list) => onChange({ listId: list.id })} />
       )}
       {open === 'goal' && (
         <OptionSheet

@@ -1,16 +1,18 @@
-import { dayOf } from '@voice-planner/language';
+import { dayOf, daysBetween, startOfWeek } from '@voice-planner/language';
 import { useState, type ReactNode } from 'react';
 
+import { DayChips } from '@/components/fields/day-chips';
 import { Field } from '@/components/fields/field';
 import { RowCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { openScreen } from '@/lib/common/navigation';
+import { useToday } from '@/lib/device/clock';
 import { commitDelete, commitDueDay, commitPlan, commitSkip } from '@/lib/tasks/actions';
 import { useRowDetails } from '@/lib/tasks/row-details';
 import type { Task } from '@/lib/tasks/tasks';
 
-import { DayChips, DaySheet } from './choice-sheets';
+import { DaySheet } from './choice-sheets';
 
 type Props = {
   task: Task;
@@ -23,6 +25,9 @@ type Props = {
 export function TaskSheet({ task, order, onClose }: Props): ReactNode {
   const plannedDay = useRowDetails(task.id)?.plannedDay;
   const [choosingDay, setChoosingDay] = useState(false);
+  const today = useToday();
+  const toNextMonday = 7 - daysBetween(startOfWeek(today), today);
+  const few = { offsets: [...new Set([0, 1, toNextMonday])], none: 'None' };
   function closeAnd(work: () => unknown): void {
     onClose();
     work();
@@ -34,10 +39,16 @@ export function TaskSheet({ task, order, onClose }: Props): ReactNode {
   return (
     <Sheet title={task.title} onClose={onClose}>
       <Field label="Plan for">
-        <DayChips label="Plan for" value={plannedDay} onChange={(day) => closeAnd(() => commitPlan([task], day))} />
+        <DayChips
+          {...few}
+          label="Plan for"
+          value={plannedDay}
+          onChange={(day) => closeAnd(() => commitPlan([task], day))}
+        />
       </Field>
       <Field label="Due">
         <DayChips
+          {...few}
           label="Due"
           value={task.dueAt && dayOf(task.dueAt)}
           onChange={(day) => closeAnd(() => commitDueDay([task], day))}

@@ -1,7 +1,8 @@
-import { addDays, type ItemType, type Time } from '@voice-planner/language';
+import type { ItemType, Time } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
 import { ReminderField, WeekdaysField } from '@/components/fields/choice-fields';
+import { DayChips } from '@/components/fields/day-chips';
 import { DayField, TimeField } from '@/components/fields/when-fields';
 import { NotificationsOffNotice } from '@/components/reminders/notifications-off-notice';
 import { RepeatField } from '@/components/tasks/repeat-field';
@@ -13,36 +14,22 @@ import { describeRepeat } from '@/lib/tasks/repeat';
 
 import type { EditorProps, FieldSpec } from './spec';
 
-const WEEK_AHEAD = [0, 1, 2, 3, 4, 5, 6, 7];
 const LAST_DAYS = [0, -1, -2, -3];
 
-/** The days offered in one tap, counted from today. */
-const NEAR_DAYS: Partial<Record<ItemType, number[]>> = {
-  task: WEEK_AHEAD,
-  task_change: WEEK_AHEAD,
-  event: WEEK_AHEAD,
-  transaction: LAST_DAYS,
-  habit_log: LAST_DAYS,
-};
+/** The days offered in one tap, where they are not the coming week's. */
+const NEAR_DAYS: Partial<Record<ItemType, number[]>> = { transaction: LAST_DAYS, habit_log: LAST_DAYS, goal: [] };
 const NEEDS_A_DAY: ItemType[] = ['event', 'transaction', 'habit_log'];
 
 function daySpec(name: 'date' | 'endDate' | 'deadline' | 'plannedFor', label: string, prefix = ''): FieldSpec {
-  function Editor({ item: { type, fields, today }, field, change, choose }: EditorProps): ReactNode {
-    const days = (((name === 'date' || name === 'plannedFor') && NEAR_DAYS[type]) || []).map((count) =>
-      addDays(today, count),
-    );
+  function Editor({ item: { type, fields }, field, change, choose }: EditorProps): ReactNode {
     const required = name === 'date' && NEEDS_A_DAY.includes(type);
-    const options = [
-      ...days.map((day) => ({ value: day, label: formatDay(day, today) })),
-      ...(required ? [] : [{ value: '', label: `No ${label.toLowerCase()}` }]),
-    ];
     return (
       <>
-        <ChoiceChips
-          label="Common days"
-          options={options}
-          value={fields[name] ?? ''}
-          onChange={(day) => choose({ [name]: day || undefined })}
+        <DayChips
+          offsets={name === 'date' || name === 'plannedFor' ? NEAR_DAYS[type] : []}
+          none={required ? undefined : `No ${label.toLowerCase()}`}
+          value={fields[name] ?? null}
+          onChange={(day) => choose({ [name]: day ?? undefined })}
         />
         <DayField {...field} label="Day" value={fields[name]} onChange={(day) => change({ [name]: day })} />
       </>
