@@ -24,6 +24,10 @@ test('an event is made by hand, spans its days, reminds, is edited, deleted and 
   await day('Sunday, January 10, 1 event').click();
   await expect(calendar).toContainText(/Until 10:00\sAM · Day 3 of 3/);
 
+  await user.tab('Today');
+  await expect(day(/, not free$/)).toHaveText([/8$/, /9$/, /10$/]);
+  await user.tab('Calendar');
+
   await page.clock.fastForward('23:01:00');
   const reminder = page.getByRole('alert', { name: 'Reminder' });
   await expect(reminder).toContainText(/Ski trip.*Tomorrow, 9:00\sAM/);

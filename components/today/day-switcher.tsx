@@ -9,29 +9,34 @@ import { Txt } from '@/components/ui/txt';
 import type { ColorName } from '@/constants/theme';
 import { formatCalendar, formatDay } from '@/lib/common/format';
 import { useQuery } from '@/lib/db';
+import { useAgenda } from '@/lib/device-sync/agenda';
 import { useToday } from '@/lib/device/clock';
+import { touches } from '@/lib/events/span';
 import { daysWithDueTasks } from '@/lib/plan/beside-plan';
 import { dayTallies } from '@/lib/plan/completion';
 
 const DAYS = 7;
 
-/** Yesterday and the days ahead, so that tomorrow is one tap away on a Sunday too. A dot marks tasks. */
+/** Yesterday and the days ahead, so that tomorrow is one tap away on a Sunday too. A dot marks tasks or events. */
 export function DaySwitcher({ day: chosen, onChoose }: { day: Day; onChoose: (day: Day) => void }): ReactNode {
   const today = useToday();
   const first = addDays(today, -1);
   const tallies = useQuery(dayTallies, first, DAYS);
-  const dueDays = useQuery(daysWithDueTasks, first, addDays(first, DAYS - 1));
+  const last = addDays(first, DAYS - 1);
+  const dueDays = useQuery(daysWithDueTasks, first, last);
+  const { events, zone } = useAgenda(first, last);
   return (
     <Inline gap="none" role="radiogroup" aria-label="Day" style={styles.strip}>
       {daysFrom(first, DAYS).map((day) => {
         const planned = tallies?.find((tally) => tally.day === day)?.planned ?? 0;
+        const busy = planned > 0 || dueDays?.includes(day) || events?.some((event) => touches(event, day, day, zone));
         const accented = day === chosen ? 'onAccent' : day === today ? 'accentText' : undefined;
         return (
           <Tap
             key={day}
             role="radio"
             aria-checked={day === chosen}
-            aria-label={formatDay(day, today) + (planned ? `, ${planned} planned` : '')}
+            aria-label={formatDay(day, today) + (planned ? `, ${planned} planned` : busy ? ', not free' : '')}
             style={styles.day}
             onPress={() => onChoose(day)}
           >
@@ -42,7 +47,7 @@ export function DaySwitcher({ day: chosen, onChoose }: { day: Day; onChoose: (da
               <Txt kind="strong" color={accented} maxFontSizeMultiplier={1.3}>
                 {Number(day.slice(8))}
               </Txt>
-              <View style={styles.dot(planned || dueDays?.includes(day) ? (accented ?? 'accentText') : 'clear')} />
+              <View style={styles.dot(busy ? (accented ?? 'accentText') : 'clear')} />
             </View>
           </Tap>
         );
