@@ -30,6 +30,8 @@ const lightColors = {
   sunken: '#EEF2F8',
   text: '#202124',
   textSoft: '#5F6368',
+  /** Far enough from `text` that an example is not taken for something typed. */
+  placeholder: '#6B7280',
   onAccent: '#FFFFFF',
   line: '#E8EAED',
   fieldLine: '#C9D1DE',
@@ -53,6 +55,7 @@ const darkColors: typeof lightColors = {
   sunken: '#1B2538',
   text: '#F8FAFC',
   textSoft: '#CBD5E1',
+  placeholder: '#8F9DB1',
   onAccent: '#FFFFFF',
   line: '#263244',
   fieldLine: '#3A475B',

@@ -54,6 +54,7 @@ function EventEditor({ id, initial }: { id?: string; initial: EventForm }): Reac
     <EditorPage noun="event" isNew={!id} onSave={onSave} onDelete={onDelete}>
       <TextField
         label="Title"
+        wrap
         value={form.title}
         error={errors.title}
         autoFocus={!id}

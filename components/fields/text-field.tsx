@@ -24,24 +24,31 @@ export function TextField({ label, error, hint, hideLabel, wrap, style, ...input
   const multiline = wrap || input.multiline;
   // A browser puts the caret before the text of a multiline field that it focuses.
   const [caret, setCaret] = useState(multiline && input.autoFocus ? input.value?.length : undefined);
+  const [focused, setFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} hideLabel={hideLabel}>
       <TextInput
         aria-label={label}
-        placeholderTextColor={theme.colors.textSoft}
+        placeholderTextColor={theme.colors.placeholder}
         keyboardAppearance={theme.dark ? 'dark' : 'light'}
         style={[
           styles.input,
           multiline && styles.growing,
           input.multiline && styles.multiline,
           !!error && styles.invalid,
+          focused && !error && styles.focused,
           style,
         ]}
         selection={caret ? { start: caret, end: caret } : undefined}
         {...input}
         onFocus={(event) => {
           setCaret(undefined);
+          setFocused(true);
           input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
         }}
         {...(wrap && wrapped(input))}
       />
@@ -60,8 +67,10 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     borderColor: theme.colors.fieldLine,
     backgroundColor: theme.colors.card,
-    outlineColor: theme.colors.accent,
+    _web: { outlineStyle: 'none' },
   },
+  // Inside the edge, where a scrolling parent cannot cut it off.
+  focused: { borderColor: theme.colors.accentText, _web: { boxShadow: `inset 0 0 0 1px ${theme.colors.accentText}` } },
   growing: { _web: { fieldSizing: 'content' } },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
   invalid: { borderColor: theme.colors.danger },

@@ -20,6 +20,7 @@ function GoalForm({ goal }: { goal?: Goal }): ReactNode {
     <EditorPage noun="goal" isNew={!goal} onSave={onSave}>
       <TextField
         label="Name"
+        wrap
         placeholder="What do you want to achieve?"
         autoFocus={!goal}
         value={form.name}

@@ -52,6 +52,7 @@ function HabitEditor({ habit }: { habit?: Habit }): ReactNode {
     <EditorPage noun="habit" isNew={!habit} onSave={submit}>
       <TextField
         label="Name"
+        wrap
         autoFocus={!habit}
         value={form.name}
         error={errors.name}

@@ -1,5 +1,5 @@
 import { capitalise, JOURNAL_KINDS, type JournalKind } from '@voice-planner/language';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { ChoiceChips, type Option } from '@/components/ui/chip';
@@ -17,8 +17,17 @@ export const KIND_OPTIONS: Option<JournalKind>[] = JOURNAL_KINDS.map((value) => 
 
 /** One line that scrolls sideways, which leaves room for the text above an open keyboard. */
 export function KindChips<T>(props: { options: Option<T>[]; value: T; onChange: (kind: T) => void }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  // On a small phone the last kinds start out of sight.
+  const late = props.options.slice(-2).some(({ value }) => value === props.value);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={scroller}
+      onContentSizeChange={() => late && scroller.current?.scrollToEnd({ animated: false })}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       <ChoiceChips label="Kind" {...props} />
     </ScrollView>
   );

@@ -59,6 +59,7 @@ function MoneyGoalEditor({ goal }: { goal?: MoneyGoal }): ReactNode {
     >
       <TextField
         label="Name"
+        wrap
         autoFocus={!goal}
         value={form.name}
         error={errors.name}

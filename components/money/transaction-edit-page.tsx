@@ -87,7 +87,7 @@ function TransactionEditor({ transaction, day }: { transaction?: Transaction; da
           <Chip look="tinted" icon="add" label="New category" onPress={() => setAddingCategory(true)} />
         </ChipRow>
       </Column>
-      <TextField label="Note" value={form.note} onChangeText={(note) => change({ note })} />
+      <TextField label="Note" wrap value={form.note} onChangeText={(note) => change({ note })} />
       <DayField label="Date" value={form.date} error={errors.date} onChange={(date) => change({ date })} />
       {addingCategory && (
         <CategorySheet

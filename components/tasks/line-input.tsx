@@ -22,7 +22,7 @@ export function LineInput({ label, large = false, onSubmit, style, ...input }: P
     <TextInput
       aria-label={label}
       multiline
-      placeholderTextColor={theme.colors.textSoft}
+      placeholderTextColor={theme.colors.placeholder}
       keyboardAppearance={theme.dark ? 'dark' : 'light'}
       style={[styles.input, large && styles.large, style]}
       {...(Platform.OS === 'web' && { rows: 1 })}

@@ -55,6 +55,7 @@ export function SubtaskSheet({ subtask, moveButtons, onChange, onRemove, onClose
       <TextField
         label="Subtask title"
         hideLabel
+        wrap
         value={subtask.title}
         error={titleError(subtask.title)}
         onChangeText={(title) => onChange({ title })}
