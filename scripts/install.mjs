@@ -1,14 +1,13 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { ROOT, run } from './run.mjs';
 
-// Installs the locked packages, with their patches, unless they are there already.
+// Installs the locked packages unless they are there already.
 const stamp = join(ROOT, 'node_modules/.installed-lock');
-const sources = ['package-lock.json', ...readdirSync(join(ROOT, 'patches')).map((name) => `patches/${name}`)];
 const lock = createHash('sha256')
-  .update(Buffer.concat(sources.map((name) => readFileSync(join(ROOT, name)))))
+  .update(readFileSync(join(ROOT, 'package-lock.json')))
   .digest('hex');
 
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== lock) {

@@ -1,11 +1,8 @@
-// The only file that imports victory, and only ever loaded through `Plot`. The package's index would add every chart type.
+// The only file that imports victory, and only ever loaded through `Plot`.
 import type { ReactNode } from 'react';
 import Svg, { G, Line } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
-import { VictoryBar } from 'victory-native/lib/components/victory-bar';
-import { VictoryLine } from 'victory-native/lib/components/victory-line';
-import { VictoryPie } from 'victory-native/lib/components/victory-pie';
-import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
+import { VictoryBar, VictoryLine, VictoryPie, VictoryScatter } from 'victory-native';
 
 type Range = [number, number];
 type Size = { width: number; height: number };
