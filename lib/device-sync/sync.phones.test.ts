@@ -198,6 +198,13 @@ test('a day shows the device’s events that span it, and not our own a second t
   ]);
 });
 
+test('a meeting that its organiser called off is not listed', async () => {
+  const hour = { startDate: '2027-01-08T17:00:00.000Z', endDate: '2027-01-08T18:00:00.000Z', allDay: false };
+  phone.events.set('off', { id: 'off', title: 'Off', status: 'cancelled', ...hour });
+  phone.events.set('on', { id: 'on', title: 'On', status: 'tentative', ...hour });
+  expect(await deviceEventsBetween('2027-01-08', '2027-01-08', ZONE)).toMatchObject([{ title: 'On' }]);
+});
+
 test.each(['0', '٠', '۰', '०'])(
   'two screens can read the calendar at once, on a phone whose zero is %s',
   async (zero) => {

@@ -8,6 +8,8 @@ import { absentStore, type DeviceCalendar, type DeviceStore, type ReminderItem, 
 import { toInstant } from './clock';
 
 const NOT_FOUND = ['ERR_EVENT_NOT_FOUND', 'ERR_REMINDER_NOT_FOUND', 'E_EVENT_NOT_FOUND'];
+/** As iOS spells it. The library's own `EventStatus.CANCELED` never matches. */
+const CANCELLED: string = 'cancelled';
 /** Android lists only the events that lie wholly inside the range, so a long one needs room on both sides. */
 const MARGIN_DAYS = Platform.OS === 'android' ? 45 : 0;
 
@@ -81,7 +83,7 @@ export const deviceCalendar: DeviceCalendar = {
     const until = localMidnight(addDays(last, 1 + MARGIN_DAYS));
     const found = await alone(() => Calendar.getEventsAsync([...names.keys()], from, until));
     return found
-      .filter(({ status }) => status !== Calendar.EventStatus.CANCELED)
+      .filter(({ status }) => status !== CANCELLED)
       .map((event) => ({
         ...fromDeviceSpan(event),
         deviceId: event.id,
