@@ -34,9 +34,10 @@ export const recogniser = {
     recogniser.segment = `${recogniser.segment} ${words}`.trim();
     result(recogniser.segments ? ` ${recogniser.segment}` : recogniser.segment, false);
   },
-  pause() {
+  pause({ matched = true } = {}) {
     if (recogniser.dialect === 'iOS 17' || !recogniser.segment) return;
-    result(recogniser.segment, true);
+    if (matched) result(recogniser.segment, true);
+    else emit('nomatch');
     recogniser.segment = '';
     recogniser.segments += 1;
   },

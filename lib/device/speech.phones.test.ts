@@ -10,7 +10,7 @@ const ios = Platform.OS === 'ios';
 const ON_PHONE = { lang: 'en-US', onDevice: 'yes', canDownloadModel: false };
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
-const run = () => listen(ON_PHONE, [], { onStart() {}, onText() {}, onLevel() {}, onEnd() {} });
+const run = (listener) => listen(ON_PHONE, [], { onStart() {}, onText() {}, onLevel() {}, onEnd() {}, ...listener });
 
 async function check() {
   const engine = speechSetup.check();
@@ -56,6 +56,18 @@ test('a model that arrives later is used after the next run', async () => {
   run().stop();
   await pass(100);
   expect(await check()).toEqual(ON_PHONE);
+});
+
+test('words whose segment ends with no match are not replaced by the next segment', async () => {
+  const onText = jest.fn();
+  const listening = run({ onText });
+  await pass(100);
+  recogniser.say('milk');
+  recogniser.pause({ matched: false });
+  recogniser.say('and eggs');
+  expect(onText).toHaveBeenLastCalledWith('milk and eggs');
+  listening.stop();
+  await pass(100);
 });
 
 test.each(['stop', 'cancel'])('the microphone stays off after a %s that comes during set-up', async (end) => {

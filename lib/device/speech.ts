@@ -116,6 +116,8 @@ export function listen({ lang, onDevice }: Engine, hints: string[], listener: Sp
       Recogniser.addListener('result', ({ results, isFinal }) => {
         if (!over) hear(results[0]?.transcript.trim() ?? '', isFinal);
       }),
+      // Both phones send this in place of an empty final result.
+      Recogniser.addListener('nomatch', () => over || hear('', true)),
       Recogniser.addListener('volumechange', ({ value }) => {
         metered = true;
         listener.onLevel(Math.min(1, Math.max(0, value / 10)));
