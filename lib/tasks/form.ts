@@ -1,4 +1,4 @@
-import { repeatSchema, titleSchema, type Day, type Repeat } from '@voice-planner/language';
+import { dayOf, repeatSchema, titleSchema, type Day, type Repeat } from '@voice-planner/language';
 import { eq, isNull, or } from 'drizzle-orm';
 
 import type { Db, Tx } from '@/lib/db';
@@ -69,7 +69,7 @@ export const goalChoices = (db: Db, ownId: string | null): Promise<{ id: string;
 export const withDue = (form: TaskForm, dueAt: string | null): Partial<TaskForm> => ({
   dueAt,
   reminderMinutesBefore: reminderAfterMove(form.reminderMinutesBefore, form.dueAt, dueAt),
-  repeat: dueAt && form.repeat ? followingDate(form.repeat) : null,
+  repeat: dueAt && form.repeat ? followingDate(form.repeat, dayOf(form.dueAt ?? dueAt), dayOf(dueAt)) : null,
 });
 
 /** A repeat needs a day to start from. One that it chose itself follows the rule as that is edited. */
@@ -111,8 +111,9 @@ export async function saveForm(tx: Tx, taskId: string | undefined, before: TaskF
   // The form shows the reminder that a new date gets, so no default may replace it.
   if (content.dueAt !== undefined) content.reminderMinutesBefore = form.reminderMinutesBefore;
   const id = taskId ?? (await createTask(tx, { ...content, title: form.title, listId }));
-  if (taskId) await updateTask(tx, id, content);
+  // A subtask cannot repeat, so it leaves its parent before it gains a repeat, and joins one after losing it.
   if (parent === null) await setParent(tx, id, null);
+  if (taskId) await updateTask(tx, id, content);
   if (subtasks) await saveSubtasks(tx, id, before.subtasks, subtasks);
   if (parent) await setParent(tx, id, parent.id);
   if (listId && !form.parent) await moveTasks(tx, [id], listId);

@@ -173,6 +173,21 @@ describe('the editor', () => {
     });
   });
 
+  test('turns a subtask into a repeating task in one save', async () => {
+    const [{ id }] = await childrenOf(await add({ title: 'Garden', subtasks: ['Water'] }));
+    const before = await read((db) => loadForm(db, id));
+    const repeat = { every: 'day', interval: 1 };
+    await act((tx) => saveForm(tx, id, before, { ...before, parent: null, dueAt: '2027-01-06', repeat }));
+    expect(await taskOf(id)).toMatchObject({ parentId: null, repeat });
+  });
+
+  test('a new time alone leaves a yearly task on its date', async () => {
+    const repeat = { every: 'year', interval: 1, monthDay: 29 };
+    const form = { ...blankForm(), dueAt: '2027-02-28', repeat };
+    expect(withDue(form, '2027-02-28T09:00').repeat).toEqual(repeat);
+    expect(withDue(form, '2027-02-27').repeat).toEqual({ every: 'year', interval: 1 });
+  });
+
   test('keeps what was changed elsewhere while it was open', async () => {
     const id = await add({ title: 'Trip', subtasks: ['Pack', 'Book', 'Go'] });
     const before = await read((db) => loadForm(db, id));
@@ -219,6 +234,19 @@ test.each([
 ])('a task of every few %ss keeps its day when it is put off by one', async (every, interval, next) => {
   const id = await add({ title: 'Bins', dueAt: '2027-01-06', repeat: { every, interval } });
   await act((tx) => rescheduleTask(tx, id, '2027-01-07'));
+  await tick(id);
+  expect(await listed()).toMatchObject([{ dueAt: next }]);
+});
+
+test.each([
+  [{ every: 'week', interval: 2 }, '2027-01-09', ['2027-01-10', '2027-01-11'], '2027-01-25'],
+  [{ every: 'week', interval: 2, weekdays: [3] }, '2027-01-06', ['2027-01-11'], '2027-01-25'],
+  [{ every: 'week', interval: 2, weekdays: [1, 4] }, '2027-01-07', ['2027-01-11'], '2027-01-14'],
+  [{ every: 'month', interval: 3 }, '2027-01-30', ['2027-01-31', '2027-02-01'], '2027-05-01'],
+  [{ every: 'month', interval: 3, monthDay: 1 }, '2027-02-01', ['2027-01-30'], '2027-04-30'],
+])('a task of %j, due %s and moved to %j, is next due %s', async (repeat, dueAt, moves, next) => {
+  const id = await add({ title: 'Bins', dueAt, repeat });
+  for (const day of moves) await act((tx) => rescheduleTask(tx, id, day));
   await tick(id);
   expect(await listed()).toMatchObject([{ dueAt: next }]);
 });
