@@ -6,10 +6,11 @@ import type { Tx } from '@/lib/db';
 import { planEntries, tasks } from '@/lib/db/schema';
 import { today, wallNow } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
-import { unplanTask } from '@/lib/plan/entries';
+import { recordCompletion, unplanTask } from '@/lib/plan/entries';
+import { findRow } from '@/lib/records/rows';
 
 import { keepingDate, occurrenceAfter } from './repeat';
-import { changeTasks, findTask, requireTask, subtasksOf, type Task } from './rows';
+import { changeTasks, idsOf, requireTask, subtasksOf, type Task } from './rows';
 
 type Step = { repeat: Task['repeat']; days: number };
 
@@ -50,10 +51,15 @@ export async function makeSuccessor(tx: Tx, task: Task, doneAt: Instant): Promis
   return successor.id;
 }
 
-/** Removes the successor unless the user has touched it. Answers whether it is still there. */
+/** Removes the successor unless the user has touched it. Answers whether it carries the series on. */
 export async function withdrawSuccessor(tx: Tx, { successorId, doneAt }: Task): Promise<boolean> {
-  const successor = successorId && (await findTask(tx, successorId));
+  const successor = successorId && (await findRow(tx, tasks, successorId));
   if (!successor) return false;
+  if (successor.deletedAt && !successor.done) {
+    // Restored, it would be a second series.
+    await changeTasks(tx, [successor.id], { repeat: null });
+    return false;
+  }
   for (const { id, done, updatedAt } of [
     successor,
     ...(await tx.select().from(tasks).where(eq(tasks.parentId, successor.id))),
@@ -68,9 +74,11 @@ export async function skipOccurrence(tx: Tx, id: string): Promise<string> {
   const task = await requireTask(tx, id);
   const step = stepFrom(task);
   if (!step || task.done) throw new RuleError('Only an open, repeating task can be skipped.');
-  for (const row of [task, ...(await subtasksOf(tx, id))]) {
+  const family = [task, ...(await subtasksOf(tx, id))];
+  await recordCompletion(tx, idsOf(family), false);
+  for (const row of family) {
     await changeTasks(tx, [row.id], { ...startedAfresh(row, step), repeat: row === task ? step.repeat : null });
-    if (!row.done) await unplanTask(tx, row.id);
+    await unplanTask(tx, row.id);
   }
   return (await requireTask(tx, id)).dueAt ?? '';
 }

@@ -1,7 +1,8 @@
 import { addDays, daysBetween, startOfWeek, weekdayOf } from '@voice-planner/language';
 import fc from 'fast-check';
 
-import { undo } from '@/lib/db';
+import { read, undo } from '@/lib/db';
+import { plannedTasks } from '@/lib/plan/day-plan';
 import { planTask } from '@/lib/plan/entries';
 import { freshPlanner, setClock } from '@/test/planner';
 import { act, add, childrenOf, listed, sortedRows, taskOf, tick } from '@/test/tasks';
@@ -9,6 +10,7 @@ import { act, add, childrenOf, listed, sortedRows, taskOf, tick } from '@/test/t
 import { skipOccurrence } from './occurrences';
 import { describeRepeat, occurrenceAfter } from './repeat';
 import { createTask, rescheduleTask, snoozeTask, updateTask } from './tasks';
+import { deleteTasks, restoreTask } from './trash';
 
 beforeEach(freshPlanner);
 
@@ -105,6 +107,39 @@ test.each([
   await tick(id, false);
   await tick(id);
   expect(await listed()).toMatchObject([{ id: next.id, repeat: daily }]);
+});
+
+describe('unticking a task whose successor is in Recently deleted leaves one series', () => {
+  const series = async () => (await listed()).filter(({ repeat }) => repeat);
+  let id, next;
+  beforeEach(async () => {
+    id = await add({ title: 'Water', dueAt: '2027-01-06', repeat: daily });
+    await tick(id);
+    [next] = await listed();
+  });
+
+  test('that of the task, even once the successor is restored', async () => {
+    await act((tx) => deleteTasks(tx, [next.id]));
+    await tick(id, false);
+    await act((tx) => restoreTask(tx, next.id));
+    expect(await series()).toMatchObject([{ id }]);
+  });
+
+  test('that which has gone on, if the successor was completed', async () => {
+    await tick(next.id);
+    await act((tx) => deleteTasks(tx, [next.id]));
+    await tick(id, false);
+    expect(await series()).toMatchObject([{ dueAt: '2027-01-08' }]);
+  });
+});
+
+test('skipping takes the subtasks that it unticks off the plan too', async () => {
+  const id = await add({ title: 'Run', dueAt: '2027-01-06', repeat: weekly, subtasks: ['Stretch'] });
+  const [stretch] = await childrenOf(id);
+  await act((tx) => planTask(tx, stretch.id, '2027-01-06'));
+  await tick(stretch.id);
+  await act((tx) => skipOccurrence(tx, id));
+  expect(await read((db) => plannedTasks(db, 10, '2027-01-06'))).toEqual([]);
 });
 
 test('skipping moves to the next occurrence and completes nothing', async () => {
