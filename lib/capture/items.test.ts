@@ -4,7 +4,7 @@ import { blankItem, noteOf, retype } from './retype';
 
 const context = {
   lists: ['Inbox'],
-  goals: [],
+  goals: ['Learn Danish'],
   habits: [{ name: 'Water', type: 'count', target: 8 }],
   categories: { expense: ['Food', 'Other'], income: ['Other'] },
 };
@@ -142,6 +142,29 @@ describe('changing the type', () => {
     });
   });
 
+  test('a habit is found by its words, with its count, and not inside another word', () => {
+    const logOf = (text) => retype(noteOf(text), 'habit_log', setting).fields;
+    expect(logOf('drank 3 glasses of water')).toMatchObject({ habit: 'Water', value: 3 });
+    expect(logOf('ate a watermelon').habit).toBe('Ate a watermelon');
+  });
+
+  test('a day that the user writes into an entry replaces the one that was heard', () => {
+    const entry = editItem(retype(milk, 'journal', setting), { text: 'Buy oats on Friday' });
+    expect(retype(entry, 'task', setting).fields).toMatchObject({ title: 'Buy oats', date: '2027-01-08' });
+  });
+
+  describe.each(Object.keys(TYPE_NAMES))('to %s and back', (type) => {
+    const prayers = item('task', { title: 'Prayers', date: '2027-01-08' }, 'Friday prayers', { date: 'Friday' });
+    test.each([
+      ['one title of several', item('task', { title: 'Tent' }, 'get a tent and a stove')],
+      ['the words for a task', item('task_change', { action: 'complete', match: 'report' }, 'I did the report')],
+      ['a title whose day was removed', editItem(prayers, { date: undefined })],
+      ['what the user wrote', editItem(noteOf('lease'), { text: `Ask Ann tomorrow. ${'It is long. '.repeat(30)}` })],
+    ])('keeps %s', (_, first) => {
+      expect(wordsOf(retype(retype(first, type, setting), first.type, setting))).toBe(wordsOf(first));
+    });
+  });
+
   test.each(Object.keys(TYPE_NAMES))('to %s and back loses nothing', (type) => {
     const there = retype(milk, type, setting);
     expect(wordsOf(there)).toMatch(/^Buy milk/);
@@ -163,6 +186,7 @@ test.each([
   [editItem(milk, { title: 'x'.repeat(201) }), 'Use at most 200 characters.'],
   [item('habit_log', { habit: 'Yoga', value: 1, date: '2027-01-06' }), 'Choose a habit, or create this one.'],
   [item('habit', { name: 'water', type: 'check', weekdays: [1] }), 'You already have a habit with this name.'],
+  [item('goal', { name: 'learn danish' }), 'You already have a goal with this name.'],
   [item('event', { title: 'Trip', date: '2027-01-09', endDate: '2027-01-08' }), 'The event ends before it starts.'],
 ])('what stops a save is said plainly (%#)', (broken, message) => {
   expect(firstProblem([milk, broken], context)).toMatchObject({ key: broken.key, message });

@@ -17,16 +17,14 @@ export const agreedNames = ({ type, create = [] }: CardItem): NameField[] =>
 
 /** The names that an item may use: the user's own, and those that this card is about to make. */
 export function usableNames({ lists, goals, habits }: ParseContext, items: CardItem[]): Names {
-  const made = (field: NameField): string[] =>
-    keptItems(items).flatMap((item) => {
-      if (item.type === field) return item.fields.name || [];
-      return (agreedNames(item).includes(field) && item.fields[field]) || [];
-    });
-  return {
-    list: [...lists, ...made('list')],
-    goal: [...goals, ...made('goal')],
-    habit: [...habits.map(({ name }) => name), ...made('habit')],
-  };
+  function usable(field: NameField, own: string[]): string[] {
+    const kept = keptItems(items);
+    const names = [...own, ...kept.flatMap(({ type, fields }) => (type === field && fields.name) || [])];
+    const agreed = kept.flatMap((item) => (agreedNames(item).includes(field) && item.fields[field]) || []);
+    return [...names, ...agreed.filter((name) => !names.some((other) => isSameName(other, name)))];
+  }
+  const habitNames = habits.map(({ name }) => name);
+  return { list: usable('list', lists), goal: usable('goal', goals), habit: usable('habit', habitNames) };
 }
 
 /** The item's fields that name a list, goal or habit which does not exist. */
@@ -63,8 +61,9 @@ export function problemsOf(item: CardItem, names: Names): Problems {
     problems.date = 'Choose the day to move it to.';
   if (type === 'task_change' && fields.action === 'plan' && fields.date && fields.date < today())
     problems.date = 'That day is over. Choose another.';
-  if (type === 'habit' && names.habit.filter((name) => isSameName(name, fields.name)).length > 1)
-    problems.name = 'You already have a habit with this name.';
+  // Steps and logs find theirs by name, and would go to the older one.
+  if ((type === 'goal' || type === 'habit') && names[type].filter((name) => isSameName(name, fields.name)).length > 1)
+    problems.name = `You already have a ${type} with this name.`;
   return problems;
 }
 

@@ -8,7 +8,7 @@ import type { Capture } from './drafts';
 import { withEarlierEdits } from './earlier-edits';
 import { isSameName, type CardItem } from './items';
 import { noteOf, retype } from './retype';
-import { asNewTask, rejoinChanges } from './task-change';
+import { asNewTask, delayedFromDue, rejoinChanges } from './task-change';
 
 /** Low enough to be flagged, so that the card asks what the item is. */
 const DOUBTFUL = REVIEW_BELOW / 2;
@@ -48,11 +48,12 @@ export function draftProposal(capture: Capture, setting: Setting): CardItem[] {
   );
 }
 
-/** "Move the sofa on Friday" is a new task when there is no task about a sofa. */
-async function orNewTask(db: Db, item: CardItem, setting: Setting): Promise<CardItem> {
+/** A change is held against the open tasks: "move the sofa on Friday" is a new one when none is about a sofa. */
+async function againstTasks(db: Db, item: CardItem, setting: Setting): Promise<CardItem> {
   const { action, match = '' } = item.fields;
-  if (item.type !== 'task_change' || action === 'complete' || (await findOpenTasks(db, match)).length) return item;
-  return { ...asNewTask(item, setting), unmatched: match };
+  if (item.type !== 'task_change' || action === 'complete') return item;
+  const matches = await findOpenTasks(db, match);
+  return matches.length ? delayedFromDue(item, matches, setting) : { ...asNewTask(item, setting), unmatched: match };
 }
 
 const ASKS_FOR_A_LIST = /\b(?:(?:create|make|start|set up)(?: me)? an? (?:\S+ ){0,3}|new )list\b/i;
@@ -86,6 +87,6 @@ export async function proposalFrom(
   }
   const items: CardItem[] = [];
   for (const item of await rejoinChanges(db, withAskedLists(heardItems, setting.context?.lists)))
-    items.push(inPresetList(await orNewTask(db, asPresetType(item, type, setting), setting), capture));
+    items.push(inPresetList(await againstTasks(db, asPresetType(item, type, setting), setting), capture));
   return withEarlierEdits(items.map(withoutHarmfulPlan), capture, setting);
 }

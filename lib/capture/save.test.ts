@@ -8,6 +8,8 @@ import { fakeParser } from '@/test/fake-backend';
 import { rowsIn, setClock } from '@/test/planner';
 
 import { agreeToCreate, editItem } from './items';
+import { knownNames } from './known-names';
+import { firstProblem } from './problems';
 import { discardCard, saveCard } from './settle';
 import { keepEdits, submitCapture } from './submit';
 
@@ -121,6 +123,22 @@ test('an unknown name is created only when the user agrees, and only once', asyn
   expect(await rowsIn(tables.habits)).toMatchObject([{ name: 'Yoga', type: 'check' }]);
 });
 
+test('a name that the user agreed to create, and that an item creates too, is made once', async () => {
+  const { id, proposal } = await cardOf([
+    parsed('task', { title: 'Buy a bow', goal: 'Play the cello' }),
+    parsed('habit_log', { habit: 'Scales', value: 1, date: DAY }),
+    parsed('goal', { name: 'Play the cello', date: '2027-10-31' }),
+    parsed('habit', { name: 'Scales', type: 'check', target: 1, weekdays: [3] }),
+  ]);
+  const [step, log, ...made] = proposal;
+  const items = [agreeToCreate(step, 'goal'), agreeToCreate(log, 'habit'), ...made];
+  expect(firstProblem(items, await read(knownNames))).toBeUndefined();
+  await saveCard(id, items);
+  const [{ goalId }] = await rowsIn(tables.tasks);
+  expect(await rowsIn(tables.goals)).toMatchObject([{ id: goalId, targetDay: '2027-10-31' }]);
+  expect(await rowsIn(tables.habits)).toMatchObject([{ weekdays: [3] }]);
+});
+
 test('edits outlive more speech, for the items that are heard the same', async () => {
   const [milk, eggs, tea] = ['milk', 'eggs', 'tea'].map((title) => parsed('task', { title }, title));
   fakeParser({ 'milk eggs': [milk, eggs], 'milk eggs tea': [milk, eggs, tea] });
@@ -204,6 +222,29 @@ describe('a change to a task', () => {
     const { id, proposal } = await change({ action: 'reschedule', match: 'laundry', date: '2027-01-08' });
     await saveCard(id, proposal);
     expect(await read((db) => plannedDayOf(db, taskId))).toBe('2027-01-08');
+  });
+
+  test.each([
+    ['push the report back two days', '2027-01-20T15:00', '2027-01-22T15:00'],
+    ['push the report back two days', '2027-01-02', '2027-01-08'],
+    ['push the report back two days', undefined, '2027-01-08'],
+    ['move the report to Friday', '2027-01-20', '2027-01-08'],
+  ])('"%s", when it is due %s, makes it due %s', async (text, dueAt, moved) => {
+    await addTask('Write the report', dueAt);
+    const fields = { action: 'reschedule', match: 'report', date: '2027-01-08' };
+    const { id, proposal } = await cardOf([{ ...parsed('task_change', fields, text), unsure: ['date'] }]);
+    await saveCard(id, proposal);
+    expect(await rowsIn(tables.tasks)).toMatchObject([{ dueAt: moved }]);
+  });
+
+  test.each([
+    ['add the taxes to my plan', DAY, 'Taxes'],
+    ['put the taxes on today’s plan', DAY, 'Taxes'],
+    ['plan the taxes for today', DAY, 'Plan the taxes'],
+    ['plan the taxes', undefined, 'Plan the taxes'],
+  ])('"%s" with no such task plans a new one', async (text, date, title) => {
+    const { proposal } = await change({ action: 'plan', match: 'taxes', date }, text);
+    expect(proposal).toMatchObject([{ type: 'task', fields: { title, plannedFor: DAY } }]);
   });
 
   test('no match offers a new task', async () => {

@@ -98,7 +98,7 @@ async function saveItem(tx: Tx, item: CardItem, capture: Capture): Promise<unkno
 }
 
 /** Other items may name a new goal or habit. */
-const goesFirst = ({ type }: CardItem): number => Number(type === 'goal' || type === 'habit');
+const goesFirst = ({ type }: CardItem): boolean => type === 'goal' || type === 'habit';
 
 /**
  * Removing the capture in the same transaction is what makes a second Save do nothing.
@@ -110,9 +110,10 @@ export async function saveCapture(tx: Tx, id: string, items: CardItem[]): Promis
   const kept = keptItems(items);
   // Changes must match the tasks that the card showed, not new ones.
   await applyChanges(tx, kept.filter(({ type }) => type === 'task_change').map(recordFields));
+  for (const item of kept.filter(goesFirst)) await saveItem(tx, item, capture);
   await createAgreedNames(tx, kept);
   let moodId: string | undefined;
-  for (const item of kept.sort((a, b) => goesFirst(b) - goesFirst(a))) {
+  for (const item of kept.filter((one) => !goesFirst(one))) {
     const saved = await saveItem(tx, item, capture);
     if (item.type === 'mood') moodId = String(saved);
   }

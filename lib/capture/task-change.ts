@@ -1,8 +1,10 @@
 import {
   capitalise,
   dayOf,
+  findDelay,
   foldText,
   joinDayAndTime,
+  readSpeech,
   timeOf,
   type Day,
   type Setting,
@@ -17,7 +19,7 @@ import { findOpenTasks, nameOneTask } from '@/lib/tasks/match';
 import { requireTask } from '@/lib/tasks/rows';
 import { rescheduleTask, setTaskDone, type Task } from '@/lib/tasks/tasks';
 
-import { editItem, type CardFields, type CardItem } from './items';
+import { editItem, wordsOf, type CardFields, type CardItem } from './items';
 import { retype } from './retype';
 
 /** The task that a change is for: the only match, or the one that the user picked. */
@@ -27,6 +29,19 @@ export const chosenTask = (matches: Task[], { taskId }: CardFields): Task | unde
 /** "To Friday" keeps the task's time, and "to 3 pm" its day. */
 export const movedDueAt = ({ dueAt }: Task, { date, time }: CardFields, day: Day): Day | WallTime =>
   joinDayAndTime(date ?? dayOf(dueAt ?? day), time ?? timeOf(dueAt ?? day));
+
+/** The parser sees no tasks, so it counts "back two days" from today. For a task due later, that would be forward. */
+export function delayedFromDue(change: CardItem, matches: Task[], setting: Setting): CardItem {
+  const { fields, heard, unsure } = change;
+  const due = chosenTask(matches, fields)?.dueAt;
+  if (fields.action !== 'reschedule' || !unsure?.includes('date') || !due || due < setting.now) return change;
+  function delayedFrom(now: WallTime): Day | undefined {
+    const speech = readSpeech(heard?.text ?? '', { ...setting, now });
+    return findDelay(speech, { from: 0, to: speech.tokens.length })?.date;
+  }
+  if (delayedFrom(setting.now) !== fields.date) return change;
+  return { ...change, fields: { ...fields, date: delayedFrom(`${dayOf(due)}T00:00`) } };
+}
 
 async function requireChosen(db: Db, fields: CardFields): Promise<Task> {
   const { match = '' } = fields;
@@ -76,6 +91,9 @@ export async function rejoinChanges(db: Db, items: CardItem[]): Promise<CardItem
   return joined;
 }
 
+/** "Add the taxes to my plan", but not "plan the party". */
+const NAMES_THE_PLAN = /\splan\b/i;
+
 /** A change to no task, as a new one. In "move the sofa" the verb belongs to the title; in "mark it done" it does not. */
 export function asNewTask(change: CardItem, setting: Setting): CardItem {
   // One of several in a sentence has words of its own.
@@ -84,8 +102,10 @@ export function asNewTask(change: CardItem, setting: Setting): CardItem {
   const { action, match = '', date } = change.fields;
   if (action === 'complete') return editItem(task, { title: capitalise(match) });
   if (action !== 'plan') return task;
+  const title = NAMES_THE_PLAN.test(wordsOf(task)) ? capitalise(match) : wordsOf(task);
+  const plannedFor = date ?? dayOf(setting.now);
   // A place on a plan is no deadline, unless it has an hour.
-  return { ...task, fields: { ...task.fields, plannedFor: date, date: task.fields.time ? date : undefined } };
+  return { ...task, fields: { ...task.fields, title, plannedFor, date: task.fields.time ? date : undefined } };
 }
 
 const gistOf = (title: string): string =>
