@@ -8,6 +8,7 @@ import { errorText } from '@/lib/common/errors';
 import { write, type Db, type Tx } from '@/lib/db';
 import { pendingCaptures } from '@/lib/db/schema';
 import { useNetwork } from '@/lib/device/network';
+import { findRow } from '@/lib/records/rows';
 
 import { asDraft, settingOf, type Capture, type Draft } from './drafts';
 import type { CardItem } from './items';
@@ -18,8 +19,7 @@ import { storeWords } from './unstored';
 /** The waits before the three retries. When the last of them fails too, so has the capture. */
 const BACKOFF_MINUTES = [1, 5, 15];
 
-export const captureById = async (db: Db, id: string): Promise<Capture | null> =>
-  (await db.select().from(pendingCaptures).where(eq(pendingCaptures.id, id)).get()) ?? null;
+export const captureById = (db: Db, id: string): Promise<Capture | null> => findRow(db, pendingCaptures, id);
 
 export const waitingCaptures = (db: Db): Promise<Capture[]> =>
   db.select().from(pendingCaptures).orderBy(desc(pendingCaptures.createdAt));

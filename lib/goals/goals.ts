@@ -7,6 +7,7 @@ import type { Db, Tx } from '@/lib/db';
 import { goals } from '@/lib/db/schema';
 import { now } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
+import { deleteRow, findRow } from '@/lib/records/rows';
 
 export type Goal = typeof goals.$inferSelect;
 
@@ -22,8 +23,7 @@ export const openGoals = (db: Db): Promise<Goal[]> =>
 export const achievedGoals = (db: Db, limit: number): Promise<Goal[]> =>
   db.select().from(goals).where(isNotNull(goals.achievedAt)).orderBy(desc(goals.achievedAt)).limit(limit);
 
-export const findGoal = async (db: Db, id: string): Promise<Goal | null> =>
-  (await db.select().from(goals).where(eq(goals.id, id)))[0] ?? null;
+export const findGoal = (db: Db, id: string): Promise<Goal | null> => findRow(db, goals, id);
 
 function columnsOf(fields: GoalFields): Pick<Goal, 'name' | 'why' | 'targetDay'> {
   const { name, why, date } = goalSchema.parse(fields);
@@ -49,6 +49,4 @@ export const setGoalAchieved = (tx: Tx, id: string, achieved: boolean): Promise<
   changeGoal(tx, id, { achievedAt: achieved ? now() : null });
 
 /** Its tasks stay in their lists. */
-export async function deleteGoal(tx: Tx, id: string): Promise<void> {
-  await tx.delete(goals).where(eq(goals.id, id));
-}
+export const deleteGoal = (tx: Tx, id: string): Promise<void> => deleteRow(tx, goals, id);

@@ -6,6 +6,7 @@ import type { Db, Tx } from '@/lib/db';
 import { planEntries, tasks } from '@/lib/db/schema';
 import { today } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
+import { requireTask } from '@/lib/tasks/rows';
 
 // A task has at most one entry that is waiting, with no outcome. No write adds, removes or completes
 // an entry of a day that is over, so that day's figures never change.
@@ -33,8 +34,7 @@ export async function plannedDayOf(db: Db, taskId: string): Promise<Day | null> 
 /** Puts a task at the end of a day's plan. If it was planned for today or earlier, that day keeps it as unfinished. */
 export async function planTask(tx: Tx, taskId: string, day: Day): Promise<void> {
   if (daySchema.parse(day) < today()) throw new RuleError('That day is over. Plan it for today or later.');
-  const [task] = await tx.select().from(tasks).where(eq(tasks.id, taskId));
-  if (!task || task.deletedAt) throw new RuleError('That task has been deleted.');
+  const task = await requireTask(tx, taskId);
 
   const elsewhere = and(ofTask(taskId), ne(planEntries.day, day));
   await tx.delete(planEntries).where(and(elsewhere, (task.done ? gte : gt)(planEntries.day, today())));

@@ -5,6 +5,7 @@ import { RuleError } from '@/lib/common/errors';
 import type { Db, Tx } from '@/lib/db';
 import { tasks } from '@/lib/db/schema';
 import { now } from '@/lib/device/clock';
+import { findRow } from '@/lib/records/rows';
 
 export type Task = typeof tasks.$inferSelect;
 type Place = Pick<Task, 'listId' | 'parentId'>;
@@ -19,7 +20,7 @@ export const taskSearchText = ({ title, notes }: { title: string; notes?: string
 
 /** A deleted task is not found. */
 export async function findTask(db: Db, id: string): Promise<Task | null> {
-  const [task] = await db.select().from(tasks).where(eq(tasks.id, id));
+  const task = await findRow(db, tasks, id);
   return task && !task.deletedAt ? task : null;
 }
 

@@ -5,6 +5,7 @@ import type { Db, Tx } from '@/lib/db';
 import { planEntries, tasks } from '@/lib/db/schema';
 import { now } from '@/lib/device/clock';
 import { isWaiting, shelveEntries, unshelveEntries } from '@/lib/plan/entries';
+import { findRow } from '@/lib/records/rows';
 
 import { changeTasks, findTask, idsOf, orderAt, subtasksOf, type Task } from './rows';
 
@@ -26,7 +27,7 @@ export async function deleteTasks(tx: Tx, ids: string[]): Promise<void> {
 
 /** A subtask whose parent is deleted, or was finished without it, comes back as a task of its own. */
 export async function restoreTask(tx: Tx, id: string): Promise<void> {
-  const [task] = await tx.select().from(tasks).where(eq(tasks.id, id));
+  const task = await findRow(tx, tasks, id);
   if (!task?.deletedAt) return;
   const parent = task.parentId ? await findTask(tx, task.parentId) : null;
   if (task.parentId && (!parent || (parent.done && !task.done))) {
