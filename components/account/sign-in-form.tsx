@@ -12,7 +12,7 @@ import { useQuery } from '@/lib/db';
 import { authenticator } from '@/lib/device/passkeys';
 
 export const WHAT_IS_SENT =
-  'What you capture goes to the server to be read, with the names of your lists, goals, habits and categories. It keeps none of that, only your account. Your records stay on this device.';
+  'What you capture goes to the server to be read, with the names of your lists, goals and categories, and your habits with their targets. It keeps none of that, only your account. Your records stay on this device.';
 
 type Step = { email: string; onSignedIn?: () => void };
 type EmailProps = Step & { onChange: (email: string) => void; onSent: (delivery: Delivery) => void };
