@@ -1,4 +1,4 @@
-import { addDays, dayOf, daysBetween, joinDayAndTime, timeOf, type Instant } from '@voice-planner/language';
+import { addDays, dayOf, daysBetween, joinDayAndTime, timeOf, type Day, type Instant } from '@voice-planner/language';
 import { eq } from 'drizzle-orm';
 
 import { RuleError } from '@/lib/common/errors';
@@ -14,18 +14,23 @@ import { changeTasks, idsOf, requireTask, subtasksOf, type Task } from './rows';
 
 type Step = { repeat: Task['repeat']; days: number };
 
+/** The day from which a task's next occurrence is counted. */
+export const dayInSeries = ({ repeat, seriesDay, dueAt }: Task): Day => (repeat && seriesDay) || dayOf(dueAt ?? '');
+
 /** The next occurrence is never in the past, so missed ones do not pile up. Today's counts until its time comes. */
-function stepFrom({ repeat, dueAt }: Task): Step | undefined {
+function stepFrom(task: Task): Step | undefined {
+  const { repeat, dueAt } = task;
   if (!repeat || !dueAt) return undefined;
-  const due = dayOf(dueAt);
+  const start = dayInSeries(task);
   const todaysIsAhead = joinDayAndTime(today(), timeOf(dueAt)) > wallNow();
   const lastMissed = todaysIsAhead ? addDays(today(), -1) : today();
-  const next = occurrenceAfter(repeat, due, due > lastMissed ? due : lastMissed);
-  return { repeat: keepingDate(repeat, due), days: daysBetween(due, next) };
+  const latest = [dayOf(dueAt), lastMissed].reduce((last, day) => (day > last ? day : last), start);
+  return { repeat: keepingDate(repeat, start), days: daysBetween(start, occurrenceAfter(repeat, start, latest)) };
 }
 
-const startedAfresh = ({ dueAt }: Task, { days }: Step): Partial<Task> => ({
-  dueAt: dueAt && joinDayAndTime(addDays(dayOf(dueAt), days), timeOf(dueAt)),
+const startedAfresh = (task: Task, { days }: Step): Partial<Task> => ({
+  dueAt: task.dueAt && joinDayAndTime(addDays(dayInSeries(task), days), timeOf(task.dueAt)),
+  seriesDay: null,
   done: false,
   doneAt: null,
   snoozedUntil: null,

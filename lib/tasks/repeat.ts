@@ -57,23 +57,6 @@ export function keepingDate(repeat: Repeat, day: Day): Repeat {
 export const followingDate = (repeat: Repeat, from: Day, to: Day): Repeat =>
   repeat.every === 'year' && from !== to ? { every: 'year', interval: repeat.interval } : repeat;
 
-/**
- * The rule of a task that moves. Putting it off notes the weekday or date that it had, so that the rest stay. Years and
- * longer intervals are counted from the due date, so theirs move with one that leaves its week or month. Its old day
- * goes too, or that could come round again days later.
- */
-export function keepingRhythm(repeat: Repeat, from: Day, to: Day): Repeat {
-  const { every, interval, weekdays, monthDay } = repeat;
-  if (from === to || every === 'day') return repeat;
-  const near = every === 'week' ? startOfWeek(from) === startOfWeek(to) : from.slice(0, 7) === to.slice(0, 7);
-  if (!near && (interval > 1 || every === 'year'))
-    return weekdays && weekdays.length > 1 ? repeat : { every, interval };
-  if (to < from) return followingDate(repeat, from, to);
-  return every === 'week'
-    ? { ...repeat, weekdays: weekdays ?? [weekdayOf(from)] }
-    : { ...repeat, monthDay: monthDay || partsOf(from).date };
-}
-
 export function describeMonthDay(monthDay: number): string {
   if (monthDay === LAST_DAY) return 'the last day';
   const suffix = monthDay >= 11 && monthDay <= 13 ? undefined : ['th', 'st', 'nd', 'rd'][monthDay % 10];

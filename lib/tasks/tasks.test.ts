@@ -218,9 +218,9 @@ test('limits count characters as people see them, and bad values are refused by 
 test.each([
   ['week', '2027-01-11', '2027-01-12', '2027-01-18'],
   ['month', '2027-01-31', '2027-02-01', '2027-02-28'],
-  ['week', '2027-01-11', '2027-01-09', '2027-01-16'],
+  ['week', '2027-01-11', '2027-01-09', '2027-01-18'],
   ['year', '2027-01-06', '2027-01-07', '2028-01-06'],
-  ['year', '2027-01-06', '2027-03-07', '2028-03-07'],
+  ['year', '2027-01-06', '2027-03-07', '2028-01-06'],
 ])('a task of every %s, due %s and moved to %s, is next due %s', async (every, dueAt, movedTo, next) => {
   const id = await add({ title: 'Bins', dueAt, repeat: { every, interval: 1 } });
   await act((tx) => rescheduleTask(tx, id, movedTo));
@@ -239,14 +239,40 @@ test.each([
 });
 
 test.each([
-  [{ every: 'week', interval: 2 }, '2027-01-09', ['2027-01-10', '2027-01-11'], '2027-01-25'],
-  [{ every: 'week', interval: 2, weekdays: [3] }, '2027-01-06', ['2027-01-11'], '2027-01-25'],
-  [{ every: 'week', interval: 2, weekdays: [1, 4] }, '2027-01-07', ['2027-01-11'], '2027-01-14'],
-  [{ every: 'month', interval: 3 }, '2027-01-30', ['2027-01-31', '2027-02-01'], '2027-05-01'],
-  [{ every: 'month', interval: 3, monthDay: 1 }, '2027-02-01', ['2027-01-30'], '2027-04-30'],
+  [{ every: 'week', interval: 2 }, '2027-01-09', ['2027-01-10', '2027-01-11'], '2027-01-23'],
+  [{ every: 'week', interval: 2, weekdays: [3] }, '2027-01-06', ['2027-01-11'], '2027-01-20'],
+  [{ every: 'week', interval: 2, weekdays: [1, 4] }, '2027-01-07', ['2027-01-11'], '2027-01-18'],
+  [{ every: 'month', interval: 3 }, '2027-01-30', ['2027-01-31', '2027-02-01'], '2027-04-30'],
+  [{ every: 'month', interval: 3, monthDay: 1 }, '2027-02-01', ['2027-01-30'], '2027-05-01'],
+  [{ every: 'month', interval: 1, monthDay: 15 }, '2027-01-15', ['2027-01-06'], '2027-02-15'],
+  [{ every: 'month', interval: 1 }, '2027-01-31', ['2027-03-02'], '2027-03-31'],
+  [{ every: 'year', interval: 1 }, '2026-12-31', ['2027-01-07'], '2027-12-31'],
 ])('a task of %j, due %s and moved to %j, is next due %s', async (repeat, dueAt, moves, next) => {
   const id = await add({ title: 'Bins', dueAt, repeat });
   for (const day of moves) await act((tx) => rescheduleTask(tx, id, day));
   await tick(id);
   expect(await listed()).toMatchObject([{ dueAt: next }]);
+});
+
+describe('a weekly task that was put off from Friday to Sunday', () => {
+  let id;
+  beforeEach(async () => {
+    id = await add({ title: 'Clean', dueAt: '2027-01-08', repeat: { every: 'week', interval: 1 } });
+    await add({ title: 'Buy soap', dueAt: '2027-01-07', parentId: id });
+    await act((tx) => rescheduleTask(tx, id, '2027-01-10'));
+  });
+
+  test('returns to Friday, with its subtask on Thursday, even once it is given a time', async () => {
+    await act((tx) => updateTask(tx, id, { dueAt: '2027-01-10T09:00' }));
+    await tick(id);
+    const [next] = await listed();
+    expect(next).toMatchObject({ dueAt: '2027-01-15T09:00', seriesDay: null });
+    expect(await childrenOf(next.id)).toMatchObject([{ dueAt: '2027-01-14' }]);
+  });
+
+  test('follows a new day from the editor', async () => {
+    await act((tx) => updateTask(tx, id, { dueAt: '2027-01-12' }));
+    await tick(id);
+    expect(await listed()).toMatchObject([{ dueAt: '2027-01-19' }]);
+  });
 });

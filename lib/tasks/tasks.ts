@@ -16,8 +16,8 @@ import { now, today } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
 import { recordCompletion } from '@/lib/plan/entries';
 
-import { makeSuccessor, withdrawSuccessor } from './occurrences';
-import { firstOccurrence, keepingRhythm } from './repeat';
+import { dayInSeries, makeSuccessor, withdrawSuccessor } from './occurrences';
+import { firstOccurrence } from './repeat';
 import { changeTasks, findTask, idsOf, orderAt, requireTask, subtasksOf, taskSearchText, type Task } from './rows';
 
 export { findTask, type Task } from './rows';
@@ -93,19 +93,22 @@ export async function updateTask(tx: Tx, id: string, change: TaskChange): Promis
   const content = applied(task, change);
   if (task.parentId && content.repeat) throw new RuleError('A subtask cannot repeat.');
   const sameAlarm = content.dueAt === task.dueAt && content.reminderMinutesBefore === task.reminderMinutesBefore;
+  const sameSeries = change.repeat === undefined && dayOf(content.dueAt ?? '') === dayOf(task.dueAt ?? '');
   await changeTasks(tx, [id], {
     ...content,
+    seriesDay: sameSeries ? task.seriesDay : null,
     goalId: change.goalId,
     syncToDevice: change.syncToDevice,
     snoozedUntil: sameAlarm ? task.snoozedUntil : null,
   });
 }
 
-/** Taking the date away takes the reminder and the repeat with it. */
+/** Moves this occurrence alone, unless it repeats by days. Taking the date away takes the reminder and the repeat too. */
 export async function rescheduleTask(tx: Tx, id: string, dueAt: string | null): Promise<void> {
-  const { repeat, dueAt: before } = await requireTask(tx, id);
-  const moved = repeat && before && dueAt ? keepingRhythm(repeat, dayOf(before), dayOf(dueAt)) : undefined;
-  await updateTask(tx, id, { dueAt, repeat: moved });
+  const task = await requireTask(tx, id);
+  await updateTask(tx, id, { dueAt });
+  if (dueAt && task.repeat && task.repeat.every !== 'day')
+    await changeTasks(tx, [id], { seriesDay: dayInSeries(task) });
 }
 
 /** Does nothing to a task that is done or gone, since a notification can outlive it. */

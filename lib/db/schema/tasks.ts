@@ -28,6 +28,8 @@ export const tasks = sqliteTable(
     reminderMinutesBefore: integer(),
     snoozedUntil: text(),
     repeat: text({ mode: 'json' }).$type<Repeat>(),
+    /** The day that the repeat gave this occurrence, once it alone has been moved. */
+    seriesDay: text(),
     /** The next occurrence, which completing this task made. */
     successorId: text(),
     done: integer({ mode: 'boolean' }).notNull().default(false),

@@ -1,0 +1,1 @@
+ALTER TABLE `tasks` ADD `series_day` text;
