@@ -9,6 +9,7 @@ import { AppModule } from './app.module';
 import type { Config } from './config/config';
 import { ErrorsFilter } from './http/errors.filter';
 import { ExpressServer } from './http/express-server';
+import { refuseOtherBodies } from './http/json-only';
 import { serveWebApp } from './http/web-app';
 
 export async function createApp(config: Config): Promise<NestExpressApplication> {
@@ -26,6 +27,7 @@ export async function createApp(config: Config): Promise<NestExpressApplication>
     }),
   );
   if (config.CORS_ORIGINS.length) app.enableCors({ origin: config.CORS_ORIGINS, exposedHeaders: ['Retry-After'] });
+  app.use(refuseOtherBodies);
   app.useBodyParser('json', { limit: '256kb' });
   app.useGlobalPipes(new StandardSchemaValidationPipe());
   app.useGlobalFilters(new ErrorsFilter());

@@ -39,6 +39,12 @@ test('production names what is missing', () => {
   expect(() => readConfig({ PORT: 'eighty' })).toThrow(/^PORT/);
 });
 
+test('a web folder that holds no app is named', () => {
+  expect(() => readConfig({ DATA_DIR, WEB_DIR: DATA_DIR })).toThrow(/^WEB_DIR: Holds no index.html/);
+  writeFileSync(join(DATA_DIR, 'index.html'), '');
+  expect(readConfig({ DATA_DIR, WEB_DIR: DATA_DIR }).WEB_DIR).toBe(DATA_DIR);
+});
+
 test('without mail the code goes to the console', async () => {
   const log = vi.spyOn(console, 'log').mockImplementation(() => {});
   expect(await new MailService(readConfig({ DATA_DIR })).sendCode('a@example.com', '123456', 10)).toBe('console');

@@ -41,3 +41,17 @@ test.each([
 test('refuses a body that is not JSON', async () => {
   expect((await backend.post('/parse', '{"transcript":', token)).status).toBe(400);
 });
+
+test('asks for JSON when a body comes as a form, and lets a call with no body through', async () => {
+  const asForm = { 'content-type': 'application/x-www-form-urlencoded' };
+  expect((await backend.post('/parse', request, token, asForm)).body).toEqual({
+    statusCode: 415,
+    message: expect.stringContaining('application/json'),
+  });
+  expect((await fetch(`${backend.url}/auth/passkey/sign-in/options`, { method: 'POST' })).status).toBe(200);
+});
+
+test('gives each bad field a line', async () => {
+  const { body } = await backend.post('/parse', { ...request, now: 'today', currency: 'XYZ' }, token);
+  expect(body.message).toMatch(/^now: .+\ncurrency: .+$/);
+});

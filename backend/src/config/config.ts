@@ -22,7 +22,10 @@ const settingsSchema = z
       .string()
       .default('.data')
       .transform((path) => resolve(path)),
-    WEB_DIR: z.string().optional(),
+    WEB_DIR: z
+      .string()
+      .refine((folder) => existsSync(join(folder, 'index.html')), 'Holds no index.html. Run `npm run build:web`.')
+      .optional(),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().default('Voice Planner <voice-planner@localhost>'),

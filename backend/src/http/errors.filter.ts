@@ -3,12 +3,12 @@ import type { Response } from 'express';
 
 function describe(error: unknown): { statusCode: number; message: string } {
   if ((error as { status?: number }).status === 413)
-    return { statusCode: 413, message: 'body: Too large. Shorten the transcript or the context.' };
+    return { statusCode: 413, message: 'body: Too large. Shorten the transcript, context or note.' };
   if (error instanceof HttpException) {
     const body = error.getResponse() as string | { message: string | string[] };
     return {
       statusCode: error.getStatus(),
-      message: typeof body === 'string' ? body : [body.message].flat().join(' '),
+      message: typeof body === 'string' ? body : [body.message].flat().join('\n'),
     };
   }
   const { status, name, stack } = error as Error & { status?: number };

@@ -44,7 +44,9 @@ export type ParseContext = z.infer<typeof parseContextSchema>;
 export const parseRequestSchema = z.object({
   transcript: z.string().max(MAX_TRANSCRIPT_LENGTH, `Longer than ${MAX_TRANSCRIPT_LENGTH} characters.`),
   timezone: z.string().max(64).refine(isTimeZone, 'Not a known time zone.'),
-  now: z.iso.datetime({ offset: true }).refine((now) => now >= '1970' && now < '3000', 'Not between 1970 and 2999.'),
+  now: z.iso
+    .datetime({ offset: true, abort: true })
+    .refine((now) => now >= '1970' && now < '3000', 'Not between 1970 and 2999.'),
   currency: currencySchema,
   context: parseContextSchema.optional(),
 });
