@@ -40,16 +40,22 @@ test.each([
   ['paid 30 for 2 hours of parking on the 3rd', 'USD', '3000 USD'],
   ['spent 15 at 7-Eleven', 'USD', '1500 USD'],
   ['spent 20 no wait 25 on gas', 'USD', '2500 USD'],
+  ['dinner was 80 split between two', 'USD', '8000 USD'],
+  ['shoes for $80 down from $120', 'USD', '8000 USD'],
   ['2000 yen, sorry, 3000', 'USD', '3000 JPY'],
 ])('"%s" from a speaker with %s is %s', (text, currency, expected) => {
   const amount = findAmount(text, { ...SPEAKER, currency });
   expect(`${amount?.amountMinor} ${amount?.currency}`).toBe(expected);
 });
 
-test.each(['went to a dollar store', 'ask about the 401k', 'on the 3rd at 4pm', 'spent 0', 'spent 99999999999999'])(
-  '"%s" has no amount',
-  (text) => expect(findAmount(text, SPEAKER)).toBeUndefined(),
-);
+test.each([
+  'went to a dollar store',
+  'ask about the 401k',
+  'on the 3rd at 4pm',
+  'spent 0',
+  'spent 2 hours on it',
+  'spent 99999999999999',
+])('"%s" has no amount', (text) => expect(findAmount(text, SPEAKER)).toBeUndefined());
 
 test('an amount says when it could be another', () => {
   expect(resolveAmount(...said('rent twelve fifty'))).toMatchObject({ otherMinor: 125_000, unsure: true });

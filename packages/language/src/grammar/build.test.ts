@@ -207,3 +207,71 @@ test('highlights give the offsets of all that was understood', () => {
     ['reminder', 'remind me a day before'],
   ]);
 });
+
+test.each([
+  "Ask Ben if he's free on Saturday",
+  'Ask Sam whether Tuesday at 3 works',
+  "Text Lisa that I'll be there at 7",
+  'Pay the bill that was due yesterday',
+])('the date in "%s" is not the task’s', (title) => {
+  expect(fieldsOf(title)).toEqual({ title });
+});
+
+test.each([
+  ['tomorrow ask Ben if he is free on Saturday', 'Ask Ben if he is free on Saturday', '2027-01-07'],
+  ['return the books I borrowed by Friday', 'Return the books I borrowed', '2027-01-08'],
+  ['email Bob that tomorrow', 'Email Bob that', '2027-01-07'],
+  ['check whether it shipped or not tomorrow', 'Check whether it shipped or not', '2027-01-07'],
+  ['tomorrow, January 7th, call the bank', 'Call the bank', '2027-01-07'],
+  ['call Joe not tomorrow but Friday', 'Call Joe', '2027-01-08'],
+  ['call Joe Friday instead of tomorrow', 'Call Joe', '2027-01-08'],
+])('"%s" is sure of its day', (text, title, date) => {
+  expect(draftTask(text, SPEAKER)).toMatchObject({ fields: { title, date }, unsure: undefined });
+});
+
+test.each([
+  ['return the shirt I bought on Monday', 'Return the shirt I bought', '2027-01-11'],
+  ['remind me to check if the shop is open tomorrow', 'Check if the shop is open', '2027-01-07'],
+  ['dispute the charge on January 2nd', 'Dispute the charge', '2028-01-02'],
+  ['book a hotel for March 3rd to 5th', 'Book a hotel for March 3rd to 5th', '2027-03-03'],
+  ['call Joe tomorrow or Friday', 'Call Joe tomorrow or Friday', '2027-01-07'],
+])('the day of "%s" is a guess', (text, title, date) => {
+  expect(draftTask(text, SPEAKER)).toMatchObject({ fields: { title, date }, unsure: ['date'] });
+});
+
+test('a message ends with its sentence', () => {
+  expect(findHighlights('Ask Ben if he came. Rent is due Friday', SPEAKER)).toMatchObject([{ kind: 'when' }]);
+});
+
+test('a time that is ruled out does not take its day with it', () => {
+  expect(fieldsOf('call Joe at 3 not at 2 tomorrow').date).toBe('2027-01-07');
+});
+
+test.each([
+  ['remind me later to call Jo', 'Call Jo later'],
+  ['remind me in a bit to call Jo', 'Call Jo in a bit'],
+  ['remind me an hour before the meeting to print the agenda', 'Print the agenda an hour before the meeting'],
+  ['remind me 2 hours after lunch to take my pill', 'Take my pill 2 hours after lunch'],
+])('"%s" names no time, and keeps its words', (text, title) => {
+  expect(fieldsOf(text)).toEqual({ title });
+});
+
+test.each([
+  ['call the restaurant tomorrow at 9', '09:00'],
+  ['buy movie tickets tomorrow at 9', '09:00'],
+  ['test the smoke alarm at 5', '17:00'],
+  ['order dinner tomorrow at 7', '19:00'],
+  ['go to bed at 11', '23:00'],
+  ['get out of bed tomorrow at 7', '07:00'],
+  ['interview Monday at 9, remind me the night before', '09:00'],
+])('the bare hour of "%s" is %s', (text, time) => {
+  expect(fieldsOf(text).time).toBe(time);
+});
+
+test.each([
+  ['finish it by April. First buy shoes', '2027-04-30'],
+  ['finish it by June. 3 people are waiting', '2027-06-30'],
+  ['finish it by Apr. 3', '2027-04-03'],
+])('only a short month’s dot is part of the date in "%s"', (text, date) => {
+  expect(fieldsOf(text).date).toBe(date);
+});

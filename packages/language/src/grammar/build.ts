@@ -1,14 +1,17 @@
-import { dayOf, type Time } from '../day';
+import { dayOf, daysBetween, type Time } from '../day';
 import type { ItemOf } from '../parse-contract';
 import { MAX_TITLE_LENGTH } from '../record-rules';
 import { capitalise, visibleLength } from '../text';
 import { REMINDING } from './carriers';
 import { Cursor } from './cursor';
+import { followsDeed, mayDateOther } from './inner-clauses';
+import { DETERMINER } from './place';
 import { resolveWhen, type When } from './resolve-when';
 import { spansIn } from './spans';
 import { titleOf, type TitleOptions } from './title';
 import { textOf } from './tokens';
 import type { Doubt, PartOfDay, Span, Speech, TokenRange } from './types';
+import { rejectionLength } from './when-rank';
 
 /** An item but for its confidence, with the reasons to doubt it. */
 type Built<T extends 'task' | 'event'> = Omit<ItemOf<T>, 'confidence'> & { doubts: Doubt[] };
@@ -32,6 +35,7 @@ const USUAL_TIMES: Record<PartOfDay, Time> = {
   evening: '18:00',
   night: '19:00',
 };
+const ALMOST_A_YEAR = 350;
 const FIELD_OF_SPAN: Partial<Record<Span['kind'], string>> = {
   repeat: 'repeat',
   reminder: 'reminderMinutesBefore',
@@ -68,6 +72,14 @@ function heardFields(speech: Speech, lifted: Span[]): Record<string, string> {
   return fields;
 }
 
+/** The "not tomorrow" of "Friday, not tomorrow", which would mislead in a title that has lost its Friday. */
+const rejectedIn = (speech: Speech, range: TokenRange, when: When): TokenRange[] =>
+  spansIn(speech, range).flatMap((span) => {
+    const isOther = span.kind === 'when' && !when.spans.includes(span);
+    const length = isOther ? rejectionLength(new Cursor(speech, speech.setting, span.from), span.parts) : 0;
+    return length ? { from: span.from - length, to: span.to } : [];
+  });
+
 type Described = Pick<Built<'task'>, 'unsure' | 'heard' | 'doubts'> & { title: string };
 
 /** What tasks and events share: the title, the words behind the fields, and what was guessed. */
@@ -78,8 +90,9 @@ function describe(
   when: When | undefined,
   guessed: string[] = [],
 ): Described {
-  const { skip, lifted = [] } = options;
-  const { title, reworded } = titleOf(speech, range, options);
+  const { lifted = [] } = options;
+  const skip = [...(options.skip ?? []), ...(when ? rejectedIn(speech, range, when) : [])];
+  const { title, reworded } = titleOf(speech, range, { ...options, skip });
   const text = textOf(speech, range);
   const doubts = when ? unique(when.doubts) : [];
   if (reworded) doubts.push('reworded');
@@ -113,17 +126,47 @@ function lastName(spans: Span[], kind: 'list' | 'goal'): string | undefined {
   return span?.kind === kind ? span.name : undefined;
 }
 
+/** A task's days and times. "The bill that was due yesterday" has none. */
+function taskWhen(speech: Speech, range: TokenRange, skip: TokenRange[]): When | undefined {
+  const today = dayOf(speech.setting.now);
+  const bygone = spansIn(speech, range).filter(
+    (span) =>
+      span.kind === 'when' &&
+      (span.parts.day?.future ?? today) < today &&
+      followsDeed(new Cursor(speech, speech.setting, span.from), range.from),
+  );
+  return resolveWhen(speech, range, 'future', { skip: skip.concat(bygone) });
+}
+
+const isRunOfDays = (span: Span): boolean => span.kind === 'when' && Boolean(span.parts.endDay);
+
+/** Whether the phrase may be about something else, as in "book a hotel for May 3 to 5" or "query the fee on January 2". */
+function isDoubtful(speech: Speech, range: TokenRange, span: Span): boolean {
+  if (span.kind !== 'when') return false;
+  const { day } = span.parts;
+  const today = dayOf(speech.setting.now);
+  const hasJustPassed =
+    day && day.past < today && daysBetween(today, day.future) > ALMOST_A_YEAR && day.past !== day.future;
+  return hasJustPassed || isRunOfDays(span) || mayDateOther(new Cursor(speech, speech.setting, span.from), range.from);
+}
+
+/** With no date to count from, the "10 minutes before" of "10 minutes before the meeting" stays words. */
+const countsFromWords = (speech: Speech, span: Span): boolean =>
+  span.kind === 'reminder' && new Cursor(speech, speech.setting, span.to).sees(DETERMINER);
+
 /** Reads `range` as one task. Tokens in `skip` count for nothing. */
 export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] = []): Built<'task'> {
-  const when = resolveWhen(speech, range, 'future', { skip });
-  const spans = spansIn(speech, range, skip);
+  const when = taskWhen(speech, range, skip);
+  const spans = spansIn(speech, range, skip).filter((span) => when ?? !countsFromWords(speech, span));
   const others = spans.filter(({ kind }) => kind === 'list' || kind === 'goal' || kind === 'reminder');
-  const lifted = when ? when.spans.concat(others) : others;
+  // A task has one day, so a run of them stays in its title.
+  const lifted = when ? when.spans.filter((span) => !isRunOfDays(span)).concat(others) : others;
   const reminderMinutesBefore = reminderOf(speech, range, spans, when);
   // A reminder for "tonight" that came in the morning, as one for a whole day does, would be of no use.
   const usualTime =
     reminderMinutesBefore === undefined || when?.partOfDay === 'morning' ? undefined : usualTimeOf(when);
   const guessed = usualTime ? ['time'] : [];
+  if (when?.spans.some((span) => isDoubtful(speech, range, span))) guessed.push('date');
   const { title, unsure, heard, doubts } = describe(speech, range, { skip, lifted }, when, guessed);
   const fields = defined({
     title: shorten(title),

@@ -44,10 +44,14 @@ export const WEEKDAY_NAMES = new Set(
 /** Short weekdays that are also everyday words. */
 export const HOMONYM_WEEKDAYS = wordSet('sun sat wed mon');
 
+/** Whether the dot at the cursor closes a short name such as "Feb.", and not a sentence. */
+export const closesShortName = (cursor: Cursor): boolean =>
+  cursor.word() === '.' && cursor.word(-1).length <= 4 && !/^(?:may|june|july)$/.test(cursor.word(-1));
+
 /** Takes a weekday's or month's name, with the dot of "Feb." when more of the date follows. */
 export function readCalendarName(cursor: Cursor, names: Map<string, number>): number | undefined {
   const value = cursor.pick(names);
-  if (value === undefined || cursor.word(-1).length > 4 || cursor.word() !== '.') return value;
+  if (value === undefined || !closesShortName(cursor)) return value;
   const dateGoesOn =
     cursor.token(1)?.kind === 'number' || MONTHS.has(cursor.word(1)) || /^(?:,|at)$/.test(cursor.word(1));
   if (dateGoesOn) cursor.skip('.');

@@ -1,5 +1,15 @@
 import { dayFrom, endOfMonth, partsOf, startOfMonth, type Day } from '../day';
-import { fixedDay, MONTHS, nearest, nthWeekday, readCalendarName, realDay, regionOf, WEEKDAYS } from './calendar';
+import {
+  fixedDay,
+  MONTHS,
+  nearest,
+  nthWeekday,
+  readCalendarName,
+  realDay,
+  regionOf,
+  WEEKDAYS,
+  closesShortName,
+} from './calendar';
 import type { Cursor } from './cursor';
 import { readHolidayName } from './holidays';
 import { stepDay } from './lengths';
@@ -96,7 +106,7 @@ function readMonthThenDate(cursor: Cursor): DayReading | undefined {
   const homonym = /^(?:may|march|mar)$/.test(cursor.word());
   const month = readCalendarName(cursor, MONTHS);
   if (!month) return undefined;
-  cursor.take(SEPARATOR);
+  if (cursor.word() !== '.' || cursor.token(1)?.glued || closesShortName(cursor)) cursor.take(SEPARATOR);
   cursor.skip('the');
   const spoken = cursor.token()?.kind === 'word';
   const date = readDateNumber(cursor);

@@ -1,12 +1,16 @@
 import { MINUTES_PER_DAY } from '../day';
 import type { Repeat } from '../record-rules';
-import type { Clock, Doubt, Span, WhenParts } from './types';
+import type { Clock, Doubt, Span, Token, WhenParts } from './types';
 import { RANK } from './when-rank';
 
 type Gathered = { parts: WhenParts; repeat?: Repeat; spans: Span[]; doubts: Doubt[]; rank: number };
 
 const clash = (one: Gathered, other: Gathered): boolean =>
   Boolean((one.parts.day && other.parts.day) ?? (one.parts.clock && other.parts.clock) ?? (one.repeat && other.repeat));
+
+/** "Tomorrow, Thursday" names one day twice. */
+const restates = ({ parts: one }: Gathered, { parts: other, rank }: Gathered): boolean =>
+  rank > RANK.purpose && Boolean(one.day && one.day.future === other.day?.future && !(one.clock && other.clock));
 
 /** "At 8 pm, no, 9" is still in the evening. */
 function keptHalfOfDay(old: Clock | undefined, next: Clock | undefined): WhenParts {
@@ -57,18 +61,21 @@ function corrected(spans: Span[]): Gathered[] {
 }
 
 /** Of "Monday or Tuesday", the first is the date, and both stay words. */
-function withChoicesJoined(phrases: Gathered[]): Gathered[] {
+function withChoicesJoined(phrases: Gathered[], tokens: Token[]): Gathered[] {
   const joined: Gathered[] = [];
   let end = -Infinity;
   for (const phrase of phrases) {
     const before = joined.at(-1);
-    const isWeekday = phrase.parts.day?.weekday !== undefined && !phrase.repeat;
-    if (before && isWeekday && phrase.spans[0]!.from - end <= 1) {
+    const { day } = phrase.parts;
+    const isDay = day && !phrase.repeat && phrase.rank > RANK.mention;
+    const gap = phrase.spans[0]!.from - end;
+    const areWeekdays = day?.weekday !== undefined && before?.parts.day?.weekday !== undefined;
+    if (before && isDay && gap <= 1 && (areWeekdays || /^(?:and|or)$/.test(tokens[end]!.word))) {
       before.parts = { ...phrase.parts, ...before.parts };
       before.spans = [];
       before.doubts = ['rival'];
     } else joined.push(phrase);
-    end = isWeekday && !phrase.parts.clock && phrase.rank > RANK.purpose ? phrase.spans.at(-1)!.to : -Infinity;
+    end = isDay && !phrase.parts.clock && phrase.rank > RANK.purpose ? phrase.spans.at(-1)!.to : -Infinity;
   }
   return joined;
 }
@@ -83,9 +90,9 @@ function withoutEndOfRepeat(phrases: Gathered[]): Gathered[] {
 }
 
 /** Joins the phrases of one record. Of rivals, the firmest wins, and then the later. */
-export function gatherWhen(spans: Span[], useMentions: boolean): Gathered {
+export function gatherWhen(spans: Span[], tokens: Token[], useMentions: boolean): Gathered {
   const said = corrected(spans);
-  const phrases = said.length > 1 ? withoutEndOfRepeat(withChoicesJoined(said)) : said;
+  const phrases = said.length > 1 ? withoutEndOfRepeat(withChoicesJoined(said, tokens)) : said;
   if (phrases.length === 1 && (useMentions || phrases[0]!.rank > RANK.mention)) return phrases[0]!;
   const result: Gathered = { parts: {}, spans: [], doubts: [], rank: RANK.mention };
   const firmestFirst = phrases
@@ -93,7 +100,7 @@ export function gatherWhen(spans: Span[], useMentions: boolean): Gathered {
     .sort((one, other) => other.order - one.order);
   for (const { phrase } of firmestFirst) {
     if (phrase.rank === RANK.mention && !useMentions) continue;
-    if (clash(result, phrase)) {
+    if (clash(result, phrase) && !restates(result, phrase)) {
       if (phrase.rank >= Math.min(result.rank, RANK.bare)) result.doubts.push('rival');
       continue;
     }

@@ -48,6 +48,14 @@ const SERVING = clue('[more|big|large|full|small|tall] (glass|glasses|cups?|bott
 const SETS_OF = clue('(sets?|rounds?|lots) of|x');
 const OTHER_MEASURE = clue('minutes?|mins?|hours?|days?|weeks?|am|pm|out of');
 
+const VESSELS = 'glass cup mug bottle pint';
+/** A count in one of these is no count in another: 500 ml is not 500 glasses. */
+const MEASURE_OF = new Map(
+  [VESSELS, 'ml millilitre milliliter', 'litre liter', 'oz ounce', 'gallon', 'page', 'chapter', 'book']
+    .concat('km kilometre kilometer', 'mile', 'step', 'minute min')
+    .flatMap((words) => words.split(' ').map((word) => [stemOf(word), words])),
+);
+
 const cueIndexes = new WeakMap<Habit[], Map<string, Cue>>();
 
 function cuesOf(habits: Habit[]): Map<string, Cue> {
@@ -73,6 +81,18 @@ function cuesOf(habits: Habit[]): Map<string, Cue> {
 
 const seesUnit = (cursor: Cursor, { unit = '' }: Habit): boolean => stemsOfName(unit).includes(stemOf(cursor.word()));
 
+function seesOtherMeasure(cursor: Cursor, { unit = '' }: Habit): boolean {
+  const [said, own] = [stemOf(cursor.word()), stemsOfName(unit)[0] ?? ''].map((stem) => MEASURE_OF.get(stem));
+  return Boolean(said && own && said !== own);
+}
+
+/** "Two glasses of wine" and "watered the lawn" are not about drinking water. */
+function isAboutOther({ tokens }: Speech, at: number, { strength }: Cue): boolean {
+  const [word = '', next = '', drink] = tokens.slice(at, at + 3).map((token) => token.word);
+  if (THINGS.has(next) || (word === 'watered' && strength !== STRENGTH.part)) return true;
+  return strength === STRENGTH.unit && MEASURE_OF.get(stemOf(word)) === VESSELS && next === 'of' && drink !== 'water';
+}
+
 /** A count at the cursor: "30", "a glass", "three sets of ten", "twice". */
 function readCount(cursor: Cursor, habit: Habit): number | undefined {
   const times = cursor.pick(TIMES);
@@ -86,6 +106,7 @@ function readCount(cursor: Cursor, habit: Habit): number | undefined {
   if (!inUnit && counted && counted.habit !== habit) return undefined;
   if (/^min/.test(habit.unit ?? '') && /^(?:hours?|hrs?)$/.test(cursor.word())) return count * 60;
   if (!inUnit && cursor.sees(OTHER_MEASURE) && !/^min/.test(habit.unit ?? '')) return undefined;
+  if (!inUnit && seesOtherMeasure(cursor, habit)) return undefined;
   if (article && cursor.at === from + 1 && !inUnit && !cursor.sees(SERVING)) return undefined;
   return count * (cursor.readAfter(SETS_OF, readQuantity) ?? 1);
 }
@@ -128,7 +149,7 @@ export function findHabits(speech: Speech, range: TokenRange): HabitMention[] {
     const following = at + 1 < range.to ? (speech.tokens[at + 1]?.word ?? '') : '';
     const joined = PARTICLES.has(following) ? cues.get(stemOf(word + following)) : undefined;
     const cue = joined ?? cues.get(stemOf(word));
-    if (cue && !THINGS.has(following) && cue.strength > (found.get(cue.habit)?.strength ?? 0)) {
+    if (cue && !isAboutOther(speech, at, cue) && cue.strength > (found.get(cue.habit)?.strength ?? 0)) {
       found.set(cue.habit, { from: at, to: at + (joined ? 2 : 1), strength: cue.strength });
     }
   }

@@ -42,6 +42,10 @@ test.each([
   ['had my water and ten pushups', ['Water 1', 'Push-ups 10']],
   ['20 pushups, well, actually 26', ['Push-ups 26']],
   ['three glasses. No, tell a lie, four', ['Water 4']],
+  ['two glasses of wine', []],
+  ['watered the lawn', []],
+  ['500 ml of water', ['Water 1']],
+  ['2 bottles of water', ['Water 2']],
   ['waited for 20 minutes', []],
 ])('"%s" mentions the habits %j', (text, expected) => {
   expect(findHabits(...said(text)).map(({ name, value }) => `${name} ${value}`)).toEqual(expected);

@@ -20,6 +20,9 @@ const PRICING = clue('was|were|is|for|to|of|me|about|around|like|total|got|anoth
 const PRICED = clue('on|for|at|in|to|from|total|back|today|yesterday|each');
 const MEASURED = clue(`
   %|percent|x|[-] (pack|kg|kilos?|lbs?|litres?|liters?|gallons?|miles?|km|months?|weeks?|days?|years?|hours?|minutes?|nights?|people)|of`);
+const LASTING = clue('hours|minutes|mins|days|weeks|months|years');
+/** These lead to a number of people, or to a price that was not paid. */
+const BESIDE_PRICE = clue('(down|reduced|up) from|instead of|(split|shared|divided) (between|among|by)');
 const LABELLED = clue('number|no|#|route|bus|gate|room|size|iphone|table|terminal|flight');
 
 type Candidate = { span: Span; money: Money; score: number };
@@ -31,6 +34,7 @@ function scoreOf(speech: Speech, span: Span, money: Money): number {
   if (cursor.saw(PAYING, 1)) score += 3;
   else if (cursor.saw(PRICING, 1) || cursor.saw(PAYING, 3)) score += 1.5;
   if (cursor.saw(LABELLED, 1) || cursor.word() === 'one') score -= 1;
+  if (cursor.sees(BESIDE_PRICE, -2)) score -= 5;
   cursor.at = span.to;
   if (cursor.sees(MEASURED) && span.kind !== 'amount') score -= 4;
   else if (cursor.atStop() || cursor.sees(PRICED)) score += 2;
@@ -61,6 +65,7 @@ export function resolveAmount(speech: Speech, range: TokenRange): Amount | undef
     if (found.kind === 'correction') correctedAt = found.to;
     const span = looseNumberIn(speech, found) ?? found;
     if ((span.kind !== 'amount' && span.kind !== 'number') || !span.money) continue;
+    if (span.kind === 'number' && new Cursor(speech, speech.setting, span.to).sees(LASTING)) continue;
     const score = scoreOf(speech, span, span.money) - (span === found ? 0 : 2.5);
     const earlier = correctedAt >= 0 && span.from - correctedAt <= 3 && span === found ? candidates.at(-1) : undefined;
     if (!earlier) {

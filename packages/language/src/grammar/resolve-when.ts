@@ -15,7 +15,7 @@ import { instantIn, wallTimeIn } from '../zone';
 import { onOrAfter } from './calendar';
 import { clockAt } from './clocks';
 import { gatherWhen } from './gather-when';
-import { wordSet } from './pattern';
+import { hintIn } from './hints';
 import { spansIn } from './spans';
 import type { Clock, Doubt, PartOfDay, Setting, Span, Speech, TokenRange, WhenParts } from './types';
 
@@ -39,11 +39,6 @@ export type When = {
 type Preference = 'future' | 'past';
 
 const NOON = 720;
-/** Words that tell am from pm when nothing else does. */
-const MORNING_HINTS = wordSet('breakfast wake alarm sunrise morning brunch');
-const EVENING_HINTS = wordSet(`
-  dinner supper drinks party concert gig movie movies cinema film theatre theater pub bar karaoke trivia quiz bed
-  evening night tonight reservation show comedy poker restaurant table club`);
 
 const minutesOf = ({ hour, minute, shift = 0 }: Clock, half?: number): number =>
   (half === undefined ? hour * 60 : (hour % 12) * 60 + half) + minute + shift;
@@ -69,6 +64,7 @@ function guessMinutes(clock: Clock, hint: PartOfDay | undefined, gone: number): 
   const [am, pm] = [minutesOf(clock, 0), minutesOf(clock, NOON)];
   const hour = clock.hour % 12;
   if (hint === 'morning' && hour >= 4) return am;
+  if (hint === 'night') return minutesInPart(clock, hour < 3 ? 'night' : 'evening');
   if (hour <= 6 || (hint === 'evening' && (hour < 10 || gone > am))) return pm;
   return am <= gone && pm > gone ? pm : am;
 }
@@ -85,13 +81,6 @@ function withSaidDay(repeat: Repeat, { day }: WhenParts): Repeat {
   if (repeat.every === 'week' && !repeat.weekdays && day?.weekday !== undefined)
     return { ...repeat, weekdays: [day.weekday] };
   return repeat.every === 'month' && !repeat.monthDay && day?.monthDay ? { ...repeat, monthDay: day.monthDay } : repeat;
-}
-
-/** What the words of `range` suggest of am and pm. The morning wins, as in "breakfast club". */
-function hintIn({ tokens }: Speech, { from, to }: TokenRange): PartOfDay | undefined {
-  const words = tokens.slice(from, to);
-  if (words.some(({ word }) => MORNING_HINTS.has(word))) return 'morning';
-  return words.some(({ word }) => EVENING_HINTS.has(word)) ? 'evening' : undefined;
 }
 
 /** The start in minutes, if the words settle am or pm. */
@@ -173,7 +162,7 @@ export function resolveWhen(
   prefer: Preference,
   { skip, useMentions = prefer === 'past' }: { skip?: TokenRange[]; useMentions?: boolean } = {},
 ): When | undefined {
-  const { parts, spans, doubts, repeat: said } = gatherWhen(spansIn(speech, range, skip), useMentions);
+  const { parts, spans, doubts, repeat: said } = gatherWhen(spansIn(speech, range, skip), speech.tokens, useMentions);
   const { day, clock, partOfDay, allDay } = parts;
   if (!(day ?? clock ?? partOfDay ?? said ?? allDay)) return undefined;
   const { now: own, zone } = speech.setting;

@@ -33,8 +33,9 @@ const RESTART_REACH = 6;
 const LOOSE_MARK = clue(',|.|;|:|!|-|&');
 const LINK_TO_TITLE = clue('to|that|about|for|of');
 const ARTICLE = clue('an?');
-const COUNTING_ARTICLE = clue('a (few|couple|lot|dozen|hundred|half|quarter)');
-const CONDITIONS = wordSet('after before when once during while if at on');
+const COUNTING_ARTICLE = clue('a (few|couple|lot|dozen|hundred|half|quarter)|an? _ (before|after)');
+const CONDITIONS = wordSet('after before when once during while if at on in every later soon sometime');
+const COUNTED_FROM = wordSet('before after');
 const GOING = wordSet('go get going drive come back way');
 const ARTICLES = wordSet('the a an my some');
 
@@ -165,8 +166,9 @@ function spell({ text }: Speech, tokens: Token[]): string {
 
 /** In "remind me after work to buy milk", where in `title` "buy milk" starts. */
 function doingAfterCondition(kept: Token[], title: Token[]): number | undefined {
-  if (!CONDITIONS.has(title[0]?.word ?? '') || kept[kept.indexOf(title[0]!) - 1]?.word !== 'me') return undefined;
-  const to = title.slice(0, -1).findIndex(({ word }, at) => word === 'to' && at > 1 && !GOING.has(title[at - 1]!.word));
+  if (!title[0] || kept[kept.indexOf(title[0]) - 1]?.word !== 'me') return undefined;
+  if (!CONDITIONS.has(title[0].word) && !title.slice(1, 4).some(({ word }) => COUNTED_FROM.has(word))) return undefined;
+  const to = title.slice(0, -1).findIndex(({ word }, at) => word === 'to' && at > 0 && !GOING.has(title[at - 1]!.word));
   return to < 0 ? undefined : to + 1;
 }
 

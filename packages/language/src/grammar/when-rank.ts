@@ -1,5 +1,6 @@
 import { Cursor } from './cursor';
 import { readHoliday } from './dates';
+import { datesMessage } from './inner-clauses';
 import { clue, wordSet } from './pattern';
 import { DETERMINER, MOVING, NAMING } from './place';
 import type { WhenParts } from './types';
@@ -8,6 +9,8 @@ import type { WhenParts } from './types';
 export const RANK = { mention: 0, purpose: 1, bare: 2, led: 3, asked: 4 };
 
 const ASKING = clue('(remind|ping|alert|nudge|tell) (me|us)|reminder');
+const REJECTING = clue('instead of|rather than');
+const LIMITING = clue('before|after|until|till?|due');
 const TOPIC = clue('about|of|re|regarding|since|plan');
 const NEAR = clue('today|tomorrow|tonight|yesterday|this|next|in');
 const THE_WEEKEND = clue('the weekend');
@@ -19,6 +22,14 @@ function isInName(start: Cursor, end: Cursor): boolean {
   const capitalised = /^(?:To|Yes|The)/.test(start.token()?.text ?? '');
   if (start.sees(NAMING, -1)) return capitalised || (!start.sees(NEAR) && !end.atBreak());
   return capitalised && /^[A-Z]{2,}$/.test(start.token(-1)?.text ?? '');
+}
+
+/** How many words rule out the phrase at the cursor, as in "not tomorrow". "Not before Friday" rules none out. */
+export function rejectionLength(start: Cursor, { day, clock }: WhenParts): number {
+  // In "at 3, not at 2 tomorrow" the day still stands.
+  if (day && clock) return 0;
+  if (start.sees(REJECTING, -2)) return 2;
+  return start.word(-1) === 'not' && start.word(-2) !== 'or' && !start.sees(LIMITING) ? 1 : 0;
 }
 
 function rankOfHoliday(start: Cursor, end: Cursor, lead: string): number {
@@ -33,6 +44,7 @@ export function rankOf(end: Cursor, from: number, lead: string, { day, endDay, c
   const start = new Cursor(end.source, end.setting, from);
   if (start.sees(ASKING, -2) || start.sees(ASKING, -1)) return RANK.asked;
   if (lead === 'to' && start.saw(MOVING, 12)) return RANK.asked;
+  if (rejectionLength(start, { day, clock }) || datesMessage(start)) return RANK.mention;
   const described = !lead && start.sees(DETERMINER, -1) && !(end.atBreak() && /^(?:her|that)$/.test(start.word(-1)));
   if (clock) return described && !start.sees(NEAR) ? RANK.mention : lead === 'for' ? RANK.purpose : RANK.led;
   if (!lead && (start.sees(TOPIC, -1) || start.sees(THE_WEEKEND) || isInName(start, end))) return RANK.mention;
