@@ -4,6 +4,7 @@ import { spelled, type Draft } from './clause';
 import { doubtsAbout } from './doubts';
 import { statedAction } from './items/change-cues';
 import { draftsOf, plainNote } from './items/drafts';
+import { isAttended, isIntended, isUnpaid } from './items/look-alikes';
 import { addressesDiary, hasHeading, offersIdea } from './items/writing';
 import { RECORD_TYPES, type Model, type RecordType } from './model/model';
 import { indexOfMost, sumOf } from './model/rows';
@@ -18,6 +19,7 @@ export type Reading = { draft: Draft; segment: Segment; typeChance: number; doub
 /** The share of a ruled-out type's chance that still counts against the type that is taken. */
 const RULED_OUT_DOUBT = 0.2;
 const OBLIGATION = /^(?:i |we )?(?:(?:have|need|got) to|must|gotta|remind me to) (?!meet|be|attend|go|see)/;
+const MESSAGE = /^(?:tell|ask|let \w+ know) /;
 const UNPAID = /^(?:i |we )?(?:nearly|almost) (?:paid|spent|bought)\b/;
 const ASCII = /^[ -~]*$/;
 const OTHER_SCRIPT = /[^\p{Script=Latin}\P{L}]/u;
@@ -41,12 +43,21 @@ function oddsOfTypes(segment: Segment): number[] {
   weigh('task_change', namesHabit && !words.some(({ text }) => text === 'task') ? 0.05 : 1);
   weigh('task_change', !namesHabit && statedAction(words) ? 1000 : 1);
   weigh('task', opening && /list|goal/.test(opening.kind) && opening.start === words[0]!.start ? 30 : 1);
-  weigh('event', isDated && !OBLIGATION.test(line) ? 1 : 0.03);
+  weigh('event', isDated && !OBLIGATION.test(line) && !MESSAGE.test(line) ? 1 : 0.03);
   weigh(
     'journal',
     addressesDiary(segment) || UNPAID.test(line) ? 1e6 : hasHeading(segment) || offersIdea(segment) ? 30 : 1,
   );
   return odds;
+}
+
+/** What is left of words that look like `type` but are not, such as a doing that is no habit, or a quoted price. */
+function nearestTo(type: RecordType, segment: Segment): Draft[] | undefined {
+  if (type === 'habit_log') return draftsOf(isIntended(segment) ? 'task' : 'journal', segment);
+  if (type === 'event' && isAttended(segment)) return draftsOf('journal', segment);
+  return type === 'transaction' && isUnpaid(segment)
+    ? draftsOf('journal', { ...segment, given: { kind: 'note' } })
+    : undefined;
 }
 
 /** Takes the likeliest type that the words can be built into. */
@@ -59,8 +70,8 @@ function likeliestPart(segment: Segment): Part | undefined {
     if (type === 'foreign') return undefined;
     const drafts = draftsOf(type, segment);
     if (drafts) return { segment, drafts, typeChance: odds[best]! / total };
-    // Something done that is no habit of the speaker's is still worth an entry.
-    if (!rank && type === 'habit_log') return { segment, drafts: draftsOf('journal', segment)!, typeChance: 0.5 };
+    const nearest = rank ? undefined : nearestTo(type, segment);
+    if (nearest) return { segment, drafts: nearest, typeChance: 0.5 };
     total -= odds[best]! * (1 - RULED_OUT_DOUBT);
     odds[best] = -1;
   }

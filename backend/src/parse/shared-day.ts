@@ -44,14 +44,27 @@ function onDay(part: Part, day: Day): Part {
   return { ...part, drafts };
 }
 
+/** In "spent 20 on lunch and 30 on gas yesterday", one verb and one day serve both prices. */
+function closingDayFor(part: Part, next: Part | undefined): Day | undefined {
+  const [draft, nextDraft] = [part.drafts[0]!, next?.drafts[0]];
+  if (!next || draft.type !== 'transaction' || nextDraft?.type !== 'transaction') return undefined;
+  const { speech, range, words } = next.segment;
+  const last = spansIn(speech, range).at(-1);
+  const sharesVerb = /^(?:number|money)$/.test(words[0]!.wordClass) && words[0]!.gap === 'and';
+  const isUndated = !spansIn(speech, part.segment.range).some(({ kind }) => kind === 'when');
+  const { date } = nextDraft.fields;
+  return sharesVerb && isUndated && last?.kind === 'when' && date < draft.fields.date ? date : undefined;
+}
+
 /** Both things share the day of "tomorrow call the bank and buy stamps", or of "yesterday I meditated and read". */
 export function withDayShared(parts: Part[]): Part[] {
   let day: Day | undefined;
   let isAlike = isPlanned;
-  return parts.map((part) => {
+  return parts.map((part, index) => {
     if (day && isAlike(part) && carriesOn(part)) return onDay(part, day);
     day = openingDayOf(part);
     isAlike = isLogged(part) ? isLogged : isPlanned;
-    return part;
+    const closing = closingDayFor(part, parts[index + 1]);
+    return closing ? onDay(part, closing) : part;
   });
 }

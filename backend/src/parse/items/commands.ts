@@ -12,7 +12,7 @@ const MARKS =
   delete remove erase rid rename retitle name title wording move transfer shift switch untick uncheck unmark`);
 /** And it opens with one of these. */
 const SIGNS =
-  wordSet(`delete remove erase cancel scrap trash drop discard get take rename retitle change edit move transfer
+  wordSet(`delete remove erase clear empty cancel scrap trash drop discard get take rename retitle change edit move transfer
   shift switch add put create make new under to for untick uncheck unmark reopen`);
 const POLITE = /^(?:please|can|could|would|you|just|now|hey|actually|lets|i|id|want|need|like|to)$/;
 const MOST_POLITE_WORDS = 6;
@@ -40,7 +40,7 @@ const CLOSED = anchored([
   `${DROP} ${NAMED}${TASK}${ENDS}`,
   `(?:(?:${DROP} ${NAMED}(?:from|off(?: of)?))|take ${NAMED}off(?: of)?) ${LIST}`,
   `${DELETE} ${NAMED}from ${BARE_LIST}${ENDS}`,
-  `${DELETE} ${LIST}${ENDS}`,
+  `(?:${DELETE}|clear|empty) ${LIST}${ENDS}`,
   `(?:delete|erase) ${OWNER} ${LIST_NAME}(?:goal|habit|event|entry|expense|transaction)${ENDS}`,
   `${MOVE} ${LIST}`,
   `(?:put|change) (?:the|my|that) ${NAMED}task (?:to|on|in|onto|into) (?!\\w+ to do)${LIST}`,

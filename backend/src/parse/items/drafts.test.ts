@@ -26,6 +26,7 @@ describe('lists', () => {
     ['add milk and eggs to groceries no wait to home', '**task** “Milk”, list Home<br>**task** “Eggs”, list Home'],
     ['make a shopping list with milk and eggs', '**task** “Milk”, list Groceries<br>**task** “Eggs”, list Groceries'],
     ['to do list call the bank post the parcel', '**task** “Call the bank”<br>**task** “Post the parcel”'],
+    ['add milk to groceries and call the bank', '**task** “Milk”, list Groceries<br>**task** “Call the bank”'],
     ['add Bob to the guest list', '**task** “Add Bob to the guest list”'],
     ['print the shopping list', '**task** “Print the shopping list”'],
   ])('%s', gives);
@@ -134,4 +135,43 @@ test('money that was nearly spent is no transaction', () => {
 
 test('a mood keeps its "okay" when another record follows', () => {
   expect(say("I'm feeling okay and remind me to call mum")[0]).toMatchObject({ fields: { note: "I'm feeling okay" } });
+});
+
+test.each([
+  ['drank 500 ml of water', 'value'],
+  ['read 2 chapters', 'value'],
+  ['went to the gym 3 times this week', 'date'],
+  ['paid 50 for the hall for Saturday', 'date'],
+  ['spent 900 on flights to Paris on March 3rd', 'date'],
+])('"%s" marks its %s as a guess', (said, field) => {
+  expect(say(said)).toMatchObject([{ unsure: expect.arrayContaining([field]) }]);
+});
+
+describe('more than one day or price', () => {
+  test.each([
+    [
+      'drank 8 glasses of water yesterday and 3 today',
+      '**habit log** Water, value 8, 2027-01-05<br>**habit log** Water, value 3, 2027-01-06',
+    ],
+    [
+      'spent 40 on gas on Monday and 35 on Tuesday',
+      '**transaction** 40.00 USD, expense, Transport, 2027-01-04, “Gas”<br>**transaction** 35.00 USD, expense, Transport, 2027-01-05, “Gas”',
+    ],
+    [
+      'spent $20 on lunch and $30 on gas yesterday',
+      '**transaction** 20.00 USD, expense, Food, 2027-01-05, “Lunch”<br>**transaction** 30.00 USD, expense, Transport, 2027-01-05, “Gas”',
+    ],
+    [
+      'groceries 82 gas 40',
+      '**transaction** 82.00 USD, expense, Groceries, 2027-01-06, “Groceries”<br>**transaction** 40.00 USD, expense, Transport, 2027-01-06, “Gas”',
+    ],
+    [
+      'on Monday call the school on Tuesday pay the bill',
+      '**task** “Call the school”, 2027-01-11<br>**task** “Pay the bill”, 2027-01-12',
+    ],
+  ])('%s', gives);
+});
+
+test('a day that only describes a thing starts no second task', () => {
+  gives('tomorrow print the Saturday run route', '**task** “Print the Saturday run route”, 2027-01-07');
 });

@@ -6,6 +6,7 @@ import { isCommand } from './commands';
 import { goalsOf, moneyGoalsOf } from './goals';
 import { habitLogsOf, habitsOf } from './habits';
 import { transactionsOf } from './money';
+import { isQuestion } from './look-alikes';
 import { eventsOf, tasksOf } from './tasks';
 import { entriesOf, moodsOf } from './writing';
 
@@ -33,6 +34,7 @@ export function draftsOf(type: ItemType, clause: Clause): Draft[] | undefined {
   if (type !== 'journal' && type !== 'mood' && mentionsSelfHarm(text)) return [plainNote(text)];
   // No item deletes, renames, refiles or adds to a task, and a near miss would do harm.
   if (isCommand(clause.speech, clause.words)) return [plainNote(text)];
+  if (type !== 'journal' && type !== 'mood' && isQuestion(clause)) return [plainNote(text)];
   const drafts = BUILDERS[type](clause);
   for (const draft of drafts ?? []) draft.heard ??= { text };
   return drafts;

@@ -17,6 +17,8 @@ import {
 
 import { flagged, spelled, type Clause, type Draft } from '../clause';
 import { countIn } from './counts';
+import { furtherDaysIn } from './further-days';
+import { isIntended, isMissed } from './look-alikes';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const DAYS_OF_KIND = new Map(Object.entries({ weekday: [1, 2, 3, 4, 5], weekend: [0, 6] }));
@@ -69,25 +71,32 @@ function habitName(
   return name && name.length <= MAX_NAME_LENGTH ? name : undefined;
 }
 
-export function habitLogsOf({ speech, range, words }: Clause): Draft[] | undefined {
+export function habitLogsOf(clause: Clause): Draft[] | undefined {
+  const { speech, words } = clause;
+  const { first: range, again } = furtherDaysIn(clause);
   const when = resolveWhen(speech, range, 'past');
   const today = dayOf(speech.setting.now);
   const date = when?.date ?? today;
-  if (date > today) return undefined;
+  if (date > today || isIntended(clause)) return undefined;
   const { context } = speech.setting;
-  const mentions = findHabits(speech, range);
+  const mentions = findHabits(speech, range).filter(({ from }) => !isMissed(clause, speech.tokens[from]!.start));
   const denial = words.find(({ wordClass, text }) => wordClass === 'negation' && text !== 'no');
   // What was not done is never logged, unless not doing it is the habit.
   if (denial && !mentions.some(({ name }) => /^(?:no|don't|quit|stop)\b/i.test(name))) return undefined;
   if (context) {
-    const logs = mentions.map(({ name, value, counted, exact }): Draft => {
+    const days = [{ date, number: undefined }, ...again.filter((each) => each.date <= today)];
+    const isVague = when?.doubts.some((doubt) => doubt !== 'meridiem');
+    const logs = mentions.flatMap(({ name, value, counted, exact }) => {
       const isCount = context.habits.some((habit) => habit.name === name && habit.type === 'count');
-      return {
-        type: 'habit_log',
-        fields: { habit: name, value, date },
-        unsure: flagged({ value: isCount && !counted }),
-        doubts: flagged({ loose: !exact, listed: mentions.length > 1 }),
-      };
+      return days.map(({ date: day, number }): Draft => {
+        const own = isCount && number?.kind === 'number' ? Math.ceil(number.value) : 0;
+        return {
+          type: 'habit_log',
+          fields: { habit: name, value: own || value, date: day },
+          unsure: flagged({ value: isCount && !counted, date: isVague }),
+          doubts: flagged({ loose: !exact, listed: mentions.length * days.length > 1 }),
+        };
+      });
     });
     return logs.length && mentions.every(({ name }) => name.length <= MAX_NAME_LENGTH) ? logs : undefined;
   }

@@ -2,11 +2,13 @@ import {
   asTitle,
   clue,
   dayOf,
+  daysBetween,
   nameIn,
   resolveAmount,
   resolveWhen,
   spansIn,
   textOf,
+  type Day,
   type Span,
   type Wrapping,
 } from '@voice-planner/language';
@@ -14,9 +16,12 @@ import {
 import { ask, flagged, GUESS_BELOW, liesIn, type Clause, type Draft } from '../clause';
 import { isPast } from '../model/word-classes';
 import { categoryOf } from './categories';
+import { furtherDaysIn } from './further-days';
+import { isUnpaid } from './look-alikes';
 
 /** For these, "twelve fifty" is more likely 1250 than 12.50. */
 const LARGE_SUMS = new Set(['Housing', 'Salary', 'Freelance', 'Travel']);
+const LONG_AGO = 183;
 const NOTE: Wrapping = {
   lead: clue(`
     i|we|i've|we've|just|have|spent|spend|paid|bought|got [paid]|received|earned|made|dropped|blew|forked out|log|
@@ -32,42 +37,70 @@ const withoutWon = (clause: Clause, amount: Span): Clause => ({
   words: clause.words.filter((word) => word.text !== 'won' || !liesIn([amount], word)),
 });
 
-export function transactionsOf(clause: Clause): Draft[] | undefined {
+/** Whether the day is one to come that was paid for, as in "bought tickets for March 5th". */
+function isPaidFor({ speech, words }: Clause, span: Span, today: Day): boolean {
+  const day = span.kind === 'when' ? span.parts.day : undefined;
+  if (!day || day.future <= today || day.past === today || !words.some(isPast)) return false;
+  const isLongAgo = daysBetween(day.past, today) > LONG_AGO && daysBetween(today, day.future) < LONG_AGO;
+  return isLongAgo || (speech.tokens[span.from]!.word === 'for' && day.past > today);
+}
+
+function transactionOf(clause: Clause): Draft<'transaction'> | undefined {
   const { speech, range } = clause;
   const amount = resolveAmount(speech, range);
-  if (!amount) return undefined;
-  const when = resolveWhen(speech, range, 'past');
+  if (!amount || isUnpaid(clause)) return undefined;
   const today = dayOf(speech.setting.now);
+  const spans = spansIn(speech, range);
+  const paidFor = spans.filter((span) => isPaidFor(clause, span, today));
+  const when = resolveWhen(speech, range, 'past', { skip: paidFor });
   const date = when?.date ?? today;
   // "Venmo Carlos 40 tomorrow" has not been paid.
   if (date > today && !clause.words.some(isPast)) return undefined;
   const direction = ask(amount.currency === 'KRW' ? withoutWon(clause, amount.span) : clause, 'direction');
   const category = categoryOf(clause, direction.answer);
-  const spans = spansIn(speech, range);
   const isCorrected = spans.some(({ kind }) => kind === 'correction');
   const sums = isCorrected ? spans.filter(({ kind }) => kind === 'amount' || kind === 'number') : [];
   const note = nameIn(speech, range, [amount.span, ...sums, ...(when?.spans ?? [])], NOTE).name;
+  const isLedByFor = ({ from }: Span): boolean => /^(?:for|due)$/.test(speech.tokens[from]!.word);
+  // "For Saturday" may be the one to come, and "on March 3rd" the one long gone.
+  const isEitherDay = (date < today && when?.spans.some(isLedByFor)) || !paidFor.every(isLedByFor);
   const unsure = flagged({
     amountMinor: amount.unsure,
     direction: direction.chance < GUESS_BELOW,
     category: category.chance < GUESS_BELOW,
-    date: date > today || when?.doubts.some((doubt) => doubt !== 'meridiem'),
+    date: date > today || isEitherDay || when?.doubts.some((doubt) => doubt !== 'meridiem'),
   });
-  return [
-    {
-      type: 'transaction',
-      fields: {
-        amountMinor: (LARGE_SUMS.has(category.usual) && amount.otherMinor) || amount.amountMinor,
-        currency: amount.currency,
-        direction: direction.answer,
-        category: category.name,
-        date,
-        ...(note && { note: asTitle(note) }),
-      },
-      unsure,
-      heard: { text: textOf(speech, range), fields: { amountMinor: textOf(speech, amount.span) } },
-      chance: direction.chance * category.chance,
-      doubts: flagged({ leftover: !isCorrected && spans.filter(({ kind }) => kind === 'amount').length > 1 }),
+  return {
+    type: 'transaction',
+    fields: {
+      amountMinor: (LARGE_SUMS.has(category.usual) && amount.otherMinor) || amount.amountMinor,
+      currency: amount.currency,
+      direction: direction.answer,
+      category: category.name,
+      date,
+      ...(note && { note: asTitle(note) }),
     },
-  ];
+    unsure,
+    heard: { text: textOf(speech, range), fields: { amountMinor: textOf(speech, amount.span) } },
+    chance: direction.chance * category.chance,
+    doubts: flagged({ leftover: !isCorrected && spans.filter(({ kind }) => kind === 'amount').length > 1 }),
+  };
+}
+
+/** "40 on gas on Monday and 35 on Friday" is two payments for the same thing. */
+export function transactionsOf(clause: Clause): Draft[] | undefined {
+  const { first: range, again } = furtherDaysIn(clause);
+  const first = again.length ? transactionOf({ ...clause, range }) : undefined;
+  const others = again.flatMap(({ date, number }): Draft | [] => {
+    const money = number && resolveAmount(clause.speech, number);
+    if (!first || money?.currency !== first.fields.currency) return [];
+    const heard = {
+      text: textOf(clause.speech, clause.range),
+      fields: { amountMinor: textOf(clause.speech, money.span) },
+    };
+    return { ...first, fields: { ...first.fields, amountMinor: money.amountMinor, date }, heard, isHeld: true };
+  });
+  if (first && others.length === again.length) return [first, ...others];
+  const only = transactionOf(clause);
+  return only && [only];
 }

@@ -14,6 +14,7 @@ import { cutsIn, MOST_LIST_WORDS, opensWithVerb, type Cuts } from './cuts';
 import { dayPlanIn, plannedTasksOf } from './day-plans';
 import { doingsIn, mayHoldTwoDoings, opensDoing } from './doings';
 import { listedTasksOf, tasksFrom } from './lists';
+import { isAttended } from './look-alikes';
 import { taskWithSubtasks } from './subtasks';
 
 const BEFORE_ERRANDS =
@@ -23,6 +24,7 @@ const GOAL_HEADING = /^(?:for|towards?) (?:my|our) (?:\w+ ){1,4}goal(?= (?!of |t
 const ADDS_TO_A_NAME = /^(?:please )?add .+ to (?!it$|that$)[a-z]+$/;
 /** "Delete the dry cleaning" may be about a task, though "delete the old photos" is one. */
 const MAY_DELETE_A_TASK = /^(?:please )?(?:delete|remove)\b/;
+const CALLED_OFF = /\b(?:cancell?ed|called off|is off)\b/;
 
 /** "On Saturday wash the car, mow the lawn and call Mum", as the model cuts it. */
 function listedErrandsIn(clause: Clause, words: Word[]): Cuts | undefined {
@@ -74,14 +76,14 @@ function oneTask({ speech, range, words }: Clause): Draft<'task'> {
 }
 
 /** "For my half marathon goal buy shoes", where the speaker has no such goal. */
-function tasksForNewGoal(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
+function tasksForNewGoal(clause: Clause): Draft<'task'>[] | undefined {
   const { speech, range, words } = clause;
   const heading = GOAL_HEADING.exec(spelled(words.slice(0, 8)))?.[0].split(' ');
-  if (!heading || spans.some(({ kind }) => kind === 'goal')) return undefined;
+  if (!heading || spansIn(speech, range).some(({ kind }) => kind === 'goal')) return undefined;
   const goal = capitalise(speech.text.slice(words[2]!.start, words[heading.length - 2]!.end));
   if (goal.length > MAX_NAME_LENGTH) return undefined;
   const rest = words.slice(heading.length);
-  const tasks = tasksOf({
+  const tasks = tasksWithoutHeading({
     ...clause,
     words: rest,
     range: { from: indexAt(speech.tokens, rest[0]!.start), to: range.to },
@@ -93,10 +95,8 @@ function tasksForNewGoal(clause: Clause, spans: Span[]): Draft<'task'>[] | undef
   return tasks;
 }
 
-export function tasksOf(clause: Clause): Draft<'task'>[] {
+function tasksWithoutHeading(clause: Clause): Draft<'task'>[] {
   const spans = spansIn(clause.speech, clause.range);
-  const towardsGoal = tasksForNewGoal(clause, spans);
-  if (towardsGoal) return towardsGoal;
   const parent = taskWithSubtasks(clause, spans);
   if (parent) return [parent];
   const plan = dayPlanIn(clause);
@@ -104,10 +104,14 @@ export function tasksOf(clause: Clause): Draft<'task'>[] {
   return listedTasksOf(clause, spans) ?? errandsOf(clause, spans) ?? [oneTask(clause)];
 }
 
+export const tasksOf = (clause: Clause): Draft<'task'>[] => tasksForNewGoal(clause) ?? tasksWithoutHeading(clause);
+
 /** An event cannot repeat, be on a list or serve a goal, so one that does becomes a task. */
-export function eventsOf(clause: Clause): Draft[] {
-  const { speech, range } = clause;
+export function eventsOf(clause: Clause): Draft[] | undefined {
+  const { speech, range, words } = clause;
+  if (isAttended(clause)) return undefined;
   const spans = spansIn(speech, range);
   if (spans.some(({ kind }) => kind === 'list' || kind === 'goal')) return tasksOf(clause);
-  return [spans.some(({ kind }) => kind === 'repeat') ? buildTask(speech, range) : buildEvent(speech, range)];
+  const build = spans.some(({ kind }) => kind === 'repeat') ? buildTask : buildEvent;
+  return [{ ...build(speech, range), isHeld: CALLED_OFF.test(spelled(words)) }];
 }
