@@ -1,11 +1,12 @@
-import { addMinutes, dayOf, timeOf, type Day, type Instant, type WallTime } from '@voice-planner/language';
-import { and, between, gt, gte, inArray, isNotNull, sql } from 'drizzle-orm';
+import { addDays, addMinutes, dayOf, timeOf, type Day, type Instant, type WallTime } from '@voice-planner/language';
+import { and, between, gt, gte, inArray, isNotNull, lt, sql } from 'drizzle-orm';
 
 import { formatWhen } from '@/lib/common/format';
 import type { Db } from '@/lib/db';
 import { events, tasks } from '@/lib/db/schema';
-import { now, toInstant, toWallTime, wallNow } from '@/lib/device/clock';
+import { now, today, toInstant, toWallTime, wallNow } from '@/lib/device/clock';
 import type { Notice } from '@/lib/device/notifier-types';
+import { nextDueAt } from '@/lib/tasks/occurrences';
 import { isOpen } from '@/lib/tasks/rows';
 
 import { noticeId, subjectOf, type Subject } from './subject';
@@ -73,6 +74,26 @@ async function taskReminders(db: Db, since: Instant): Promise<Timed[]> {
   });
 }
 
+/** A repeat that is left unticked makes no next task, and must not fall silent for that. */
+async function repeatReminders(db: Db, since: Instant): Promise<Timed[]> {
+  const dueByTomorrow = and(isOpen, lt(tasks.dueAt, addDays(today(), 2)), isNotNull(tasks.reminderMinutesBefore));
+  const rows = await db
+    .select()
+    .from(tasks)
+    .where(and(dueByTomorrow, isNotNull(tasks.repeat)));
+  const moments = [toWallTime(since), wallNow()];
+  return rows.flatMap((task) =>
+    [...new Set(moments.flatMap((moment) => nextDueAt(task, moment) ?? []))].map((dueAt) => ({
+      kind: 'task',
+      id: task.id,
+      again: dayOf(dueAt),
+      title: task.title,
+      at: before(startOf(dueAt), task.reminderMinutesBefore ?? 0),
+      when: () => dueAt,
+    })),
+  );
+}
+
 async function eventReminders(db: Db, since: Instant): Promise<Timed[]> {
   const rows = await db
     .select()
@@ -102,7 +123,11 @@ const toNotice = ({ at, title, when, ...subject }: Timed): Notice => ({
 export async function remindersAroundNow(db: Db): Promise<{ coming: Notice[]; justPassed: Notice[] }> {
   const moment = now();
   const since = minutesAfter(moment, -SLACK_MINUTES);
-  const all = [...(await taskReminders(db, since)), ...(await eventReminders(db, since))];
+  const all = [
+    ...(await taskReminders(db, since)),
+    ...(await repeatReminders(db, since)),
+    ...(await eventReminders(db, since)),
+  ];
   all.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   return {
     coming: all
@@ -119,8 +144,6 @@ export async function stillRelevant(db: Db, notices: string[]): Promise<string[]
   if (!ids.length) return [];
   const foundTasks = await db.select().from(tasks).where(inArray(tasks.id, ids));
   const foundEvents = await db.select().from(events).where(inArray(events.id, ids));
-  return [
-    ...foundTasks.filter(({ done, deletedAt }) => !done && !deletedAt).map(({ id }) => noticeId({ kind: 'task', id })),
-    ...foundEvents.map(({ id }) => noticeId({ kind: 'event', id })),
-  ];
+  const alive = [...foundTasks.filter(({ done, deletedAt }) => !done && !deletedAt), ...foundEvents];
+  return notices.filter((notice) => alive.some(({ id }) => id === subjectOf(notice)?.id));
 }

@@ -165,6 +165,22 @@ test('a task snoozed days after it was due still reminds, until it is moved to a
   expect(pendingTimes()).toEqual([local('2027-01-07T08:00')]);
 });
 
+test('a daily task that is left unticked reminds again each day, and Done there ends that', async () => {
+  const repeat = { every: 'day', interval: 1 };
+  const id = await save((tx) => createTask(tx, { title: 'Pills', dueAt: '2027-01-07T08:00', repeat }));
+  stop();
+  await wait(47 * 60);
+  const times = ['07', '08', '09'].map((day) => local(`2027-01-${day}T08:00`));
+  expect(phone.fired.map(({ at }) => at)).toEqual(times.slice(0, 2));
+  await launch();
+  expect([phone.delivered.size, pendingTimes()]).toEqual([2, [times[2]]]);
+
+  respondTo(`task@2027-01-08:${id}`, 'Done');
+  await settle();
+  expect(await rowsIn(tasks)).toMatchObject([{ done: true }, { done: false, dueAt: '2027-01-09T08:00' }]);
+  expect([phone.delivered.size, pendingTimes()]).toEqual([0, [times[2], local('2027-01-10T08:00')]]);
+});
+
 test('a button that starts the app acts once, though it also comes as an event', async () => {
   const id = await addTask('2027-01-06T10:05');
   stop();

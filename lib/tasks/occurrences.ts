@@ -1,10 +1,19 @@
-import { addDays, dayOf, daysBetween, joinDayAndTime, timeOf, type Day, type Instant } from '@voice-planner/language';
+import {
+  addDays,
+  dayOf,
+  daysBetween,
+  joinDayAndTime,
+  timeOf,
+  type Day,
+  type Instant,
+  type WallTime,
+} from '@voice-planner/language';
 import { eq } from 'drizzle-orm';
 
 import { RuleError } from '@/lib/common/errors';
 import type { Tx } from '@/lib/db';
 import { planEntries, tasks } from '@/lib/db/schema';
-import { today, wallNow } from '@/lib/device/clock';
+import { wallNow } from '@/lib/device/clock';
 import { newId } from '@/lib/device/ids';
 import { recordCompletion, unplanTask } from '@/lib/plan/entries';
 import { findRow } from '@/lib/records/rows';
@@ -18,12 +27,12 @@ type Step = { repeat: Task['repeat']; days: number };
 export const dayInSeries = ({ repeat, seriesDay, dueAt }: Task): Day => (repeat && seriesDay) || dayOf(dueAt ?? '');
 
 /** The next occurrence is never in the past, so missed ones do not pile up. Today's counts until its time comes. */
-function stepFrom(task: Task): Step | undefined {
+function stepFrom(task: Task, moment: WallTime = wallNow()): Step | undefined {
   const { repeat, dueAt } = task;
   if (!repeat || !dueAt) return undefined;
   const start = dayInSeries(task);
-  const todaysIsAhead = joinDayAndTime(today(), timeOf(dueAt)) > wallNow();
-  const lastMissed = todaysIsAhead ? addDays(today(), -1) : today();
+  const today = dayOf(moment);
+  const lastMissed = joinDayAndTime(today, timeOf(dueAt)) > moment ? addDays(today, -1) : today;
   const latest = [dayOf(dueAt), lastMissed].reduce((last, day) => (day > last ? day : last), start);
   return { repeat: keepingDate(repeat, start), days: daysBetween(start, occurrenceAfter(repeat, start, latest)) };
 }
@@ -35,6 +44,12 @@ const startedAfresh = (task: Task, { days }: Step): Partial<Task> => ({
   doneAt: null,
   snoozedUntil: null,
 });
+
+/** When a repeating task would next be due, if it were completed at this moment. */
+export function nextDueAt(task: Task, moment: WallTime): string | undefined {
+  const step = stepFrom(task, moment);
+  return (step && startedAfresh(task, step).dueAt) ?? undefined;
+}
 
 /** Copies a repeating task and its subtasks to the next occurrence, stamped with the moment of completion. */
 export async function makeSuccessor(tx: Tx, task: Task, doneAt: Instant): Promise<string | null> {

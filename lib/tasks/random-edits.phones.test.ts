@@ -1,6 +1,6 @@
 import { phoneNotifications as phone, resetNotifications } from '@/test/fake-notifications';
 
-import { addDays, addMinutes, timeOf } from '@voice-planner/language';
+import { addDays, addMinutes, dayOf, joinDayAndTime, timeOf } from '@voice-planner/language';
 import fc from 'fast-check';
 
 import { RuleError } from '@/lib/common/errors';
@@ -82,16 +82,32 @@ function brokenRules({ tasks, lists, entries }) {
   return tasks.flatMap((task) => Object.entries(rules(task)).flatMap(([rule, holds]) => (holds ? [] : [rule])));
 }
 
+/** Walks the days from a repeat's own to the first that is past its due day and still ahead. */
+function laterOccurrence({ dueAt, seriesDay, repeat: { every, interval } }) {
+  let next = seriesDay ?? dayOf(dueAt);
+  do next = addDays(next, every === 'week' ? 7 : interval);
+  while (next <= dayOf(dueAt) || joinDayAndTime(next, timeOf(dueAt)) <= wallNow());
+  return next;
+}
+
+function noticesOf(task) {
+  const own = { ...task, id: `task:${task.id}` };
+  if (!task.repeat || task.dueAt >= addDays(today(), 2)) return [own];
+  const day = laterOccurrence(task);
+  return [own, { ...task, id: `task@${day}:${task.id}`, dueAt: joinDayAndTime(day, timeOf(task.dueAt)) }];
+}
+
 /** Worked out from the rows alone, without the reconciler's queries. */
 const expectedReminders = ({ tasks }) =>
   tasks
     .filter((task) => !task.done && !task.deletedAt && task.reminderMinutesBefore !== null)
+    .flatMap(noticesOf)
     .map(({ id, dueAt, reminderMinutesBefore }) => ({
       id,
       at: addMinutes(timeOf(dueAt) ? dueAt : `${dueAt}T09:00`, -reminderMinutesBefore),
     }))
     .filter(({ at }) => at > wallNow())
-    .map(({ id, at }) => `task:${id} ${toInstant(at)}`)
+    .map(({ id, at }) => `${id} ${toInstant(at)}`)
     .sort();
 
 const pendingReminders = () =>
