@@ -17,9 +17,9 @@ export function run(command, args, { env, ...options } = {}) {
   process.exit(status ?? 1);
 }
 
-/** Runs the steps named on the command line, or all of them. */
-export function runSteps(steps) {
-  for (const name of process.argv.length > 2 ? process.argv.slice(2) : Object.keys(steps)) {
+/** Runs the steps named on the command line, or else the usual ones. */
+export function runSteps(steps, usual = Object.keys(steps)) {
+  for (const name of process.argv.length > 2 ? process.argv.slice(2) : usual) {
     if (!Object.hasOwn(steps, name)) {
       console.error(`No step "${name}". The steps are: ${Object.keys(steps).join(', ')}.`);
       process.exit(2);
