@@ -60,10 +60,24 @@ test.each([
 test('an amount says when it could be another', () => {
   expect(resolveAmount(...said('rent twelve fifty'))).toMatchObject({ otherMinor: 125_000, unsure: true });
   expect(resolveAmount(...said('$5 and $6'))).toMatchObject({ unsure: true });
-  expect(resolveAmount(...said('3 shirts at 20 each'))).toMatchObject({ amountMinor: 2000, unsure: true });
+  expect(resolveAmount(...said('3 shirts at 20 each'))).toMatchObject({ amountMinor: 6000, unsure: true });
   expect(resolveAmount(...said('spent $9 on 2 teas'))).toMatchObject({ explicit: true, unsure: false });
 });
 
 test('an address holds no amount', () => {
   expect(findAmount('pay at example.com/pay?usd=20&tip=$5 or 12.50@shop.org', SPEAKER)).toBeUndefined();
+});
+
+test.each([
+  ['2 tickets at $15 each', 3000],
+  ['three coffees for 4 dollars apiece', 1200],
+  ['we paid 20 each for dinner', 2000],
+  ['dinner for 4 people was 30 each', 3000],
+])('"%s" comes to %i, as a guess', (text, amountMinor) => {
+  expect(resolveAmount(...said(text))).toMatchObject({ amountMinor, unsure: true });
+});
+
+test("a model's number is no rival to its price", () => {
+  expect(resolveAmount(...said('iPhone 15 case 25'))).toMatchObject({ amountMinor: 2500, unsure: false });
+  expect(resolveAmount(...said('iphone 900'))).toMatchObject({ amountMinor: 90_000 });
 });

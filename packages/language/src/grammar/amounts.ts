@@ -28,6 +28,8 @@ const NOT_CENTS = clue('am|pm|%|percent|hundred|thousand|k|pages|glasses|pushups
 const JOINER = phrase('[,] [and|with]');
 const SPACED_CURRENCY = phrase('€|euros?|eur|kr|kronor|kroner|rand|zloty');
 const MILLIONS = phrase('m|mm');
+const PRODUCT = clue('iphone|pixel|galaxy|playstation|windows|size');
+const HIGHEST_MODEL = 30;
 const PENSION_PLAN = clue('401 k|403 b');
 
 /** A number as prices are said. With `pair`, it was two numbers, as in "twelve fifty". */
@@ -156,8 +158,10 @@ export function readAmount(cursor: Cursor): SpanValue | undefined {
 export function readBareNumber(cursor: Cursor): SpanValue | undefined {
   if (!seesQuantity(cursor) && cursor.word() !== '.') return undefined;
   if (endsName(cursor) || cursor.sees(PENSION_PLAN) || cursor.peek(readOrdinal)) return undefined;
+  const followsProduct = cursor.sees(PRODUCT, -1);
   const figure = readFigure(cursor);
-  if (!figure) return undefined;
+  // The 15 of "iPhone 15 case" is part of the name.
+  if (!figure || (followsProduct && !figure.pair && figure.value <= HIGHEST_MODEL)) return undefined;
   const value = figure.pair === undefined ? figure.value : figure.value * 100 + figure.pair;
   return { kind: 'number', value, money: moneyOf(figure, cursor.setting.currency) };
 }

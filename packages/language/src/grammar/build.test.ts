@@ -275,3 +275,37 @@ test.each([
 ])('only a short month’s dot is part of the date in "%s"', (text, date) => {
   expect(fieldsOf(text).date).toBe(date);
 });
+
+describe('a word that may only describe the next', () => {
+  test.each(['Buy Sunday roast', 'Book Friday off'])('"%s" has no date', (title) => {
+    expect(fieldsOf(title)).toEqual({ title });
+  });
+
+  test.each([
+    ['iron Sunday shirts', 'date'],
+    ['quarterly taxes are due Tuesday', 'repeat'],
+  ])('in "%s", the %s is a guess', (text, field) => {
+    expect(buildTask(...said(text)).unsure).toEqual([field]);
+  });
+});
+
+test.each([
+  ['the rent is, hang on, Thursday', 'The rent'],
+  ["call the, what's it called, the garage tomorrow", 'Call the garage'],
+  ['hang on to the receipt', 'Hang on to the receipt'],
+  ['ehm let me not forget to ring Ada', 'Ring Ada'],
+  ["ring Ada on Tuesday, don't let me forget", 'Ring Ada'],
+  ['book the eye test on friday wait no do it today', 'Book the eye test'],
+])('a hesitation or an aside leaves "%s" as "%s"', (text, title) => {
+  expect(fieldsOf(text).title).toBe(title);
+});
+
+test.each([
+  ['in groceries add lentils', 'Lentils', 'Groceries'],
+  ['add Sunday roast to the grocery list', 'Sunday roast', 'Groceries'],
+  ['oil the gate, that can go on the work list', 'Oil the gate', 'Work'],
+  ["email the auditor, that one's for the work list", 'Email the auditor', 'Work'],
+  ['add update the price list to my work list', 'Update the price list', 'Work'],
+])('"%s" is "%s" on %s', (text, title, list) => {
+  expect(fieldsOf(text)).toEqual({ title, list });
+});

@@ -11,7 +11,7 @@ import { spansIn } from './spans';
 import { titleOf, type TitleOptions } from './title';
 import { textOf } from './tokens';
 import type { Doubt, PartOfDay, Span, Speech, TokenRange } from './types';
-import { rejectionLength } from './when-rank';
+import { RANK, rejectionLength } from './when-rank';
 
 /** An item but for its confidence, with the reasons to doubt it. */
 type Built<T extends 'task' | 'event'> = Omit<ItemOf<T>, 'confidence'> & { doubts: Doubt[] };
@@ -140,14 +140,25 @@ function taskWhen(speech: Speech, range: TokenRange, skip: TokenRange[]): When |
 
 const isRunOfDays = (span: Span): boolean => span.kind === 'when' && Boolean(span.parts.endDay);
 
+/** Whether a bare day runs straight on into more of the title, as in "iron Sunday shirts". */
+const mayDescribeNext = (speech: Speech, range: TokenRange, { from, to }: Span): boolean =>
+  from > range.from && to < range.to && !new Cursor(speech, speech.setting, to).atBreak();
+
 /** Whether the phrase may be about something else, as in "book a hotel for May 3 to 5" or "query the fee on January 2". */
 function isDoubtful(speech: Speech, range: TokenRange, span: Span): boolean {
   if (span.kind !== 'when') return false;
+  if (span.rank === RANK.bare && mayDescribeNext(speech, range, span)) return true;
   const { day } = span.parts;
   const today = dayOf(speech.setting.now);
   const hasJustPassed =
     day && day.past < today && daysBetween(today, day.future) > ALMOST_A_YEAR && day.past !== day.future;
   return hasJustPassed || isRunOfDays(span) || mayDateOther(new Cursor(speech, speech.setting, span.from), range.from);
+}
+
+/** In "quarterly taxes are due Tuesday", the repeat may only describe the one thing that has a day. */
+function mayOnlyDescribe(speech: Speech, [first, ...others]: Span[]): boolean {
+  const isDated = others.some((span) => span.kind === 'when' && span.parts.day);
+  return isDated && first?.kind === 'repeat' && !first.parts.day && speech.tokens[first.to - 1]!.word.endsWith('ly');
 }
 
 /** With no date to count from, the "10 minutes before" of "10 minutes before the meeting" stays words. */
@@ -167,6 +178,7 @@ export function buildTask(speech: Speech, range: TokenRange, skip: TokenRange[] 
     reminderMinutesBefore === undefined || when?.partOfDay === 'morning' ? undefined : usualTimeOf(when);
   const guessed = usualTime ? ['time'] : [];
   if (when?.spans.some((span) => isDoubtful(speech, range, span))) guessed.push('date');
+  if (when?.spans[0]?.from === range.from && mayOnlyDescribe(speech, when.spans)) guessed.push('repeat');
   const { title, unsure, heard, doubts } = describe(speech, range, { skip, lifted }, when, guessed);
   const fields = defined({
     title: shorten(title),

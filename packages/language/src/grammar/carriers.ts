@@ -31,7 +31,8 @@ export const CARRIERS = clue(`
   (i|we) (need|want|would like) you to|i'd like you to|
   (remind|ping|nudge|alert|notify) (me|us) [again] [,] [to|about|of|that|for]|(tell me|remind) to|
   let me know (about|of)|[i (need|want|would like) to] be reminded [to|about|of|that]|
-  [[i|we] (can't|mustn't|must not)|(don't|do not) [let me]] forget (to|about|that)|(don't|do not) [let me] forget|
+  [[i|we] (can't|mustn't|must not)|let me not|(don't|do not) [let me]] forget (to|about|that)|
+  (don't|do not) [let me] forget|
   (remember|make sure|be sure) (to|that|i|we)|note to self [to]|(make|leave) a note to|[(i|we) (need|want)|set
   up|set|add|create|make|schedule|put in|put|give me|send me] [me] (a [new]|an|new) ${NOTE} [for me]
   [to|for|about|that|of|called|named|titled|saying|:]|
@@ -39,7 +40,7 @@ export const CARRIERS = clue(`
   (reminder|task) (to|for|about)|todo|[i|we|i've|we've|i'm|we're|i am|i'll|i will] ${STRESS} ${STRESS} (need
   to|have to|[have] got to|gotta|ought to|supposed to|going to|gonna|want to|wanna|planning to) [${ADVERBS}]|
   (i|we) ${STRESS} (should|must|had better|better|will|would like to|plan to) [${ADVERBS}]|(should|must) [${ADVERBS}]|
-  i'd (better|like to)|i'll|we'll|let's`);
+  i'd (better|like to)|i've to|i'll|we'll|let's`);
 
 /** The same for an event. */
 export const EVENT_CARRIERS = clue(`
@@ -54,7 +55,9 @@ export const PLACING = clue('(add|put|pop|stick|chuck|throw|jot|write|include|pl
 export const OWN_VERB = clue(
   '(write|place|enter|save|mark) (the|an?|my|up|to)|(put|throw) (the|my) _ (out|away|up|back)',
 );
-export const NEEDING = clue("(i|we) [also] (need|want) [some|more]|need [some|more]|(we're|i'm|we are) out of");
+export const NEEDING = clue(`
+  (i|we) [also] (need|want) [some|more]|need [some|more]|(we're|i'm|we are|(we've|i've|we|i) (run|ran)) out of|
+  can we get`);
 
 export const DESTINATION = clue(
   `(to|on|onto|in|into) (my|the|our) ${BOOK}|(to|on|in) (calendar|to do list|todo list)|as an? ${NOTE}`,
@@ -66,6 +69,7 @@ export const CLOSERS = clue(`
   at the latest|lah|eh|yaar|at some point|[there] (would|will|could) you|(that|which|it) goes|
   (should|needs to) (be added|go)|
   [and] [can you|could you] [please] (remind me|(set|send me) [a] reminder) [about (it|that)|to do (it|that)]|
+  (don't|do not) let me forget [it|that]|(so|before) i [don't] forget|
   [and] [i] (need|have) to do (it|that)|[and] (add|put) (it|that|this)|and|or|but|so|then|also|oh|plus`);
 
 /** What a date leaves hanging: "the party is", "haircut booked". */

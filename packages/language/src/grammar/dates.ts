@@ -231,7 +231,7 @@ export function readHoliday(cursor: Cursor): DayReading | undefined {
 /** "March" or "next March", which names no one day. */
 export function readWholeMonth(cursor: Cursor): DayReading | undefined {
   const month = readMonth(cursor);
-  const reading = month && cursor.atBreak() ? dateIn(cursor, month, 1) : undefined;
+  const reading = month && (cursor.atBreak() || cursor.word(1) === 'step') ? dateIn(cursor, month, 1) : undefined;
   if (!reading) return undefined;
   const { future, past } = startOfMonth(cursor.today) === reading.past ? fixedDay(cursor.today) : reading;
   return { future, past, last: endOfMonth(future), doubt: 'vague' };

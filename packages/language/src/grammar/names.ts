@@ -10,11 +10,11 @@ const LIST_LEAD = clue('(to|[goes|go] on|onto|on to|in|into|for|under) [my|the|o
 const ANNOUNCING = clue(`
   [(add|i have|i've got|here are)] ([a] (couple [of]|few)|some|two|three|four|five|2|3|4|5) [more|
   new] (things|tasks|items|jobs)|
-  both|all`);
+  both|all|(that|this) (one's|one is)|that's`);
 /** After these, a bare name is a list or a goal: "file that under Home". */
 const FILING = clue(`
   (put|file|add|stick|pop|chuck|link|attach) (it|that|this|them|those|these) [all|both]|(that|it|
-  this|they|those) (goes|go|belongs?)`);
+  this|they|those|these) [one] [can|should|needs? to] [all|both] (goes|go|belongs?)`);
 const NEW_TASK = clue('((add|create) a [new]|new) task');
 const MAKING = clue('(make|create|start) (an?|my) [new]');
 const ARTICLE = clue('an?|new');
@@ -92,6 +92,8 @@ export function readList(cursor: Cursor): SpanValue | undefined {
   const led = making || cursor.take(LIST_LEAD);
   if (!led) cursor.take(OWNER);
   const named = led && cursor.take(LIST_NAMED);
+  // The first "list" of "add the price list to my work list" is the task's own.
+  if (!led && !opens && cursor.word() === 'list') return undefined;
   if (!led && (announced || (!tagged && !cursor.nears(AFTER_LIST_NAME, 6)))) return undefined;
   const from = cursor.at;
   const name = readName(cursor, names, (share) => {
@@ -109,6 +111,7 @@ export function readList(cursor: Cursor): SpanValue | undefined {
     // "Take two things to work" names no list.
     if (announced && !filed) return cursor.word() === ':';
     if (opens && lead === 'for') return cursor.sees(AFTER_PURPOSE);
+    if (opens && cursor.sees(HEADING)) return true;
     // "Add milk to groceries", but not "take the laptop to work".
     return (
       lead === 'under' ||

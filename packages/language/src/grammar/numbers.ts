@@ -103,7 +103,8 @@ export function readOrdinal(cursor: Cursor): number | undefined {
   if (digits !== undefined) return cursor.take(ORDINAL_SUFFIX) ? digits : undefined;
   const tens = cursor.pick(TENS) ?? 0;
   const ones = cursor.pick(ORDINALS);
-  return ones && tens + ones;
+  // In "by December first step is…", it counts no day.
+  return ones && cursor.word() !== 'step' ? tens + ones : undefined;
 }
 
 function readDecimals(cursor: Cursor): number | undefined {

@@ -1,4 +1,4 @@
-import { minorDigits } from '../currency';
+import { MAX_AMOUNT_MINOR, minorDigits } from '../currency';
 import { readBareNumber } from './amounts';
 import { Cursor } from './cursor';
 import { clue } from './pattern';
@@ -11,6 +11,8 @@ type Amount = Money & {
   explicit: boolean;
   /** Another number or another reading is nearly as likely. */
   unsure: boolean;
+  /** Where the price was said of "each", how many times it is counted. */
+  count?: number;
   span: Span;
 };
 
@@ -24,6 +26,8 @@ const LASTING = clue('hours|minutes|mins|days|weeks|months|years');
 /** These lead to a number of people, or to a price that was not paid. */
 const BESIDE_PRICE = clue('(down|reduced|up) from|instead of|(split|shared|divided) (between|among|by)');
 const LABELLED = clue('number|no|#|route|bus|gate|room|size|iphone|table|terminal|flight');
+const EACH = clue('each|apiece|a piece|a pop');
+const SHARING = clue('people|ways|of us|friends');
 
 type Candidate = { span: Span; money: Money; score: number };
 
@@ -57,6 +61,15 @@ function looseNumberIn(speech: Speech, span: Span): Span | undefined {
   return value && { ...value, ...range, ...offsetsOf(speech, range) };
 }
 
+/** How many were bought at `price`, as in "2 tickets at $15 each". What people paid each is one person's share. */
+function countAt(speech: Speech, price: Candidate, candidates: Candidate[]): number | undefined {
+  const [count, ...others] = candidates.filter(({ span }) => span.to < price.span.from).map(({ span }) => span);
+  if (count?.kind !== 'number' || others.length || !Number.isInteger(count.value)) return undefined;
+  const after = new Cursor(speech, speech.setting, count.to);
+  const isTooMuch = count.value * price.money.amountMinor > MAX_AMOUNT_MINOR;
+  return after.atBreak() || after.sees(SHARING) || isTooMuch ? undefined : count.value;
+}
+
 /** The likeliest price in `range`. */
 export function resolveAmount(speech: Speech, range: TokenRange): Amount | undefined {
   const candidates: Candidate[] = [];
@@ -81,10 +94,15 @@ export function resolveAmount(speech: Speech, range: TokenRange): Amount | undef
   }
   const [best, rival] = candidates.sort((one, other) => other.score - one.score);
   if (!best) return undefined;
+  const isEach = new Cursor(speech, speech.setting, best.span.to).sees(EACH);
+  const count = isEach ? (countAt(speech, best, candidates) ?? 1) : undefined;
+  const money = count
+    ? { amountMinor: best.money.amountMinor * count, currency: best.money.currency, count }
+    : best.money;
   const unsure =
     best.money.otherMinor !== undefined ||
-    speech.tokens[best.span.to]?.word === 'each' ||
+    isEach ||
     best.score < 0 ||
     (rival !== undefined && best.score - rival.score < 3);
-  return { ...best.money, explicit: best.score >= 8 || best.span.kind === 'amount', unsure, span: best.span };
+  return { ...money, explicit: best.score >= 8 || best.span.kind === 'amount', unsure, span: best.span };
 }

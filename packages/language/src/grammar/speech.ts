@@ -10,19 +10,25 @@ import type { Setting, Span, SpanValue, Speech, Token } from './types';
 import './vocabulary';
 import { readWhen } from './when';
 
-const FILLERS = wordSet('um umm ummm uh uhh uhm er erm ah ahh hmm hm hmmm mm mmm');
+const FILLERS = wordSet('um umm ummm uh uhh uhm er erm ehm ah ahh hmm hm hmmm mm mmm');
+const SEARCHING = clue("what's it called|what do you call it|whatchamacallit");
+/** These have meanings of their own, so they are a hesitation only between pauses. */
+const STALLING = clue(`
+  (hang on|hold on|let me (think|see|check)|(just a|one|wait a|give me a) (sec|second|moment)|what (was|is) it|
+  when (was|is) it|you know) ,`);
+const HESITATIONS = firstsOf([SEARCHING, STALLING]);
 const RETRACTION = clue(`
   [(actually|no|wait|oh) [,]] [(no|wait) [,]] ((scratch|scrap|strike|forget|ignore|disregard) (that|the) last
   (one|bit|part|thing)|(scratch|scrap|strike) (that|it)|never mind [that]|nevermind)`);
 const WEAK_RETRACTION = clue('[(actually|no|wait|oh) [,]] [(no|wait) [,]] (forget|cancel|ignore|delete|drop) that');
-const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|make the (goal|target|amount|time|date)|call it|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
+const REPLACING = `(make|change|move|push|prepone|postpone) (that|it) [to]|make the (goal|target|amount|time|date)|call it|do (it|that)|let's (say|do|make it)|it's|it was|that's|that was|more like [a]`;
 /** These take back what was said, whatever follows. */
 const CORRECTION = clue(`
-  [oh|or] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i
+  [oh|or|ay] ((no|sorry|wait|actually|oops) [,] (no|sorry|wait|actually|i meant?) [[,] (sorry|wait|i meant?)]|i
   meant?|correction|or rather|(no|sorry|wait|hang on) [,] not _ ,|[no [,]] tell a lie) [[,] (${REPLACING})]`);
 /** These do so only before another value of the kind just said. */
 const WEAK_CORRECTION = clue(
-  `[oh|or] (well [[,] actually]|actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|[better] (make|change) (that|it) [to]`,
+  `[oh|or|ay] (well [[,] actually]|actually|sorry|no|nope|wait|oops|rather|hang on) [[,] (${REPLACING})]|[better] (make|change) (that|it) [to]`,
 );
 const SECOND_THOUGHTS = firstsOf([RETRACTION, WEAK_RETRACTION, CORRECTION, WEAK_CORRECTION]);
 const PAUSE = clue('[,|.|-|:] [um|uh|er|hmm] [,]');
@@ -72,6 +78,13 @@ function isFiller(cursor: Cursor): boolean {
   if (!token || !FILLERS.has(token.word) || token.glued) return false;
   // Capitals are initials, as in "the ER", and "5 mm" is a length.
   return !/^[A-Z]{2}/.test(token.text) && !(token.word === 'mm' && cursor.token(-1)?.kind === 'number');
+}
+
+/** Takes "um", or the "hang on" of "it's on, hang on, Thursday". */
+function takeFiller(cursor: Cursor): boolean {
+  if (isFiller(cursor)) return cursor.skip(cursor.word());
+  if (!HESITATIONS.has(cursor.word())) return false;
+  return cursor.take(SEARCHING) || (cursor.atOpening() && cursor.take(STALLING));
 }
 
 const isValue = ({ kind }: Span): boolean => kind !== 'filler' && kind !== 'correction' && kind !== 'retraction';
@@ -131,7 +144,7 @@ export function readSpeech(text: string, setting: Setting): Speech {
     const from = cursor.at;
     const thought = from > 0 && SECOND_THOUGHTS.has(cursor.word()) && cursor.read(readSecondThought, spans);
     if (thought) spans.push(...thought);
-    else if (isFiller(cursor)) spans.push(spanOf({ kind: 'filler' }, cursor, from, ++cursor.at));
+    else if (takeFiller(cursor)) spans.push(spanOf({ kind: 'filler' }, cursor, from, cursor.at));
     else {
       const value = readValue(cursor, rare, spans.at(-1));
       if (value) spans.push(spanOf(value, cursor, from, cursor.at));

@@ -30,6 +30,7 @@ export type TitleOptions = {
 };
 
 const RESTART_REACH = 6;
+const HESITATION_REACH = 6;
 const LOOSE_MARK = clue(',|.|;|:|!|-|&');
 const LINK_TO_TITLE = clue('to|that|about|for|of');
 const ARTICLE = clue('an?');
@@ -75,6 +76,8 @@ function keptTokens(speech: Speech, range: TokenRange, { skip = [], lifted = [] 
     while (tokens[at + 1]?.word === ',') at++;
     if (span.kind === 'filler' || at + 1 >= range.to || dropped[at + 1 - range.from]) {
       if (kept.at(-1)?.word === ',') kept.pop();
+      // A speaker who hesitates often says the article again.
+      if (ARTICLES.has(kept.at(-1)?.word ?? '') && ARTICLES.has(tokens[at + 1]?.word ?? '')) kept.pop();
     } else if (kept.length) {
       if (span.kind === 'retraction') kept.length = 0;
       else takeBack(kept, tokens[at + 1], tokens[at + 2]);
@@ -115,8 +118,17 @@ function skipOpening(cursor: Cursor, { lifted = [], event }: TitleOptions, place
   if (cursor.at > 0 && !listed && !cursor.sees(COUNTING_ARTICLE) && cursor.token(1)) cursor.take(ARTICLE);
 }
 
+/** The offset at which the last word before `span` ends, passing over a hesitation. */
+function endBefore(speech: Speech, span: Span): number {
+  const { tokens } = speech;
+  const before = spansIn(speech, { from: Math.max(span.from - HESITATION_REACH, 0), to: span.from }).at(-1);
+  if (before?.kind !== 'filler' || before.to + Number(tokens[before.to]!.word === ',') < span.from)
+    return span.start - 1;
+  return tokens[before.from - (tokens[before.from - 1]?.word === ',' ? 2 : 1)]?.end ?? 0;
+}
+
 /** Where the title that starts at the cursor ends. */
-function endOfTitle(cursor: Cursor, { lifted = [], event }: TitleOptions): number {
+function endOfTitle(speech: Speech, cursor: Cursor, { lifted = [], event }: TitleOptions): number {
   const { tokens } = cursor.source;
   const from = cursor.at;
   let to = tokens.length;
@@ -126,7 +138,7 @@ function endOfTitle(cursor: Cursor, { lifted = [], event }: TitleOptions): numbe
     return start !== undefined;
   };
   const dropBeforeDate = (): boolean =>
-    lifted.some(({ kind, start }) => kind !== 'list' && start === tokens[to - 1]!.end + 1) &&
+    lifted.some((span) => span.kind !== 'list' && endBefore(speech, span) === tokens[to - 1]!.end) &&
     (dropLast(BEFORE_A_DATE) || (event === true && dropLast(BEFORE_AN_EVENTS_DATE)));
   while (to > from) {
     if (EDGE_MARKS.has(tokens[to - 1]?.word ?? '')) to--;
@@ -135,13 +147,14 @@ function endOfTitle(cursor: Cursor, { lifted = [], event }: TitleOptions): numbe
   return to;
 }
 
-function withoutCarriers({ setting }: Speech, said: Token[], options: TitleOptions): Token[] {
+function withoutCarriers(speech: Speech, said: Token[], options: TitleOptions): Token[] {
+  const { setting } = speech;
   const line = lineUp(said);
   const tokens = withoutDestination(line, setting);
   const placed = tokens.length < said.length;
   const cursor = new Cursor(placed ? lineUp(tokens) : line, setting);
   skipOpening(cursor, options, placed);
-  return unquoted(tokens.slice(cursor.at, endOfTitle(cursor, options)));
+  return unquoted(tokens.slice(cursor.at, endOfTitle(speech, cursor, options)));
 }
 
 function unquoted(title: Token[]): Token[] {

@@ -14,6 +14,8 @@ const LIMITING = clue('before|after|until|till?|due');
 const TOPIC = clue('about|of|re|regarding|since|plan');
 const NEAR = clue('today|tomorrow|tonight|yesterday|this|next|in');
 const THE_WEEKEND = clue('the weekend');
+/** A day between one of these and a noun describes the noun: "buy Sunday roast". */
+const GETTING = clue('add|put|buy|order|get|book|cook|make|prepare|prep|send|write|print');
 const DATING_LEADS = wordSet('on by before until due at over');
 const PURPOSE_LEADS = wordSet('for after until to');
 
@@ -57,5 +59,5 @@ export function rankOf(end: Cursor, from: number, lead: string, { day, endDay, c
   if (!end.atBreak() && (start.sees(THE_WEEKEND) || lead === 'to')) return RANK.mention;
   if (lead) return PURPOSE_LEADS.has(lead) ? RANK.purpose : RANK.led;
   if (near) return RANK.led;
-  return described ? RANK.mention : RANK.bare;
+  return described || (start.sees(GETTING, -1) && !end.atBreak()) ? RANK.mention : RANK.bare;
 }
