@@ -1,3 +1,5 @@
+import { wordSet } from '@voice-planner/language';
+
 import { wordsOf } from '../src/parse/model/words';
 import { CLEAR_START } from '../src/parse/stories';
 import { readLines, type Corpus, type Utterance } from './read-corpus';
@@ -13,9 +15,11 @@ export type Examples = {
   nextSequences(): Sequence[];
 };
 
-const COUNTS = { joined: 6500, rambles: 900, lists: 7000, phrased: 3500, planning: 1900 };
+const COUNTS = { joined: 6500, rambles: 900, lists: 7000, phrased: 3500, planning: 1900, transfers: 700 };
 /** Each has a file of the phrases that can fill it. */
-const SLOTS = 'when past occasion amount logged aside aim routine days purpose sum deadline day job'.split(' ');
+const SLOTS = wordSet(
+  'when past occasion amount logged aside aim routine days purpose sum deadline day job person service owned',
+);
 
 const phrases = (name: string): string[] => readLines(`phrases/${name}.txt`);
 const times = <T>(count: number, make: () => T): T[] => Array.from({ length: count }, make);
@@ -97,7 +101,9 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
     return items.map((item, i) => item + (i === items.length - 1 ? '' : i === items.length - 2 ? last : comma));
   };
 
+  const bought = things.filter(({ answers }) => answers.expense);
   const fillers: Record<string, () => string> = {
+    bought: () => pick(bought).text,
     doing: () => pick(errands),
     feeling: () => pick(feelings).text,
     goods: () => listItems(goods).join(' '),
@@ -121,6 +127,13 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
   const payment = (thing: Utterance): Utterance => {
     const [direction, pattern] = pick(payments.filter(([each]) => each in thing.answers));
     return { ...thing, text: fill(pattern.replace('{thing}', thing.text)), answers: { ...thing.answers, direction } };
+  };
+  // The same people and things on both sides, so that only the phrasing tells which way the money went.
+  // A category of "-" is no answer, and teaches none.
+  const transfers = phrases('transfers').map((line) => line.split('\t') as [string, string, string]);
+  const transfer = (): Utterance => {
+    const [direction, category, pattern] = pick(transfers);
+    return { text: fill(pattern), type: 'transaction', answers: { direction, [direction]: category } };
   };
 
   const moodPatterns = phrases('moods');
@@ -189,6 +202,7 @@ export function examplesFrom({ utterances, things, feelings, captures }: Corpus,
   const made = (): Utterance[] => [
     ...times(COUNTS.phrased, phrased),
     ...times(COUNTS.planning, planning),
+    ...times(COUNTS.transfers, transfer),
     ...times(COUNTS.rambles, ramble),
     ...things.filter(() => chance(0.5)).map(payment),
     ...feelings.map(felt),

@@ -114,13 +114,19 @@ export function recordEvidence(words: Word[]): Evidence {
 }
 
 const FEELING = /^(?:feel|feels|feeling|felt|mood|really|very|pretty|quite|just|kind|right)$/;
+const isSum = ({ wordClass }: Word): boolean => wordClass === 'number' || wordClass === 'money';
 
 /** For how someone feels, or which way money went, where one telling word outweighs all the phrasing. */
 export function senseEvidence(words: Word[]): Evidence {
   const facts = [fact(0)];
   const [meant, denied]: [Word[], Word[]] = [[], []];
   let negatedUntil = -1;
+  let verb: Word | undefined;
   words.forEach((word, i) => {
+    if (word.wordClass === 'past') verb = word;
+    // "Got 40 for a lesson" and "got a lesson for 40" differ only in which side of "for" the sum is on.
+    else if (verb && word.wordClass === 'preposition')
+      facts.push(fact(5, verb.id, word.id, isSum(words[i - 1]!) ? 1 : 0));
     if (word.wordClass === 'negation' && word.text !== 'cant' && word.text !== 'couldnt') negatedUntil = i + 3;
     else if (word.gap) negatedUntil = -1;
     const sense = i <= negatedUntil ? 1 : 0;
@@ -147,7 +153,7 @@ export function thingEvidence(words: Word[]): Evidence {
   const things = words.filter(isThing);
   const facts = [fact(0), fact(1, things[0]?.stemId), fact(2, things.at(-1)?.stemId)];
   words.forEach((word, i) => {
-    if (word.wordClass === 'number' || word.wordClass === 'money') return;
+    if (isSum(word)) return;
     facts.push(fact(3, word.stemId));
     if (i && isThing(word)) facts.push(fact(4, words[i - 1]!.stemId, word.stemId));
   });

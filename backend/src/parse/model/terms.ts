@@ -17,7 +17,7 @@ export type Term = {
 };
 
 const PAUSE = /^[.!?,;:\n…—。-]$/;
-const FILLER = /^(?:u+[mh]+|e+r+m*|a+h+|h+m+|mm+|oh+|ok|okay|yeah|yep)$/;
+const FILLER = /^(?:u+[mh]+|e+r+m*|ehm+|a+h+|h+m+|mm+|oh+|ok|okay|yeah|yep)$/;
 const JOINER = /^(?:and|then|also|plus|but|so)$/;
 const TINY = /^[!-~]{1,2}$/;
 

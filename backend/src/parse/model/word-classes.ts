@@ -34,11 +34,12 @@ const MEMBERS = {
     review revise ring rinse run scan schedule scrub sell send service set sew sharpen ship shovel shred sign soak sort
     start submit swap sweep take tell test text thank thaw tidy top transfer trim try turn unload unpack update upload
     vacuum verify visit walk wash watch weed wipe wrap write
-    accept adjust align analyse analyze approve assign blanch broil caulk choose configure connect
+    accept adjust align analyse analyze answer approve assign blanch broil caulk choose configure connect
     consult convert create debug decide decorate degrease deploy digitise digitize disconnect
     discuss disinfect dismantle
-    distribute drain enrol enroll escalate evaluate explain explore export extend fertilise fertilize finalise finalize
-    flush inform inspect insulate introduce investigate laminate launder lubricate marinate memorise memorize merge
+    distribute drain enrol enroll escalate evaluate explain explore export extend fertilise fertilize figure
+    finalise finalize flush inform inspect insulate introduce investigate laminate launder lubricate
+    marinate memorise memorize merge
     migrate negotiate notarize outline photocopy photograph practise preheat prioritise prioritize publish rearrange
     reassemble rebook rebuild recheck reconcile recycle redeem redo reformat rehearse reheat reimburse reinstall reorder
     reorganise reorganize repaint reprint reread reseal resend restart restring resubmit rewire rewrite rotate sanitise
