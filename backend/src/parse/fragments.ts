@@ -13,7 +13,7 @@ const GLUE = new Set(
    repeat right said schedule see send
    set should starting sure thank thanks that thats the them there these this those to too up
    update well will with would
-   yes you am im paid hello hi ugh lets brain dump new goal habit`.split(/\s+/),
+   yes you am im paid hello hi ugh lets brain dump new goal habit dont let forget`.split(/\s+/),
 );
 const ADDING = /^(?:(?:can|could) you )?(?:please )?(?:add|put)(?= )/;
 const LEADS_ON = /\.|and|then|also|plus/;

@@ -10,6 +10,9 @@ import type { Word } from './model/words';
 
 const ADDING = /^(?:add|put)$/;
 const FILING = /^(?:add|put|make|set|let)$/;
+const COSTING = /^(?:was|were|cost)$/;
+/** "Was 12" is a price, but not in "was 5 stars" or "was 12, er, 13". */
+const NO_END_OF_PRICE = /s$|^(?:,|er|um|uh|or)$/;
 const FAINT = 0.02;
 /** Enough where the speaker also paused or said "and". */
 const FAINTEST = 0.0005;
@@ -17,7 +20,11 @@ const FAINTEST = 0.0005;
 /** What `span` gives that a record has only one of. */
 function soleFieldsOf(span: Span, { tokens }: Speech, isPriceList: boolean): string[] {
   if (span.kind === 'amount' || span.kind === 'list') return [span.kind];
-  if (span.kind === 'number') return isPriceList || /^(?:on|for)$/.test(tokens[span.to]?.word ?? '') ? ['amount'] : [];
+  if (span.kind === 'number') {
+    const [before = '', after = ''] = [tokens[span.from - 1]?.word, tokens[span.to]?.word];
+    const isPrice = /^(?:on|for)$/.test(after) || (COSTING.test(before) && !NO_END_OF_PRICE.test(after));
+    return isPriceList || isPrice ? ['amount'] : [];
+  }
   if (span.kind !== 'when' || !span.rank) return [];
   return [...(span.parts.day ? ['day'] : []), ...(span.parts.clock ? ['clock'] : [])];
 }

@@ -3,6 +3,7 @@ import { spansIn, wordSet, type Speech } from '@voice-planner/language';
 import { indexAt, rangeBetween, type Clause } from './clause';
 import { withFragmentsJoined } from './fragments';
 import { numberedStepsIn } from './items/cuts';
+import { LEADS_INTO_DOING } from './items/doings';
 import { findNewList, startOfItems } from './items/list-words';
 import { findSubtaskCue } from './items/subtasks';
 import { bestRuns, chainEvidence, cutChances, scoreChain, typeScores, type Chain, type Run } from './model/chain';
@@ -51,6 +52,7 @@ function discourageCuts({ begin }: Chain, speech: Speech, words: Word[]): void {
   words.forEach(({ gap }, i) => {
     if (gap === '-') discourage(i, i + 1, NEVER);
     else if (!gap && /^(?:to|the|a|my|of)$/.test(words[i - 1]!.text)) discourage(i, i + 1, SELDOM);
+    else if (gap === 'and' && LEADS_INTO_DOING.test(words[i - 1]!.text)) discourage(i, i + 1, SELDOM * 3);
     else if (!gap && /^(?:whether|why)$/.test(words[i - 1]!.text)) discourage(i, endOfQuestion(words, i), SELDOM * 3);
   });
   const list = words.some(({ text }) => MAKING.has(text)) ? findNewList({ speech, words }) : undefined;

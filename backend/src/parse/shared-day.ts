@@ -3,9 +3,11 @@ import { resolveWhen, spansIn, type Day } from '@voice-planner/language';
 import { rangeBetween, spelled, type Draft } from './clause';
 import { dayPlanIn } from './items/day-plans';
 import { draftsOf } from './items/drafts';
+import { isPast } from './model/word-classes';
 import { CLEAR_START, type Part } from './stories';
 
-const isPlanned = ({ drafts: [draft] }: Part): boolean => draft!.type === 'task' || draft!.type === 'event';
+const isPlan = (draft: Draft): draft is Draft<'task' | 'event'> => draft.type === 'task' || draft.type === 'event';
+const isPlanned = ({ drafts: [draft] }: Part): boolean => isPlan(draft!);
 const isLog = (draft: Draft): draft is Draft<'habit_log' | 'transaction'> =>
   draft.type === 'habit_log' || draft.type === 'transaction';
 const isLogged = ({ drafts: [draft] }: Part): boolean => isLog(draft!);
@@ -17,7 +19,18 @@ function openingDayOf(part: Part): Day | undefined {
   if (plan || !(isPlanned(part) || isLogged(part))) return plan?.date;
   const [opening] = spansIn(speech, rangeBetween(speech, words[0]!.start, words[0]!.end));
   const when = opening?.kind === 'when' ? resolveWhen(speech, opening, isLogged(part) ? 'past' : 'future') : undefined;
-  return when?.saidDay ? when.date : undefined;
+  const draft = part.drafts[0]!;
+  // "Halloween candy" opens with a day that is not even its own.
+  return when?.saidDay && (!isLog(draft) || draft.fields.date === when.date) ? when.date : undefined;
+}
+
+/** In "the bank tomorrow at 8, then the shop at 1", the second hour is on the day of the first. */
+function dayBefore(part: Part, before: Part | undefined): Day | undefined {
+  const [draft, earlier] = [part.drafts[0]!, before?.drafts.at(-1)];
+  if (!earlier || !isPlan(earlier) || !isPlan(draft) || !draft.fields.time) return undefined;
+  const { date } = earlier.fields;
+  const isAhead = date && date > part.segment.speech.setting.now;
+  return isAhead && part.segment.words[0]!.gap.includes('then') ? date : undefined;
 }
 
 function carriesOn(part: Part): boolean {
@@ -56,11 +69,20 @@ function closingDayFor(part: Part, next: Part | undefined): Day | undefined {
   return sharesVerb && isUndated && last?.kind === 'when' && date < draft.fields.date ? date : undefined;
 }
 
+/** In "my plan for today is the report, then the gym", the gym is yet to come, though it sounds like a habit's log. */
+function asPlanned(part: Part): Part {
+  const isDone = part.drafts[0]!.type !== 'habit_log' || part.segment.words.some(isPast);
+  return isDone ? part : { ...part, drafts: draftsOf('task', part.segment)! };
+}
+
 /** Both things share the day of "tomorrow call the bank and buy stamps", or of "yesterday I meditated and read". */
 export function withDayShared(parts: Part[]): Part[] {
   let day: Day | undefined;
   let isAlike = isPlanned;
-  return parts.map((part, index) => {
+  return parts.map((said, index) => {
+    const part = day && isAlike === isPlanned && said.segment.words[0]!.gap.includes('then') ? asPlanned(said) : said;
+    const followed = dayBefore(part, parts[index - 1]);
+    if (followed) [day, isAlike] = [followed, isPlanned];
     if (day && isAlike(part) && carriesOn(part)) return onDay(part, day);
     day = openingDayOf(part);
     isAlike = isLogged(part) ? isLogged : isPlanned;

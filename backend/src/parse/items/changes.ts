@@ -90,14 +90,16 @@ export function taskChangesOf(clause: Clause): Draft[] | undefined {
   const said: NewDate = action === 'complete' || plan ? { date: plan?.date, spans: dates } : newDateIn(clause, dates);
   if (action === 'reschedule' && !said.date && !said.time) return undefined;
   const date = action === 'plan' ? (said.date ?? today) : said.date;
-  const time = action === 'reschedule' ? said.time : undefined;
+  // A plan holds no times, so "plan the slides for tomorrow at 3" can keep its hour only as the task's own.
+  const isTimed = action === 'plan' && Boolean(said.time) && clause.words[0]!.text === 'plan';
+  const time = action === 'reschedule' || isTimed ? said.time : undefined;
   const skip = [...said.spans, ...spans.filter(({ kind }) => kind === 'list')];
   const matches = plan ? matchesOf(clause, plan.ranges, skip) : matchesIn(clause, action, skip);
   if (!matches.length) return undefined;
   const changes = matches.map(({ match, heard }): Draft => ({
     type: 'task_change',
-    fields: { action, match, ...(date && { date }), ...(time && { time }) },
-    unsure: flagged({ action: chance < GUESS_BELOW, date: said.unsure }),
+    fields: { action: isTimed ? 'reschedule' : action, match, ...(date && { date }), ...(time && { time }) },
+    unsure: flagged({ action: isTimed || chance < GUESS_BELOW, date: said.unsure }),
     heard: heard ? { text: textOf(speech, range), fields: { match: heard } } : undefined,
     chance,
     doubts: flagged({ listed: matches.length > 1 }),

@@ -72,7 +72,9 @@ export function cutsIn({ model, speech }: Clause, words: Word[]): Cuts {
     // People say "and" before the last item, so after it, or with none, two words are seldom two items.
     const bar = word.gap || i < lastJoint || (opensWithVerb(word) && (first > 0 || !mayBeNoun(words, i))) ? 0.5 : 0.9;
     const isCut =
-      /then|um and/.test(word.gap) || LAST_OF_ALL.test(word.text) || cut > (echoes(words, first, i) ? 0.05 : bar);
+      /then|um and|, plus/.test(word.gap) ||
+      LAST_OF_ALL.test(word.text) ||
+      cut > (echoes(words, first, i) ? 0.05 : bar);
     if (isCut) firsts.push(words[(first = i)]!);
     chance *= isCut ? cut : 1 - cut;
   }

@@ -2,7 +2,7 @@ import { dayOf, resolveWhen, spansIn, wordSet, type Day, type Span } from '@voic
 
 import { liesIn, rangeBetween, spelled, type Clause, type Draft } from '../clause';
 import type { Word } from '../model/words';
-import { cutsIn, MOST_LIST_WORDS, type Cuts } from './cuts';
+import { cutsIn, MOST_LIST_WORDS, opensWithVerb, type Cuts } from './cuts';
 import { tasksFrom } from './lists';
 
 const NOUNS = wordSet('plan plans agenda priorities top things todos dos tasks jobs');
@@ -39,8 +39,9 @@ export function dayPlanIn(clause: Clause): DayPlan | undefined {
   const body = words.slice(headed + (link ? link.split(' ').length : 0));
   if (!body.length) return undefined;
   const cuts = cutsIn(clause, body);
+  const isSetOff = link ?? (body[0]!.gap || (words[1]!.text === 'for' && opensWithVerb(body[0]!)));
   // "Plan Saturday dinner" is a task.
-  if (!link && !body[0]!.gap && (cuts.ranges.length === 1 || liesIn(days, words[1]!))) return undefined;
+  if (!isSetOff && (cuts.ranges.length === 1 || liesIn(days, words[1]!))) return undefined;
   const heading = rangeBetween(speech, words[0]!.start, words[headed - 1]!.end);
   return {
     ...cuts,

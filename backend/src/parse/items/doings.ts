@@ -18,6 +18,8 @@ const PURPOSES = wordSet(`book schedule cancel order confirm check make get requ
 const SPEAKING = wordSet('ask tell let see');
 /** These only lead up to the doing that follows: "go to the shop and buy milk". */
 const LEADING_UP = wordSet('go drive head stop run open log visit look find let');
+/** "Come and fix the shelf" is one doing. */
+export const LEADS_INTO_DOING = /^(?:come|try)$/;
 const POINTING = wordSet('it them her him there one ones they its their his reminder');
 const KIN = wordSet('mum mom dad mother father grandma grandpa gran nan');
 const OBJECT_LEADS = /^(?:determiner|particle)$/;
@@ -48,6 +50,7 @@ function takesObject(speech: Speech, words: Word[], i: number): boolean {
 function carriesOn(speech: Speech, before: Word[], doing: Word[]): boolean {
   const [verb, earlier] = [doing[0]!.text, before[0]!.text];
   if (before.length < 2 || before.at(-1)!.wordClass === 'particle') return true;
+  if (LEADS_INTO_DOING.test(before.at(-1)!.text)) return true;
   if (doing.some(({ text }) => POINTING.has(text))) return true;
   if (SPEAKING.has(verb) && !isPerson(speech, doing[1]!)) return true;
   if (LEADING_UP.has(earlier) && !CONTACTING.has(verb)) return true;

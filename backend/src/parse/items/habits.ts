@@ -18,7 +18,7 @@ import {
 import { flagged, spelled, type Clause, type Draft } from '../clause';
 import { countIn } from './counts';
 import { furtherDaysIn } from './further-days';
-import { isIntended, isMissed } from './look-alikes';
+import { doerOf, isIntended, isMissed } from './look-alikes';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const DAYS_OF_KIND = new Map(Object.entries({ weekday: [1, 2, 3, 4, 5], weekend: [0, 6] }));
@@ -42,6 +42,8 @@ const HABIT: Wrapping = {
 };
 const CUE = /\b(?:habit|track|streak|routine|start|begin|daily|from now on|(?:a|per) (?:day|night))/;
 const COUNTED_IN = /\b(?:count|measure|track)\w* (?:it )?in (\w+)/;
+/** "Forgot to log it" denies only the logging. */
+const UNLOGGED = /^\w+ (?:to )?(?:log|logged|record|track|tick|mark)\b/;
 const LOG: Wrapping = {
   lead: clue("i|i've|have|just|already|did|do|had|went|for|to|log|record|(tick|check) off|the|my|an?|of"),
   tail: clue('done|for|of'),
@@ -77,10 +79,14 @@ export function habitLogsOf(clause: Clause): Draft[] | undefined {
   const when = resolveWhen(speech, range, 'past');
   const today = dayOf(speech.setting.now);
   const date = when?.date ?? today;
-  if (date > today || isIntended(clause)) return undefined;
+  const doer = doerOf(clause);
+  if (date > today || doer === 'other' || isIntended(clause)) return undefined;
   const { context } = speech.setting;
   const mentions = findHabits(speech, range).filter(({ from }) => !isMissed(clause, speech.tokens[from]!.start));
-  const denial = words.find(({ wordClass, text }) => wordClass === 'negation' && text !== 'no');
+  const denial = words.find(
+    ({ wordClass, text }, i) =>
+      wordClass === 'negation' && text !== 'no' && !UNLOGGED.test(spelled(words.slice(i, i + 3))),
+  );
   // What was not done is never logged, unless not doing it is the habit.
   if (denial && !mentions.some(({ name }) => /^(?:no|don't|quit|stop)\b/i.test(name))) return undefined;
   if (context) {
@@ -94,6 +100,7 @@ export function habitLogsOf(clause: Clause): Draft[] | undefined {
           type: 'habit_log',
           fields: { habit: name, value: own || value, date: day },
           unsure: flagged({ value: isCount && !counted, date: isVague }),
+          isHeld: doer === 'unknown',
           doubts: flagged({ loose: !exact, listed: mentions.length * days.length > 1 }),
         };
       });

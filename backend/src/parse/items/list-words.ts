@@ -6,7 +6,7 @@ import type { Word } from '../model/words';
 
 const ADDING = /^(?:add|put|pop|stick|chuck|throw|include)\b/;
 const LEAD_IN =
-  /^(?:(?:can|could|would|will) you|please|kindly|just(?! eat)|actually|right|now|lets see|remind me to|(?:i|we) (?:need|want|have)(?: to)?(?: more)?|need(?: to)?|(?:were|we are|im|i am|weve run) out of|add|put|pop|stick|chuck|throw|include|(?:jot|write) down|update|with|it|list|make sure(?: that)?|id like(?: to)?)(?: |$)/;
+  /^(?:(?:can|could|would|will) you|can we get|please|kindly|just(?! eat)|actually|right|now|lets see|remind me to|(?:i|we) (?:need|want|have)(?: to)?(?: more)?|need(?: to)?|(?:were|we are|im|i am|weve run) out of|add|put|pop|stick|chuck|throw|include|(?:jot|write) down|update|with|it|list|make sure(?: that)?|id like(?: to)?)(?: |$)/;
 const TAIL =
   / (?:please|thanks|too|as well|thats (?:it|all)|(?:there )?(?:would|will|could) you|(?:(?:should|needs? to|(?:need|want) (?:it|them) to|to) be )?(?:added|put)|is|are|(?:(?:that|it|which|they) )?(?:goes|go|can go)|(?:(?:can you |please )?(?:add|put|pop|stick|chuck) )(?:them|it|that|those|these)(?: all| both)?|(?:on|to|in) (?:it|there))$/;
 

@@ -1,6 +1,6 @@
 import { buildTask, capitalise, cleanTitle, MAX_TITLE_LENGTH, resolveWhen, type Span } from '@voice-planner/language';
 
-import { liesIn, type Clause, type Draft } from '../clause';
+import { indexAt, liesIn, rangeBetween, type Clause, type Draft } from '../clause';
 import type { Run } from '../model/chain';
 import { isContent } from '../model/word-classes';
 import type { Word } from '../model/words';
@@ -10,6 +10,7 @@ import { findSwap, swapItem } from './item-swaps';
 import { findNewList, startOfItems, trimmed } from './list-words';
 
 export const REASON = /^(?:because|cause|cos|since|as)$/;
+const PART_OF_THING = /^(?:an?|some|of)$/;
 
 const opensReason = (words: Word[], i: number): boolean => REASON.test(words[i]!.text) && words[i + 1]?.text !== 'well';
 
@@ -52,10 +53,8 @@ export function tasksFrom({ speech, range }: Clause, { ranges, chance }: Cuts): 
   });
 }
 
-/** A task for each thing that is put on a list or towards a goal. */
-export function listedTasksOf(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
+function tasksOnList(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
   const { speech, range, words } = clause;
-  if (words.length > MOST_LIST_WORDS) return undefined;
   const hasList = spans.some(({ kind }) => kind === 'list');
   const naming = hasList ? undefined : findNewList(clause);
   if (!hasList && !naming && !spans.some(({ kind }) => kind === 'goal')) return undefined;
@@ -87,4 +86,36 @@ export function listedTasksOf(clause: Clause, spans: Span[]): Draft<'task'>[] | 
     if (!naming.isAsked) task.unsure = [...(task.unsure ?? []), 'list'];
   }
   return tasks;
+}
+
+/** Where the "bananas" of "put milk on the grocery list, oh, and bananas" is, as an index of `words`. */
+function startOfAfterthought(words: Word[], spans: Span[]): number | undefined {
+  const list = spans.findLast(({ kind }) => kind !== 'filler' && kind !== 'number');
+  if (list?.kind !== 'list' || !trimmed(words.slice(0, indexAt(words, list.start))).length) return undefined;
+  const at = indexAt(words, list.end);
+  const things = trimmed(words.slice(at));
+  const areThings = things.every(
+    ({ wordClass, text }) => isContent(wordClass) || PART_OF_THING.test(text) || wordClass === 'number',
+  );
+  return things.length && areThings && /and|also|plus|um/.test(words[at]!.gap) ? at : undefined;
+}
+
+/** A task for each thing that is put on a list or towards a goal. */
+export function listedTasksOf(clause: Clause, spans: Span[]): Draft<'task'>[] | undefined {
+  const { speech, range, words } = clause;
+  if (words.length > MOST_LIST_WORDS) return undefined;
+  const at = startOfAfterthought(words, spans);
+  if (!at) return tasksOnList(clause, spans);
+  const head = { from: range.from, to: indexAt(speech.tokens, words[at - 1]!.end) };
+  const tasks = tasksOnList({ ...clause, range: head, words: words.slice(0, at) }, spans);
+  if (!tasks) return undefined;
+  const things = trimmed(words.slice(at));
+  const tail = rangeBetween(speech, things[0]!.start, things.at(-1)!.end);
+  const more = tasksFrom({ ...clause, range: tail }, cutsIn(clause, things));
+  for (const task of more) {
+    task.fields.list = tasks[0]!.fields.list;
+    // "And hurry" has the same shape.
+    task.isHeld = true;
+  }
+  return [...tasks, ...more];
 }

@@ -14,6 +14,9 @@ test.each([
   'expecting a refund of 45 dollars',
   'I have 500 dollars left in my account',
   'I weigh 172 pounds',
+  'the school sent me an invoice for 120',
+  'my wife went to the gym',
+  'he read 20 pages',
   'ran out of vitamins',
   'ordered more vitamins',
   'should have meditated today',
@@ -41,3 +44,14 @@ test.each(['lunch with Sam on Friday is off', 'the dentist cancelled Friday at 3
     expect(say(text)[0].confidence).toBeLessThan(AUTO_SAVE_FROM);
   },
 );
+
+test.each(['my wife and I went to the gym', 'went to the gym yesterday, forgot to log it'])(
+  '"%s" is logged',
+  (text) => {
+    expect(say(text)).toMatchObject([{ type: 'habit_log', fields: { habit: 'Gym' } }]);
+  },
+);
+
+test("what may be someone else's doing never saves itself", () => {
+  expect(say('sarah did 20 pushups')[0].confidence).toBeLessThan(AUTO_SAVE_FROM);
+});

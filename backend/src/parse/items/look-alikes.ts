@@ -1,6 +1,6 @@
-import { spansIn } from '@voice-planner/language';
+import { findHabits, spansIn, wordSet } from '@voice-planner/language';
 
-import { indexAt, spelled, type Clause } from '../clause';
+import { indexAt, liesIn, spelled, type Clause } from '../clause';
 import { isPast } from '../model/word-classes';
 
 const QUESTION = new RegExp(
@@ -30,11 +30,12 @@ const PRICED = new RegExp(
   ].join('|')})\\b`,
 );
 const TO_BE_PAID = /\b(?:getting|will (?:be|get)|ill (?:be|get)) paid\b/;
+const BILLED = /\bsent (?:me|us) (?:an?|the|their) (?:bill|invoice|quote|estimate)\b(?!.* paid\b)/;
 
-/** A debt, a quote, a balance or a weight has an amount, though no money has moved. */
+/** A debt, a bill, a quote, a balance or a weight has an amount, though no money has moved. */
 export function isUnpaid({ words }: Clause): boolean {
   const line = spelled(words);
-  return TO_BE_PAID.test(line) || (PRICED.test(line) && !PAID.test(line));
+  return TO_BE_PAID.test(line) || BILLED.test(line) || (PRICED.test(line) && !PAID.test(line));
 }
 
 const INTENDED = /\b(?:(?:im|i am|were|we are) (?:going|off|heading)|about to|gonna|i will|later(?! than))\b|^ill\b/;
@@ -57,4 +58,25 @@ const MISSED =
 export function isMissed({ words }: Clause, offset: number): boolean {
   const at = indexAt(words, offset);
   return MISSED.test(spelled(words.slice(Math.max(at - 6, 0), at)));
+}
+
+const OTHERS =
+  wordSet(`he she they hes shes theyve wife husband partner girlfriend boyfriend son daughter kid kids children
+  baby mum mom dad mother father parents brother sister grandma grandpa friend friends roommate flatmate boss dog cat`);
+const SPEAKER = /^(?:i|ive|im|we|weve|me|us)$/;
+const DOING = /^(?:went|did|took|read|drank|had|has|hit|meditated)$/;
+const ADVERBS = wordSet('just already still even again now only actually finally');
+
+/** Who did what the words tell of. A lone word before the verb may be a name, as in "sam went to the gym". */
+export function doerOf({ speech, range, words }: Clause): 'speaker' | 'other' | 'unknown' {
+  const verb = words.findIndex((word) => isPast(word) || DOING.test(word.text));
+  if (verb < 1 || words[verb]!.gap) return 'speaker';
+  const spans = spansIn(speech, range);
+  const subject = words.slice(0, verb).filter((word) => !liesIn(spans, word) && !ADVERBS.has(word.text));
+  if (subject.some(({ text, wordClass }) => SPEAKER.test(text) || wordClass === 'preposition')) return 'speaker';
+  if (OTHERS.has(subject.at(-1)?.text ?? '')) return 'other';
+  const [name] = subject;
+  const mayBeName = subject.length === 1 && /open|plural/.test(name!.wordClass);
+  const isHabit = findHabits(speech, range).some(({ from }) => speech.tokens[from]!.start === name?.start);
+  return mayBeName && !isHabit && DOING.test(words[verb]!.text) ? 'unknown' : 'speaker';
 }

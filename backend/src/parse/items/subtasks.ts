@@ -13,9 +13,13 @@ import { flagged, liesIn, rangeBetween, spelled, type Clause, type Draft } from 
 import type { Run } from '../model/chain';
 import type { Word } from '../model/words';
 import { actsAsVerb, cutsIn, numberedStepsIn, opensWithVerb } from './cuts';
+import { opensDoing } from './doings';
 import { findNewList } from './list-words';
 
-const SIGNS = wordSet('sub subtask subtasks substeps steps checklist break split first which that under');
+const SIGNS = wordSet(
+  'sub subtask subtasks substeps step steps checklist break split first next start starting including which that under',
+);
+const POINTING = wordSet('that there');
 const LEADS_UP = /^(?:with|the|these|following|a|its|add|has|two|three|four|five|0)$/;
 const LEADS_ON = /^(?:are|being|is|of|include|like)$/;
 const PHRASE =
@@ -23,6 +27,11 @@ const PHRASE =
 /** "Make a checklist for the move: book the van…", and "break down the move into…". */
 const BREAKDOWN =
   /^(?:please )?(?:(?:make|create|start|new) (?:an? )?checklist (?:for|called|named)|break (?:down|up))(?= )/;
+
+const FIRST_STEP = /^(?:(?:first|next) step|step one)(?: (?:is|being|(?:will|would|should) be)(?: to)?)?(?= )/;
+const STARTING = /^start(?:ing)? (?:by|with)(?= )/;
+const EXPLAINING =
+  /^(?:(?:that|which) means(?: (?:i|we) (?:need|have) to)?|(?:for that|to do that|to get there) (?:i|we|ill|well) (?:need|have) to|including|under (?:it|that))(?= )/;
 
 const lengthOf = (phrase: RegExp, words: Word[], at: number): number =>
   phrase.exec(spelled(words.slice(at, at + 7)))?.[0].split(' ').length ?? 0;
@@ -34,12 +43,38 @@ function namedCueAt(words: Word[], i: number): Run | undefined {
   if (!isParted && !/^(?:subtasks?|substeps|steps|checklist)$/.test(at(i))) return undefined;
   let [from, to] = [i, i + (isParted ? 2 : 1)];
   while (from > 1 && LEADS_UP.test(at(from - 1))) from--;
+  if (from > 2 && at(from - 1) === 'it' && at(from) === 'has') from--;
   while (LEADS_ON.test(at(to))) to++;
   const isSetOff = words[to]?.gap.includes(':') || words[from]!.gap !== '' || at(from) === 'with';
   const isBare = from === i && words[i - 1]!.wordClass !== 'number' && /open|verb/.test(words[to]?.wordClass ?? '');
   return to < words.length && (at(i).startsWith('sub') || isSetOff || isBare || at(i + 1) === 'are')
     ? { from, to }
     : undefined;
+}
+
+/** "The first step is to", if its "first" is at `i`. Steps that are all numbered are cut by their numbers. */
+function firstStepAt(words: Word[], i: number): Run | undefined {
+  const length = lengthOf(FIRST_STEP, words, i);
+  const from = /^(?:the|my|our)$/.test(words[i - 1]!.text) ? i - 1 : i;
+  if (!length || from < 2 || i + length >= words.length || numberedStepsIn(words).length) return undefined;
+  // "Take the first step" and "ask what the next step is" name none.
+  if (!words[from]!.gap && /link|preposition/.test(words[from - 1]!.wordClass)) return undefined;
+  const next = words[i + length]!;
+  const isLinked = length > 2 || next.gap !== '' || (from === i && opensDoing(next));
+  return isLinked ? { from, to: i + length } : undefined;
+}
+
+/** How many words lead to the steps in "clear the garage, that means sort the tools and sweep". */
+function explainsAt(words: Word[], i: number): number {
+  const length = lengthOf(EXPLAINING, words, i);
+  const starting = length ? 0 : lengthOf(STARTING, words, i);
+  if (!length && !starting) return 0;
+  // A goal may have one step. A task with one is only a longer title.
+  const isGoal = words.slice(0, i - 1).some(({ text }) => text === 'goal');
+  if (starting) return isGoal && words[i - 1]!.text !== 'to' ? starting : 0;
+  const [first, ...rest] = words.slice(i + length);
+  const areSeveral = rest[0]?.gap === '' && rest.some(({ gap }) => gap);
+  return opensDoing(first!) && (isGoal || (opensDoing(words[0]!) && areSeveral)) ? length : 0;
 }
 
 /** "Plan the party, first book the hall, then send invites". */
@@ -55,9 +90,13 @@ const opensSteps = (words: Word[], i: number): boolean =>
 /** The words that lead from a task to its steps. */
 export function findSubtaskCue(words: Word[]): Run | undefined {
   for (let i = 1; i < words.length - 1; i++) {
-    if (!SIGNS.has(words[i]!.text)) continue;
-    const length = opensSteps(words, i) ? 1 : lengthOf(PHRASE, words, i);
-    const cue = length ? { from: i, to: i + length } : namedCueAt(words, i);
+    // "For" and "to" are too common to be signs, so "for that" and "to get there" are known by their last word.
+    const isLed =
+      (words[i]!.text === 'for' && words[i + 1]!.text === 'that') ||
+      (words[i]!.text === 'to' && POINTING.has(words[i + 2]?.text ?? ''));
+    if (!isLed && !SIGNS.has(words[i]!.text)) continue;
+    const length = opensSteps(words, i) ? 1 : lengthOf(PHRASE, words, i) || explainsAt(words, i);
+    const cue = firstStepAt(words, i) ?? (length ? { from: i, to: i + length } : namedCueAt(words, i));
     if (cue) return cue;
   }
   const from = numberedStepsIn(words)[0]?.from;

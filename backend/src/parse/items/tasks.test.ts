@@ -141,3 +141,24 @@ test.each([
   ['update the passbook today itself', 'Update the passbook'],
   ['Ask accounts whether the $200 deposit was paid', 'Ask accounts whether the $200 deposit was paid'],
 ])('"%s" is one task with a clean title', (said, title) => expect(say(said)).toMatchObject(tasks([title])));
+
+test.each([
+  'Ask Ann what the next step is with the visa',
+  'Fix the first step of the stairs',
+  'Buy everything including paint and brushes',
+  'Tell the joiner to come and fix the door',
+])('"%s" is one task with no steps', (title) => {
+  expect(say(title).map(({ fields }) => fields)).toEqual([{ title }]);
+});
+
+test('an item that comes after the name of its list is held for review', () => {
+  const items = say('add milk to the grocery list and bread too');
+  expect(items).toMatchObject(tasks(['Milk', 'Bread'], { list: 'Groceries' }));
+  expect(items[1].confidence).toBeLessThan(AUTO_SAVE_FROM);
+});
+
+test('a habit that is named in a plan is not logged', () => {
+  expect(say('plan my day, the emails, then the report, then the gym').map(({ type }) => type)).not.toContain(
+    'habit_log',
+  );
+});
