@@ -22,16 +22,22 @@ import { GoalStatus } from './goal-status';
 import { StepFinder } from './step-finder';
 import { StepRow } from './step-row';
 
+/** A screenful, since every row that is shown is drawn. */
+const FIRST_SHOWN = 10;
+
 function Steps({ query, goalId, total }: { query: typeof openSteps; goalId: string; total: number }): ReactNode {
   const { tasks, loadMore } = useTaskPages(query, goalId, useToday());
-  const steps = useLingering(tasks ?? []);
+  const [unfolded, setUnfolded] = useState(false);
+  const steps = useLingering(tasks?.slice(0, unfolded ? undefined : FIRST_SHOWN) ?? []);
   if (!steps.length) return null;
   return (
     <RowCard>
       {steps.map((task) => (
         <StepRow key={task.id} task={task} />
       ))}
-      {steps.length < total && <Button look="plain" label="Show more" onPress={loadMore} />}
+      {steps.length < total && (
+        <Button look="plain" label="Show more" onPress={unfolded ? loadMore : () => setUnfolded(true)} />
+      )}
     </RowCard>
   );
 }

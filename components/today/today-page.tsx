@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { daysBetween } from '@voice-planner/language';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 
 import { SignedOutBanner } from '@/components/account/signed-out-banner';
 import { DayEvents } from '@/components/calendar/day-events';
@@ -31,6 +31,8 @@ export function TodayPage(): ReactNode {
   const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   useEffect(() => tabs.addListener('tabPress', () => choose(today)));
 
+  // The plan is drawn first, and what lies below it straight after.
+  const planDrawn = useDeferredValue(!!overview);
   const near = Math.abs(daysBetween(today, day)) <= 1;
   return (
     <Page
@@ -50,6 +52,10 @@ export function TodayPage(): ReactNode {
         <>
           {overview.day === today && hasNoTasks(overview) && <EmptyDay day={today} anyOpen={overview.anyOpen} />}
           <PlanSection overview={overview} />
+        </>
+      )}
+      {overview && planDrawn && (
+        <>
           <TaskPreviews key={overview.day} overview={overview}>
             <DayEvents day={overview.day} />
             {overview.day <= today && <DayHabits day={overview.day} />}
