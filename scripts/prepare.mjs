@@ -3,14 +3,14 @@ import { join, relative } from 'node:path';
 
 import { ROOT, run } from './run.mjs';
 
-const { INIT_CWD = ROOT, npm_config_global, npm_config_install_links } = process.env;
-const isGlobal = npm_config_global === 'true';
+const isGlobal = process.env.npm_config_global === 'true';
+const fromOutside = relative(ROOT, process.env.INIT_CWD ?? ROOT).startsWith('..');
 
 // An install from a git URL has to build the command. An install inside the checkout need not wait for that.
-if (isGlobal || relative(ROOT, INIT_CWD).startsWith('..') || process.argv.includes('--always')) {
+if (isGlobal || fromOutside || process.argv.includes('--always')) {
   // A global install gives a clone none of its packages.
   if (!existsSync(join(ROOT, 'node_modules'))) {
-    if (isGlobal && npm_config_install_links !== 'true') {
+    if (isGlobal && process.env.npm_config_install_links !== 'true') {
       console.error('Add --install-links to this command. Without it npm only links to a clone that it then deletes.');
       process.exit(1);
     }
