@@ -258,3 +258,22 @@ test.describe('travelling', () => {
     await expect(open).toHaveCount(1);
   });
 });
+
+test('a goal with many steps shows a screenful, and the rest on request', async ({ page, user }) => {
+  await page.goto('/goals');
+  await user.button('Set a goal').click();
+  await user.field('Name').fill('Read more');
+  await user.button('Save').click();
+  await user
+    .field('Add or find a step')
+    .fill(Array.from({ length: 32 }, (_, i) => `Book ${'i'.repeat(i + 1)}`).join('\n'));
+  await user.button('Add 32 tasks').click();
+  await user.button(/^Read more/).click();
+  const steps = user.screen('Goal').getByRole('checkbox');
+  for (const shown of [10, 30]) {
+    await expect(steps).toHaveCount(shown);
+    await user.button('Show more').click();
+  }
+  await expect(steps).toHaveCount(32);
+  await expect(user.button('Show more')).toBeHidden();
+});
