@@ -36,7 +36,7 @@ export function TextField({ label, error, hint, hideLabel, wrap, style, ...input
           multiline && styles.growing,
           input.multiline && styles.multiline,
           !!error && styles.invalid,
-          focused && !error && styles.focused,
+          focused && styles.focused(error ? 'danger' : 'accentText'),
           style,
         ]}
         selection={caret ? { start: caret, end: caret } : undefined}
@@ -70,7 +70,10 @@ const styles = StyleSheet.create((theme) => ({
     _web: { outlineStyle: 'none' },
   },
   // Inside the edge, where a scrolling parent cannot cut it off.
-  focused: { borderColor: theme.colors.accentText, _web: { boxShadow: `inset 0 0 0 1px ${theme.colors.accentText}` } },
+  focused: (edge: 'danger' | 'accentText') => ({
+    borderColor: theme.colors[edge],
+    _web: { boxShadow: `inset 0 0 0 1px ${theme.colors[edge]}` },
+  }),
   growing: { _web: { fieldSizing: 'content' } },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
   invalid: { borderColor: theme.colors.danger },
