@@ -1,4 +1,4 @@
-import type { ItemOf, ItemType, Speech, TokenRange } from '@voice-planner/language';
+import type { ItemOf, ItemType, Speech, TokenRange, When } from '@voice-planner/language';
 
 import { decide, type AnswerTo, type Decision, type Model, type Question } from './model/model';
 import type { Word } from './model/words';
@@ -37,6 +37,9 @@ export function flagged(flags: Record<string, unknown>): string[] {
   for (const name in flags) if (flags[name]) names.push(name);
   return names;
 }
+
+/** Whether the day is a guess. Doubt over am or pm leaves it certain. */
+export const isDayInDoubt = (when: When | undefined): boolean => !!when?.doubts.some((doubt) => doubt !== 'meridiem');
 
 /** The index of the first of `things` that starts at or after `offset`. */
 export function indexAt(things: { start: number }[], offset: number): number {

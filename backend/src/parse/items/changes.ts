@@ -11,7 +11,7 @@ import {
   type TokenRange,
 } from '@voice-planner/language';
 
-import { ask, flagged, GUESS_BELOW, indexAt, spelled, type Clause, type Draft } from '../clause';
+import { ask, flagged, GUESS_BELOW, indexAt, isDayInDoubt, spelled, type Clause, type Draft } from '../clause';
 import { ACTION_CUES, NO_CHANGE, startOfCommand, statedAction, UNDOING, type Action } from './change-cues';
 import { CHANGE, ONE_OF_SEVERAL } from './change-wording';
 import { cutsIn, MOST_LIST_WORDS } from './cuts';
@@ -48,7 +48,7 @@ function newDateIn(clause: Clause, dates: Span[]): NewDate {
   return {
     date: when?.saidDay ? (when.endDate ?? when.date) : undefined,
     time: when?.endTime ?? when?.time,
-    unsure: when?.doubts.some((doubt) => doubt !== 'meridiem'),
+    unsure: isDayInDoubt(when),
     spans: dates,
   };
 }

@@ -15,7 +15,7 @@ import {
   type Wrapping,
 } from '@voice-planner/language';
 
-import { flagged, spelled, type Clause, type Draft } from '../clause';
+import { flagged, isDayInDoubt, spelled, type Clause, type Draft } from '../clause';
 import { countIn } from './counts';
 import { furtherDaysIn } from './further-days';
 import { doerOf, isIntended, isMissed } from './look-alikes';
@@ -91,7 +91,7 @@ export function habitLogsOf(clause: Clause): Draft[] | undefined {
   if (denial && !mentions.some(({ name }) => /^(?:no|don't|quit|stop)\b/i.test(name))) return undefined;
   if (context) {
     const days = [{ date, number: undefined }, ...again.filter((each) => each.date <= today)];
-    const isVague = when?.doubts.some((doubt) => doubt !== 'meridiem');
+    const isVague = isDayInDoubt(when);
     const logs = mentions.flatMap(({ name, value, counted, exact }) => {
       const isCount = context.habits.some((habit) => habit.name === name && habit.type === 'count');
       return days.map(({ date: day, number }): Draft => {

@@ -14,7 +14,7 @@ import {
   type Wrapping,
 } from '@voice-planner/language';
 
-import { ask, flagged, GUESS_BELOW, liesIn, type Clause, type Draft } from '../clause';
+import { ask, flagged, GUESS_BELOW, isDayInDoubt, liesIn, type Clause, type Draft } from '../clause';
 import { isPast } from '../model/word-classes';
 import { categoryOf } from './categories';
 import { furtherDaysIn } from './further-days';
@@ -83,7 +83,7 @@ function transactionOf(clause: Clause): Draft<'transaction'> | undefined {
     amountMinor: amount.unsure,
     direction: direction.chance < DIRECTION_GUESS_BELOW,
     category: category.chance < GUESS_BELOW,
-    date: date > today || isEitherDay || when?.doubts.some((doubt) => doubt !== 'meridiem'),
+    date: date > today || isEitherDay || isDayInDoubt(when),
   });
   return {
     type: 'transaction',
