@@ -2,18 +2,17 @@ import type { Day } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 
 import { Section } from '@/components/ui/card';
-import { useAgenda } from '@/lib/device-sync/agenda';
-import { touches } from '@/lib/events/span';
+import type { AgendaEvent } from '@/lib/device-sync/agenda';
+import { useClock } from '@/lib/device/clock';
 
 import { EventList } from './event-list';
 
-export function DayEvents({ day }: { day: Day }): ReactNode {
-  const { events = [], zone } = useAgenda(day, day);
-  const shown = events.filter((event) => touches(event, day, day, zone));
-  if (!shown.length) return null;
+export function DayEvents({ day, events }: { day: Day; events: AgendaEvent[] | undefined }): ReactNode {
+  const zone = useClock((clock) => clock.zone);
+  if (!events?.length) return null;
   return (
     <Section title="Events">
-      <EventList day={day} events={shown} zone={zone} />
+      <EventList day={day} events={events} zone={zone} />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { addDays, daysFrom, type Day } from '@voice-planner/language';
+import { daysFrom, type Day } from '@voice-planner/language';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -9,27 +9,24 @@ import { Txt } from '@/components/ui/txt';
 import type { ColorName } from '@/constants/theme';
 import { formatCalendar, formatDay } from '@/lib/common/format';
 import { useQuery } from '@/lib/db';
-import { useAgenda } from '@/lib/device-sync/agenda';
 import { useToday } from '@/lib/device/clock';
-import { touches } from '@/lib/events/span';
 import { daysWithDueTasks } from '@/lib/plan/beside-plan';
 import { dayTallies } from '@/lib/plan/completion';
+import { STRIP_DAYS, stripAround, type EventsOn } from '@/lib/today/strip';
 
-const DAYS = 7;
+type Props = { day: Day; eventsOn: EventsOn; onChoose: (day: Day) => void };
 
-/** Yesterday and the days ahead, so that tomorrow is one tap away on a Sunday too. A dot marks tasks or events. */
-export function DaySwitcher({ day: chosen, onChoose }: { day: Day; onChoose: (day: Day) => void }): ReactNode {
+/** The days that Today can show. A dot marks tasks or events. */
+export function DaySwitcher({ day: chosen, eventsOn, onChoose }: Props): ReactNode {
   const today = useToday();
-  const first = addDays(today, -1);
-  const tallies = useQuery(dayTallies, first, DAYS);
-  const last = addDays(first, DAYS - 1);
+  const [first, last] = stripAround(today);
+  const tallies = useQuery(dayTallies, first, STRIP_DAYS);
   const dueDays = useQuery(daysWithDueTasks, first, last);
-  const { events, zone } = useAgenda(first, last);
   return (
     <Inline gap="none" role="radiogroup" aria-label="Day" style={styles.strip}>
-      {daysFrom(first, DAYS).map((day) => {
+      {daysFrom(first, STRIP_DAYS).map((day) => {
         const planned = tallies?.find((tally) => tally.day === day)?.planned ?? 0;
-        const busy = planned > 0 || dueDays?.includes(day) || events?.some((event) => touches(event, day, day, zone));
+        const busy = planned > 0 || dueDays?.includes(day) || !!eventsOn(day)?.length;
         const accented = day === chosen ? 'onAccent' : day === today ? 'accentText' : undefined;
         return (
           <Tap

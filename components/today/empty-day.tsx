@@ -6,7 +6,7 @@ import { Icon, IconBadge, type IconName } from '@/components/ui/icon';
 import { Column, Inline } from '@/components/ui/stack';
 import { Txt } from '@/components/ui/txt';
 import { useQuery } from '@/lib/db';
-import { useAgenda } from '@/lib/device-sync/agenda';
+import { useClock } from '@/lib/device/clock';
 import { hasOtherRecords } from '@/lib/today/records';
 
 const EXAMPLES: [IconName, string][] = [
@@ -15,11 +15,11 @@ const EXAMPLES: [IconName, string][] = [
   ['flag', 'New goal: learn Spanish'],
 ];
 
-/** For a day with no tasks: the prompt, unless it holds something else. */
+/** For a day with no tasks or events: the prompt, unless it holds something else. */
 export function EmptyDay({ day, anyOpen }: { day: Day; anyOpen: boolean }): ReactNode {
-  const { events, zone } = useAgenda(day, day);
+  const zone = useClock((clock) => clock.zone);
   const hasRecords = useQuery(hasOtherRecords, day, zone);
-  if (hasRecords !== false || events?.length !== 0) return null;
+  if (hasRecords !== false) return null;
   return (
     <Card>
       <Inline gap="md">

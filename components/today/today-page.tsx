@@ -16,6 +16,7 @@ import { useQuery } from '@/lib/db';
 import { useToday } from '@/lib/device/clock';
 import { useChosenDay } from '@/lib/today/chosen-day';
 import { hasNoTasks, overviewOf } from '@/lib/today/overview';
+import { useStripEvents } from '@/lib/today/strip';
 
 import { DaySwitcher } from './day-switcher';
 import { EmptyDay } from './empty-day';
@@ -28,6 +29,7 @@ export function TodayPage(): ReactNode {
   const today = useToday();
   const [day, choose] = useChosenDay();
   const overview = useQuery(overviewOf, day, today);
+  const eventsOn = useStripEvents(today);
   const tabs = useNavigation<BottomTabNavigationProp<TabRoutes>>();
   useEffect(() => tabs.addListener('tabPress', () => choose(today)));
 
@@ -45,19 +47,21 @@ export function TodayPage(): ReactNode {
         </>
       }
     >
-      <DaySwitcher day={day} onChoose={choose} />
+      <DaySwitcher day={day} eventsOn={eventsOn} onChoose={choose} />
       <SignedOutBanner />
       <ToReview />
       {overview && (
         <>
-          {overview.day === today && hasNoTasks(overview) && <EmptyDay day={today} anyOpen={overview.anyOpen} />}
+          {overview.day === today && hasNoTasks(overview) && eventsOn(today)?.length === 0 && (
+            <EmptyDay day={today} anyOpen={overview.anyOpen} />
+          )}
           <PlanSection overview={overview} />
         </>
       )}
       {overview && planDrawn && (
         <>
           <TaskPreviews key={overview.day} overview={overview}>
-            <DayEvents day={overview.day} />
+            <DayEvents day={overview.day} events={eventsOn(overview.day)} />
             {overview.day <= today && <DayHabits day={overview.day} />}
           </TaskPreviews>
           {overview.day <= today && <Glance day={overview.day} always={overview.anyOpen || !hasNoTasks(overview)} />}
